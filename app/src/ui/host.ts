@@ -1,0 +1,27 @@
+// What a phone and a browser need done differently. See host.web.ts.
+import { useEffect } from 'react';
+import { BackHandler, type Role, type ViewStyle } from 'react-native';
+
+/** Hides a view while keeping its layout and scroll position. */
+export const concealed: ViewStyle = { opacity: 0, pointerEvents: 'none' };
+
+/** Keeps a column in view while the page scrolls, where the host can. */
+export const sticky: ViewStyle = {};
+
+export const nativeDriver = true;
+
+export function spaceKeyProps(_role: Role, _onPress: () => void): object {
+  return {};
+}
+
+/** Takes over Android's back button for as long as there is a handler. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

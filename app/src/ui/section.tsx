@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from './button';
+import { Row } from './row';
+import { Stack } from './stack';
+import { Text } from './text';
+import { space, type Space } from './tokens';
+
+interface SectionProps {
+  title: string;
+  detail?: string;
+  action?: ButtonProps;
+  gap?: Space;
+  children?: ReactNode;
+}
+
+export function Section({ title, detail, action, gap, children }: SectionProps) {
+  return (
+    <Stack>
+      <Stack gap="xxs">
+        <Row justify="space-between" wrap>
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          {action && <Button variant="quiet" style={styles.action} {...action} />}
+        </Row>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      <Stack gap={gap}>{children}</Stack>
+    </Stack>
+  );
+}
+
+// The button keeps its full target without pushing the heading off the page's rhythm.
+const styles = StyleSheet.create({ action: { marginVertical: -10, marginHorizontal: -space.sm } });

@@ -1,0 +1,81 @@
+import { t } from '@home-saree/domain/text';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, View, type ViewStyle } from 'react-native';
+import { nativeDriver } from './host';
+import { Row } from './row';
+import { Stack } from './stack';
+import { useTheme } from './theme';
+import { radius } from './tokens';
+import { useReducedMotion } from './use-reduced-motion';
+
+export function Skeleton({
+  width = '100%',
+  aspectRatio,
+  height = aspectRatio ? undefined : 16,
+}: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio'>) {
+  const { colours } = useTheme();
+  return (
+    <View style={{ width, height, aspectRatio, borderRadius: radius.sm, backgroundColor: colours.sunken }} />
+  );
+}
+
+/** Pulses the skeletons inside it together, and tells screen readers that something is loading. */
+export function SkeletonGroup({ children }: { children: ReactNode }) {
+  const [opacity] = useState(() => new Animated.Value(1));
+  const reducedMotion = useReducedMotion();
+  useEffect(() => {
+    if (reducedMotion) return;
+    const fade = (toValue: number) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: 800,
+        useNativeDriver: nativeDriver,
+        isInteraction: false,
+      });
+    const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity, reducedMotion]);
+  return (
+    <Animated.View role="progressbar" aria-label={t('ui.loading')} accessible style={{ opacity }}>
+      <Stack gap="xl">{children}</Stack>
+    </Animated.View>
+  );
+}
+
+const repeat = (count: number, draw: (key: number) => ReactNode) =>
+  Array.from({ length: count }, (_, key) => draw(key));
+
+export function SkeletonRows({ count = 4, photo }: { count?: number; photo?: boolean }) {
+  return (
+    <SkeletonGroup>
+      {repeat(count, (key) => (
+        <Row key={key}>
+          {photo && <Skeleton width={60} aspectRatio={3 / 4} />}
+          <Stack gap="sm" grow>
+            <Skeleton width="70%" height={18} />
+            <Skeleton width="45%" height={14} />
+          </Stack>
+        </Row>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function SkeletonCards({ columns = 2, rows = 2 }: { columns?: number; rows?: number }) {
+  return (
+    <SkeletonGroup>
+      {repeat(rows, (row) => (
+        <Row key={row}>
+          {repeat(columns, (column) => (
+            <Stack key={column} gap="sm" grow>
+              <Skeleton aspectRatio={3 / 4} />
+              <Skeleton width="85%" />
+              <Skeleton width="40%" />
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </SkeletonGroup>
+  );
+}

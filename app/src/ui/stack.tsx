@@ -1,0 +1,25 @@
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { space, type Space } from './tokens';
+
+export interface StackProps extends ViewProps {
+  gap?: Space;
+  padding?: Space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 'md', padding, align, justify, grow, style, ...rest }: StackProps) {
+  return (
+    <View
+      style={[
+        { gap: space[gap], alignItems: align, justifyContent: justify },
+        padding && { padding: space[padding] },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

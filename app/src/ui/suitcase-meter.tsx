@@ -1,0 +1,33 @@
+import { t } from '@home-saree/domain/text';
+import { Row } from './row';
+import { Stack } from './stack';
+import { SuitcaseDrawing } from './suitcase-drawing';
+import { Text } from './text';
+
+interface SuitcaseMeterProps {
+  /** One for each saree inside. */
+  colours: readonly (string | null | undefined)[];
+  capacity: number;
+  /** Words under the count, such as "sarees in your suitcase". */
+  caption?: string;
+  size?: 'small' | 'regular';
+}
+
+export function SuitcaseMeter({ colours, capacity, caption, size = 'regular' }: SuitcaseMeterProps) {
+  const small = size === 'small';
+  return (
+    <Row gap={small ? 'md' : 'lg'} style={{ flexShrink: 1 }}>
+      <SuitcaseDrawing colours={colours} capacity={capacity} width={small ? 56 : 120} />
+      <Stack gap="none" aria-live="polite" accessible style={{ flexShrink: 1 }}>
+        <Text variant={small ? 'strong' : 'figure'}>
+          {t('ui.suitcaseFill', { filled: colours.length, capacity })}
+        </Text>
+        {caption ? (
+          <Text variant="small" tone="muted">
+            {caption}
+          </Text>
+        ) : null}
+      </Stack>
+    </Row>
+  );
+}

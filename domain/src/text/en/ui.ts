@@ -1,0 +1,17 @@
+export const ui = {
+  brand: 'Home Saree',
+  back: 'Back',
+  close: 'Close',
+  goBack: 'Go back',
+  loading: 'Loading',
+  retry: 'Try again',
+  failedTitle: 'That didn’t load',
+  offlineTitle: 'You’re offline',
+  offlineMessage: 'This will load as soon as you’re connected again.',
+  clearSearch: 'Clear search',
+  withCount: '{{label}}, {{total}}',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+  suitcaseFill: '{{filled}} of {{capacity}}',
+  steps: { done: 'Done', current: 'Now', upcoming: 'Still to come', stopped: 'Stopped' },
+} as const;
