@@ -1,0 +1,60 @@
+import type * as v from 'valibot';
+import { accountRoutes } from './accounts';
+import { addressRoutes } from './addresses';
+import { bookingRoutes, visitRoutes } from './bookings';
+import { catalogRoutes } from './catalog';
+import { demoRoutes } from './demo';
+import { notificationRoutes } from './notifications';
+import { offerRoutes } from './offers';
+import { orderRoutes } from './orders';
+import { paymentRoutes } from './payments';
+import { shopRoutes } from './shop';
+import { slotRoutes } from './slots';
+import { stockRoutes } from './stock';
+
+export * from './accounts';
+export * from './addresses';
+export * from './bookings';
+export * from './catalog';
+export * from './demo';
+export type * from './live';
+export * from './notifications';
+export * from './offers';
+export * from './orders';
+export * from './payments';
+export type * from './refusals';
+export type * from './route-table';
+export * from './shop';
+export * from './slots';
+export * from './stock';
+
+export const routes = {
+  ...accountRoutes,
+  ...addressRoutes,
+  ...bookingRoutes,
+  ...catalogRoutes,
+  ...demoRoutes,
+  ...notificationRoutes,
+  ...offerRoutes,
+  ...orderRoutes,
+  ...paymentRoutes,
+  ...shopRoutes,
+  ...slotRoutes,
+  ...stockRoutes,
+  ...visitRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteKey = keyof Routes;
+
+type Part = 'query' | 'body' | 'reply';
+
+/** A part of a route as the caller writes it. */
+export type Sent<Key extends RouteKey, Name extends Part> =
+  Routes[Key] extends Record<Name, infer Schema extends v.GenericSchema> ? v.InferInput<Schema> : undefined;
+
+/** A part of a route after validation. */
+export type Parsed<Key extends RouteKey, Name extends Part> =
+  Routes[Key] extends Record<Name, infer Schema extends v.GenericSchema> ? v.InferOutput<Schema> : undefined;
+
+export type Reply<Key extends RouteKey> = Parsed<Key, 'reply'>;

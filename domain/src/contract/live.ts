@@ -1,0 +1,25 @@
+import type { Notification } from './notifications';
+
+/** The first segment of the GET routes whose answers have changed. */
+export type Topic =
+  | 'me'
+  | 'shop'
+  | 'staff'
+  | 'categories'
+  | 'sarees'
+  | 'addresses'
+  | 'slots'
+  | 'orders'
+  | 'bookings'
+  | 'notifications'
+  | 'offers';
+
+export type Push = Pick<Notification, 'kind' | 'title' | 'body' | 'path'> & { notificationId: string };
+
+/** What the server sends on `/live`, once the client's first message has been `{token}`. */
+export type LiveEvent =
+  /** On connecting and when the clock is moved: anything may have changed. */
+  { type: 'resync'; now: string } | { type: 'changed'; topics: Topic[] } | { type: 'push'; push: Push };
+
+/** The socket's close code for a token that is missing, wrong or revoked. */
+export type SignedOutCloseCode = 4401;

@@ -1,0 +1,23 @@
+/** Past a limit the answer is a refusal, never truncation. Text limits count characters. */
+export const limits = {
+  jsonBytes: 256 * 1024,
+  pageRows: 100,
+  nameChars: 200,
+  noteChars: 1_000,
+  descriptionChars: 5_000,
+  minPricePaise: 100,
+  maxPricePaise: 50_00_000_00,
+  stock: 100_000,
+  photosPerSaree: 12,
+  photoBytes: 30 * 1024 * 1024,
+  photoPixels: 110_000_000,
+  slotCapacity: 1_000,
+  addresses: 50,
+  cartLines: 100,
+  wishes: 200,
+  suitcasePieces: 10,
+  unpaidRecords: 10,
+  paymentAttempts: 20,
+  reschedules: 2,
+  offersPerDay: 10,
+} as const;

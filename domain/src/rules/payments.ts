@@ -1,0 +1,24 @@
+export const ownerTypes = ['order', 'booking_deposit', 'booking_balance'] as const;
+export type OwnerType = (typeof ownerTypes)[number];
+
+/** Money that goes through the provider. */
+export const onlineMethods = ['upi', 'card'] as const;
+export type OnlineMethod = (typeof onlineMethods)[number];
+
+/** Staff record `cash` and `external` (paid outside the app), and pay their refunds by hand. */
+export const paymentMethods = [...onlineMethods, 'cash', 'external'] as const;
+export type PaymentMethod = (typeof paymentMethods)[number];
+
+export function isOnline(method: PaymentMethod): method is OnlineMethod {
+  return onlineMethods.some((online) => online === method);
+}
+
+export const paymentStates = ['pending', 'authorised', 'refused', 'refunded'] as const;
+export type PaymentState = (typeof paymentStates)[number];
+
+export const refundStates = ['pending', 'succeeded', 'failed'] as const;
+export type RefundState = (typeof refundStates)[number];
+
+/** `not_due` is money that arrived late or twice. */
+export const refundReasons = ['cancelled', 'out_of_stock', 'slot_full', 'not_due', 'returned'] as const;
+export type RefundReason = (typeof refundReasons)[number];

@@ -1,0 +1,12 @@
+import type { Role } from './roles';
+
+/** The app's screens that notifications and other features link to. */
+export const screenPaths = {
+  order: (id: string) => `/orders/${id}`,
+  booking: (id: string) => `/bookings/${id}`,
+  visit: (id: string) => `/stylist/${id}`,
+  saree: (id: string) => `/sarees/${id}`,
+  catalog: (categoryId?: string | null) => (categoryId ? `/catalog?category=${categoryId}` : '/catalog'),
+};
+
+export const homePaths: Record<Role, string> = { shopper: '/', stylist: '/stylist', operator: '/desk' };

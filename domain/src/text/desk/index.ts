@@ -1,0 +1,12 @@
+import { translator } from '../translator';
+import { bookings } from './bookings';
+import { categories } from './categories';
+import { offers } from './offers';
+import { orders } from './orders';
+import { records } from './records';
+import { sarees } from './sarees';
+import { shell } from './shell';
+import { slots } from './slots';
+
+/** The desk's sentences are apart from the shop's, so that shoppers never download them. */
+export const td = translator({ bookings, categories, offers, orders, records, sarees, shell, slots });

@@ -1,0 +1,3 @@
+export * from './dates';
+export type { notices } from './en/notices';
+export { t } from './t';
