@@ -10,9 +10,7 @@ export const sticky: ViewStyle = {};
 
 export const nativeDriver = true;
 
-export function spaceKeyProps(_role: Role, _onPress: () => void): object {
-  return {};
-}
+export const spaceKeyProps: (role: Role, onPress: () => void) => object = () => ({});
 
 /** Takes over Android's back button for as long as there is a handler. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
