@@ -14,7 +14,7 @@ export interface Amount {
 }
 
 function figure({ paise, text }: Amount): string {
-  return text ?? `${paise < 0 ? '− ' : ''}${formatRupees(Math.abs(paise))}`;
+  return text ?? formatRupees(paise);
 }
 
 export function AmountRows({ rows, total }: { rows: readonly Amount[]; total?: Amount }) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
-import { Stack } from './stack';
+import { RowBody } from './row-body';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
@@ -51,7 +51,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
           (role === 'radio' ? <View style={styles.dot} /> : <Icon icon={Check} size={18} tone="onPrimary" />)}
       </View>
       {leading}
-      <Stack gap="none" grow>
+      <RowBody trailing={trailing}>
         {title ? (
           <Text variant="strong" tone={disabled ? 'muted' : 'text'}>
             {title}
@@ -68,8 +68,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
             {disabledReason}
           </Text>
         ) : null}
-      </Stack>
-      {trailing}
+      </RowBody>
     </Pressable>
   );
 }

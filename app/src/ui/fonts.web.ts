@@ -4,8 +4,7 @@ import { fontFiles } from './font-files';
 const sans = 'system-ui, sans-serif';
 
 export const fonts = {
-  // Marcellus has no rupee sign, so Mukta lends one.
-  heading: 'Marcellus, Mukta, Georgia, serif',
+  heading: 'Marcellus, Georgia, serif',
   regular: `Mukta, ${sans}`,
   strong: `MuktaSemiBold, ${sans}`,
 };

@@ -1,5 +1,6 @@
 // What a phone and a browser need done differently. See host.web.ts.
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { BackHandler, type Role, type ViewStyle } from 'react-native';
 
 /** Hides a view while keeping its layout and scroll position. */
@@ -12,14 +13,16 @@ export const nativeDriver = true;
 
 export const spaceKeyProps: (role: Role, onPress: () => void) => object = () => ({});
 
-/** Takes over Android's back button for as long as there is a handler. */
+/** Takes over Android's back button while there is a handler and this screen is in front. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
-  useEffect(() => {
-    if (!onBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Pressable, type Action } from './pressable';
-import { Stack } from './stack';
+import { RowBody } from './row-body';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { space } from './tokens';
-import { useLayout } from './use-layout';
 
 interface ListRowProps extends Action {
   title: string;
@@ -24,13 +23,12 @@ interface ListRowProps extends Action {
 export function ListRow(props: ListRowProps) {
   const { title, detail, icon, leading, trailing, children, tone, divider = true, href, onPress } = props;
   const styles = useStyles();
-  const { cramped } = useLayout();
   const style = [styles.row, divider && styles.divider];
   const content = (
     <>
       {icon && <Icon icon={icon} tone={tone ?? 'muted'} />}
       {leading}
-      <Stack gap="none" grow>
+      <RowBody trailing={trailing}>
         <Text variant={detail || children ? 'strong' : 'body'} tone={tone}>
           {title}
         </Text>
@@ -40,9 +38,7 @@ export function ListRow(props: ListRowProps) {
           </Text>
         ) : null}
         {children}
-        {cramped && trailing}
-      </Stack>
-      {!cramped && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </RowBody>
       {href ? <Icon icon={ChevronRight} size={18} tone="muted" /> : null}
     </>
   );
@@ -63,5 +59,4 @@ const useStyles = makeStyles(({ colours }) => ({
     paddingVertical: space.md,
   },
   divider: { borderBottomWidth: 1, borderColor: colours.line },
-  trailing: { maxWidth: '50%' },
 }));

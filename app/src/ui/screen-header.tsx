@@ -38,7 +38,7 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
       ) : null}
       <View style={styles.titles}>
         {typeof title === 'string' && title ? (
-          <Text variant={wide ? 'display' : back ? 'heading' : 'title'} level={1}>
+          <Text variant={wide ? 'display' : back ? 'heading' : 'title'} level={1} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         ) : (

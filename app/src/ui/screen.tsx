@@ -105,7 +105,7 @@ export function Screen(props: ScreenProps) {
           </ScrollView>
         ) : (
           <View style={[styles.fill, column, { paddingBottom: footerInBar ? 0 : bottom }]}>
-            {wide && header}
+            {wide && <View style={styles.aboveList}>{header}</View>}
             {children}
           </View>
         )}
@@ -131,6 +131,7 @@ const useStyles = makeStyles(({ colours }) => ({
     borderColor: colours.line,
     backgroundColor: colours.surface,
   },
+  aboveList: { paddingBottom: space.md },
   wideBar: { alignItems: 'flex-end' },
   wideAction: { width: 380 },
 }));

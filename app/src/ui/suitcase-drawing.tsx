@@ -20,9 +20,9 @@ export function SuitcaseDrawing({ colours: cloths, capacity, width }: SuitcaseDr
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * 100) / 120} viewBox="0 0 120 100">
-        <Path d="M45 15V8q0-5 5-5h20q5 0 5 5v7" fill="none" stroke={colours.primary} strokeWidth={3.5} />
+        <Path d="M45 15V8q0-5 5-5h20q5 0 5 5v7" fill="none" stroke={colours.leather} strokeWidth={3.5} />
         <Path d="M41 11h8v5h-8zM71 11h8v5h-8zM14 95h12v4H14zM94 95h12v4H94z" fill={colours.gold} />
-        <Rect x={2} y={15} width={116} height={81} rx={7} fill={colours.primary} />
+        <Rect x={2} y={15} width={116} height={81} rx={7} fill={colours.leather} />
         <Rect x={6} y={24} width={108} height={68} rx={3} fill={colours.surface} />
         <Path d={`M6 23v1${'l3 4.5l3-4.5'.repeat(18)}v-1z`} fill={colours.gold} />
         {Array.from({ length: capacity }, (_, place) => {
@@ -35,7 +35,7 @@ export function SuitcaseDrawing({ colours: cloths, capacity, width }: SuitcaseDr
                 <>
                   <Rect
                     {...shape}
-                    fill={cloths[place] ?? colours.primary}
+                    fill={cloths[place] ?? colours.leather}
                     stroke={colours.pressed}
                     strokeWidth={0.8}
                   />

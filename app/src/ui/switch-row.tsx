@@ -47,6 +47,7 @@ const useStyles = makeStyles(({ colours }) => ({
     alignItems: 'center',
     gap: space.lg,
     paddingVertical: space.xs,
+    outlineOffset: space.xs,
   },
   track: {
     width: 48,

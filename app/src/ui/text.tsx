@@ -31,10 +31,11 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone = 'text', align, level, style, ...rest }: TextProps) {
+export function Text({ variant = 'body', tone = 'text', align, level, style, children, ...rest }: TextProps) {
   const { colours } = useTheme();
+  const { fontFamily, fontSize } = textStyles[variant];
   // Type that is already large grows less, so that a long word still fits a small phone.
-  const large = textStyles[variant].fontSize >= textStyles.title.fontSize;
+  const large = fontSize >= textStyles.title.fontSize;
   return (
     <NativeText
       role={level && 'heading'}
@@ -48,8 +49,28 @@ export function Text({ variant = 'body', tone = 'text', align, level, style, ...
         style,
       ]}
       {...rest}
-    />
+    >
+      {fontFamily === fonts.heading && typeof children === 'string' ? withPlainFigures(children) : children}
+    </NativeText>
   );
 }
 
-const styles = StyleSheet.create({ wrap: { flexShrink: 1, maxWidth: '100%' } });
+/** Marcellus has no rupee sign and its zero reads as a letter O, so figures in a heading are set in Mukta. */
+function withPlainFigures(words: string) {
+  const parts = words.split(/(₹?\d(?:[\d,.]*\d)?)/);
+  if (parts.length === 1) return words;
+  return parts.map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} style={styles.figures}>
+        {part}
+      </NativeText>
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexShrink: 1, maxWidth: '100%' },
+  figures: { fontFamily: fonts.regular },
+});
