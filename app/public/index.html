@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FBF6EC" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1A1213" media="(prefers-color-scheme: dark)" />
+    <meta
+      name="description"
+      content="Buy sarees online, or have a stylist bring a suitcase of them to your home."
+    />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        background: #fbf6ec;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #1a1213;
+        }
+      }
+      /* Screens scroll by themselves. */
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Home Saree needs JavaScript. Turn it on in your browser's settings, then reload.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,10 @@
+const { testEnvironment } = require('jest-expo/jest-preset');
+const { WebSocket } = require('ws');
+
+/** Keeps Node's own networking within reach, since Expo's set-up replaces it with stubs. */
+module.exports = class extends require(testEnvironment) {
+  async setup() {
+    await super.setup();
+    this.global.nodeNetworking = { fetch, FormData, Blob, File, URL, URLSearchParams, WebSocket };
+  }
+};
