@@ -5,15 +5,17 @@ import { version } from '../package.json';
 import colours from './assets/colours.json';
 
 // Expo compiles this file, but not the TypeScript that it imports.
-const { withUpiQueries }: typeof import('./plugins/with-upi-queries') = requireTypeScript(
-  './plugins/with-upi-queries.ts',
+const { withUpiQueries, withoutBackgroundFetch }: typeof import('./plugins') = requireTypeScript(
+  './plugins/index.ts',
   __filename,
 );
 
-const { APP_ID, EAS_BUILD, EAS_PROJECT_ID, EXPO_PUBLIC_SERVER_URL, GOOGLE_MAPS_API_KEY } = process.env;
-const appId = APP_ID || 'com.homesaree.app';
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const projectId = process.env.EAS_PROJECT_ID;
+const appId = process.env.APP_ID || 'com.homesaree.app';
 
-if (EAS_BUILD && !EXPO_PUBLIC_SERVER_URL) {
+if (process.env.EAS_BUILD && !serverUrl) {
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to the shop's address. The app cannot be built without it.");
 }
 
@@ -55,8 +57,8 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'en-IN', favicon: './assets/favicon.png' },
   experiments: exportingWeb ? { baseUrl: '/app' } : {},
   extra: {
-    hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
-    ...(EAS_PROJECT_ID && { eas: { projectId: EAS_PROJECT_ID } }),
+    hasGoogleMapsKey: Boolean(googleMapsKey),
+    ...(projectId && { eas: { projectId } }),
   },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
@@ -94,16 +96,16 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     [
       'expo-build-properties',
       {
         // Only a build made for a shop on the local network may use plain http.
-        android: { usesCleartextTraffic: EXPO_PUBLIC_SERVER_URL?.startsWith('http:') },
+        android: { usesCleartextTraffic: serverUrl?.startsWith('http:') },
         ios: { enableSceneSupport: true },
       },
     ],
   ],
 };
 
-export default withUpiQueries(config);
+export default withoutBackgroundFetch(withUpiQueries(config));

@@ -10,7 +10,7 @@ const suitcase = 'M-27-16h54a3 3 0 0 1 3 3v33a3 3 0 0 1-3 3h-54a3 3 0 0 1-3-3v-3
 const handle = 'M-10-16v-6a3 3 0 0 1 3-3h14a3 3 0 0 1 3 3v6';
 const pallu = 'M1-17.5h22v45H1z';
 const paisley =
-  'M12 8c-4 0-6.5-2.6-6.5-6 0-4.5 4.5-5.5 6-8.5 .7-1.4 .3-2.6-.8-3.5 5 .5 7.8 6 7.8 11 0 4-2.5 7-6.5 7z';
+  'M11.5 9C7.5 9 5 6.2 5 2.5 5-3 9.5-5 13.5-5.5 16-6 16.5-9 13.5-9.5 17-12 20-8.5 19.7-3.5 19.3 3 17 9 11.5 9z';
 
 const repeat = (count: number, draw: (index: number) => string) =>
   Array.from({ length: count }, (_, index) => draw(index)).join('');
@@ -25,7 +25,7 @@ function mark(leather: string, silk: string, cut: string): string {
     <path d="M-30-6H1M-20-16v39" stroke="${cut}" stroke-width="1.2"/>
     <path d="${pallu}" fill="${silk}" stroke="${cut}" stroke-width="3" paint-order="stroke"/>
     <path d="${paisley}${temples(1, 19, 4, 5.5)}M1 19h22v2.5H1zM1 23.5h22v1H1z" fill="${cut}"/>
-    <circle cx="12" cy="2" r="2.2" fill="${silk}"/>
+    <circle cx="11.5" cy="2.5" r="2.2" fill="${silk}"/>
     <path d="${repeat(6, (index) => `M${2 + index * 4} 27v4.5`)}" stroke="${silk}" stroke-width="1.3" stroke-linecap="round"/>`;
 }
 

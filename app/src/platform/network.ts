@@ -11,7 +11,8 @@ const recheckMs = 5_000;
 NetInfo.configure({
   reachabilityUrl: healthUrl,
   reachabilityMethod: 'GET',
-  reachabilityTest: async (response) => response.ok,
+  // Any answer will do: a shop in trouble is not a phone without a connection.
+  reachabilityTest: async () => true,
   useNativeReachability: false,
 });
 
@@ -19,7 +20,7 @@ NetInfo.configure({
 async function isOnline(state: NetInfoState): Promise<boolean> {
   if (state.isConnected !== false && state.isInternetReachable !== false) return true;
   return fetch(healthUrl, { signal: AbortSignal.timeout(probeTimeoutMs) }).then(
-    (response) => response.ok,
+    () => true,
     () => false,
   );
 }
@@ -28,9 +29,8 @@ export async function confirmOnline(): Promise<boolean> {
   return isOnline(await NetInfo.fetch());
 }
 
-/** Reports the present state, and then each change. */
+/** Reports the present state, and again whenever it may have changed. */
 export function watchNetwork(onChange: (online: boolean) => void): () => void {
-  let reported: boolean | undefined;
   let latestCheck = 0;
   let recheck: ReturnType<typeof setTimeout> | undefined;
 
@@ -46,8 +46,6 @@ export function watchNetwork(onChange: (online: boolean) => void): () => void {
     if (thisCheck !== latestCheck) return;
     // A phone that is wrong about being offline sends no event when the server answers again.
     if (!online) recheck = setTimeout(() => void check(state), recheckMs);
-    if (online === reported) return;
-    reported = online;
     onChange(online);
   }
 

@@ -89,11 +89,15 @@ export function LeafletMap(props: MapViewProps) {
   useEffect(() => {
     if (!map || !tileUrl) return;
     const tiles = tileLayer(tileUrl, { maxZoom: 19, referrerPolicy: 'strict-origin' });
-    tiles.on('tileerror', () => setTilesFailed(true)).on('tileload', () => setTilesFailed(false));
+    let anyLoaded = false;
+    tiles.on('loading', () => (anyLoaded = false));
+    tiles.on('tileload', () => (anyLoaded = true));
+    tiles.on('load', () => setTilesFailed(!anyLoaded));
     const credit = control
       .attribution({ prefix: false })
       .addAttribution(textElement(tileCredit ?? '').innerHTML);
-    const retry = () => tiles.redraw();
+    // Not redraw(), which asks for tiles at a fractional zoom.
+    const retry = () => tiles.remove().addTo(map);
     tiles.addTo(map);
     credit.addTo(map);
     window.addEventListener('online', retry);
@@ -121,7 +125,10 @@ export function LeafletMap(props: MapViewProps) {
   // Screens build these lists afresh on every render, so they are compared by content.
   const content = JSON.stringify([pins, places, props.centre, canPick]);
   useEffect(() => map && drawMarkers(map), [map, content, hasTiles]);
-  useEffect(() => map && frame(map), [map, hasTiles]);
+  useEffect(() => {
+    // At street level, a map without tiles would show no locality at all.
+    if (map && tilesFailed) frame(map);
+  }, [map, tilesFailed]);
 
   const palette = Object.fromEntries(
     Object.entries(colours).map(([name, colour]) => [`--map-${name}`, colour]),

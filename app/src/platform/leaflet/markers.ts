@@ -36,15 +36,18 @@ export function placeMarker(place: MapPlace): Marker {
 const overlap = (a: DOMRect, b: DOMRect) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-/** Hides each locality whose name would run into a pin, a control or an earlier name. */
+/** Hides each locality whose name would run into the edge, a pin, a control or an earlier name. */
 export function hideCrowdedPlaces(map: Leaflet): void {
   const all = (selector: string) => Array.from(map.getContainer().querySelectorAll<HTMLElement>(selector));
   const taken = all('.map-pin, .map-pin .map-words, .leaflet-control').map((part) =>
     part.getBoundingClientRect(),
   );
+  const edge = map.getContainer().getBoundingClientRect();
   for (const name of all('.map-place .map-words')) {
     const box = name.getBoundingClientRect();
-    const crowded = taken.some((other) => overlap(box, other));
+    const cutOff =
+      box.left < edge.left || box.right > edge.right || box.top - 8 < edge.top || box.bottom > edge.bottom;
+    const crowded = cutOff || taken.some((other) => overlap(box, other));
     name.parentElement?.classList.toggle('map-crowded', crowded);
     if (!crowded) taken.push(box);
   }

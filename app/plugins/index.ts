@@ -1,0 +1,2 @@
+export { withUpiQueries } from './with-upi-queries';
+export { withoutBackgroundFetch } from './without-background-fetch';
