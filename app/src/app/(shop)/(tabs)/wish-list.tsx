@@ -1,0 +1,1 @@
+export { WishListScreen as default } from '@/features/wish-list/wish-list-screen';

@@ -1,0 +1,1 @@
+export { SareeScreen as default } from '@/features/saree-detail/saree-screen';

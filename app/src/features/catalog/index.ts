@@ -1,0 +1,1 @@
+export { catalogQuery, categoriesQuery } from './queries';

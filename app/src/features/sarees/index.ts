@@ -1,0 +1,9 @@
+export { cachedSarees } from './cached-sarees';
+export { SareeCard } from './saree-card';
+export { SareeGrid } from './saree-grid';
+export { SareeRow } from './saree-row';
+export { stockWords } from './stock-words';
+export { Tiles } from './tiles';
+export { toLine } from './to-line';
+export { useGrid } from './use-grid';
+export { copyToSave, useSareesByIds, useSavedSarees } from './use-sarees-by-ids';

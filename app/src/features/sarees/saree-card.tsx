@@ -1,0 +1,57 @@
+import type { ListedSaree } from '@home-saree/domain/contract';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { screenPaths } from '@home-saree/domain/rules/screen-paths';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { photoProps } from '@/lib/photo-url';
+import { Badge } from '@/ui/badge';
+import { Photo } from '@/ui/photo';
+import { Pressable } from '@/ui/pressable';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { stockWords } from './stock-words';
+
+interface SareeCardProps {
+  saree: ListedSaree;
+  /** A control over the picture's corner. */
+  corner?: ReactNode;
+}
+
+export function SareeCard({ saree, corner }: SareeCardProps) {
+  const gone = saree.stock === 0;
+  return (
+    <View>
+      <Pressable href={screenPaths.saree(saree.id)} feedback="fade" style={styles.link}>
+        <View style={styles.picture}>
+          <Photo
+            {...photoProps(saree.photos[0], 'grid')}
+            alt=""
+            recyclingKey={saree.id}
+            style={gone && styles.faded}
+          />
+          {gone && (
+            <View style={styles.badge}>
+              <Badge {...stockWords(saree)} />
+            </View>
+          )}
+        </View>
+        <Text variant="small" numberOfLines={2} style={styles.name}>
+          {saree.name}
+        </Text>
+        <Text variant="strong" tone={gone ? 'muted' : 'text'}>
+          {formatRupees(saree.pricePaise)}
+        </Text>
+      </Pressable>
+      <View style={styles.corner}>{corner}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { outlineOffset: space.xxs },
+  picture: { marginBottom: space.sm },
+  faded: { opacity: 0.55 },
+  badge: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm },
+  name: { flexShrink: 0 },
+  corner: { position: 'absolute', top: 0, right: 0 },
+});
