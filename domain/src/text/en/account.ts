@@ -1,1 +1,21 @@
-export const account = {} as const;
+export const account = {
+  title: 'Account',
+  details: 'Your details',
+  name: 'Your name',
+  nameMissing: 'Enter your name.',
+  saveName: 'Save name',
+  nameSaved: 'Your name is saved.',
+  signedInAs: 'Signed in with +91 {{phone}}',
+  addresses: 'Addresses',
+  addressCount_one: '{{count}} saved',
+  addressCount_other: '{{count}} saved',
+  noAddresses: 'None saved yet',
+  callShop: 'Call the shop',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutShopper:
+    'Your cart and wish list will be cleared from this device. Your orders and visits stay in your account.',
+  signOutStaff: 'Anything that this device has not yet sent to the shop will be lost.',
+  staySignedIn: 'Stay signed in',
+  credits: 'PIN code place names and states are from GeoNames (geonames.org), under CC BY 4.0.',
+} as const;

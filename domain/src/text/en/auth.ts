@@ -1,1 +1,18 @@
-export const auth = {} as const;
+export const auth = {
+  headline: 'The showroom comes home to you',
+  promise: 'Buy a saree online, or have our stylist bring a suitcase of them to try at home.',
+  title: 'Sign in',
+  intro: 'New here? Your number is all you need.',
+  phone: 'Mobile number',
+  phoneInvalid: 'Enter your 10-digit mobile number.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeSent: 'We sent it to +91 {{phone}}.',
+  code: '6-digit code',
+  codeInvalid: 'Enter the 6 digits that we sent you.',
+  signIn: 'Sign in',
+  resend: 'Resend code',
+  resendIn: 'Resend in {{seconds}} s',
+  resent: 'A new code is on its way.',
+  changeNumber: 'Change number',
+} as const;

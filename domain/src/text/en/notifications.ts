@@ -1,1 +1,15 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  markAllRead: 'Mark all read',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  allRead: 'You’re up to date',
+  unread: 'New',
+  today: 'Today, {{time}}',
+  emptyTitle: 'Nothing yet',
+  emptyShopper: 'News of your orders and visits will arrive here.',
+  emptyStaff: 'News of your visits will arrive here.',
+  browse: 'Browse sarees',
+  offers: 'Offers and new arrivals',
+  offersDetail: 'News of your own orders and visits is always sent.',
+} as const;

@@ -1,1 +1,38 @@
-export const shell = {} as const;
+export const shell = {
+  navigation: 'Main',
+  tabs: {
+    home: 'Home',
+    catalog: 'Sarees',
+    wishList: 'Wish list',
+    activity: 'Bookings & orders',
+    activityShort: 'Orders',
+    account: 'Account',
+  },
+  bookSuitcase: 'Book a suitcase',
+  offline: "You're offline. Showing what was last saved.",
+  offlineSignedOut: "You're offline. Connect to sign in.",
+  unreachable: "We can't reach the shop. Still trying…",
+  pageTitle: '{{page}} · {{shop}}',
+  pages: {
+    signIn: 'Sign in',
+    saree: 'Saree',
+    cart: 'Cart',
+    checkout: 'Checkout',
+    payment: 'Payment',
+    confirmation: 'Confirmation',
+    order: 'Your order',
+    booking: 'Your visit',
+    visits: 'Visits',
+    desk: 'Desk',
+  },
+  goHome: 'Go to the start',
+  notFound: {
+    title: 'This page isn’t here',
+    message: 'The link may be old, or part of it may be missing.',
+  },
+  crash: {
+    title: 'This screen didn’t open',
+    message: 'Your cart, orders and visits are safe. Check your connection, then reload.',
+    reload: 'Reload',
+  },
+} as const;

@@ -1,0 +1,84 @@
+import { formatPhone } from '@home-saree/domain/rules/patterns';
+import { t } from '@home-saree/domain/text';
+import { useQuery } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
+import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
+import Phone from 'lucide-react-native/icons/phone';
+import { addressesQuery } from '@/features/addresses';
+import { OffersSwitch } from '@/features/notifications';
+import { ShopActions } from '@/features/shell';
+import { shopQuery } from '@/lib/queries';
+import { useUser } from '@/lib/session-state';
+import { callPhone } from '@/platform/links';
+import { Columns } from '@/ui/columns';
+import { ListRow } from '@/ui/list-row';
+import { Panel } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { NameForm } from './name-form';
+import { SignOutRow } from './sign-out-row';
+
+function AddressesRow() {
+  const count = useQuery(addressesQuery).data?.length;
+  const detail = count ? t('account.addressCount', { count }) : t('account.noAddresses');
+  return (
+    <ListRow
+      icon={MapPinHouse}
+      title={t('account.addresses')}
+      detail={count === undefined ? undefined : detail}
+      href="/addresses"
+    />
+  );
+}
+
+export function AccountScreen() {
+  const user = useUser();
+  const shop = useQuery(shopQuery).data;
+  if (!user) return null;
+  const isShopper = user.role === 'shopper';
+  const links = (
+    <Stack gap="lg">
+      <Stack gap="none">
+        {isShopper && <AddressesRow />}
+        <ListRow icon={Bell} title={t('notifications.title')} href="/notifications" />
+        {shop && (
+          <ListRow
+            icon={Phone}
+            title={t('account.callShop')}
+            detail={`${shop.name} · ${formatPhone(shop.phone)}`}
+            onPress={() => callPhone(shop.phone)}
+          />
+        )}
+        <SignOutRow warning={t(isShopper ? 'account.signOutShopper' : 'account.signOutStaff')} />
+      </Stack>
+      <Text variant="caption" tone="muted">
+        {t('account.credits')}
+      </Text>
+    </Stack>
+  );
+  return (
+    <Screen
+      title={t('account.title')}
+      width="wide"
+      back={!isShopper}
+      aboveTabs={isShopper}
+      actions={isShopper && <ShopActions />}
+    >
+      <Columns aside={links} asideWidth={480}>
+        <Section
+          title={t('account.details')}
+          detail={t('account.signedInAs', { phone: formatPhone(user.phone) })}
+        >
+          <NameForm name={user.name} />
+        </Section>
+        {isShopper && (
+          <Panel tone="sunken" padding="md">
+            <OffersSwitch />
+          </Panel>
+        )}
+      </Columns>
+    </Screen>
+  );
+}

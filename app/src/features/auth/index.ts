@@ -1,0 +1,1 @@
+export { demoCodeAtom, destinationAtom, signInTo } from './sign-in-state';

@@ -1,0 +1,52 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useDeferredValue, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DemoStrip } from '@/features/demo';
+import { PushListener } from '@/features/notifications';
+import { useUser } from '@/lib/session-state';
+import { makeStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/use-layout';
+import { Masthead } from './masthead';
+import { OfflineBanner } from './offline-banner';
+import { RoleGuard } from './role-guard';
+import { StackLayout } from './stack-layout';
+import { usePageTitle } from './use-page-title';
+
+/** What surrounds every screen. It is mounted afresh for each account. */
+export function AppFrame() {
+  const styles = useStyles();
+  const user = useUser();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const belowStatusBar = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+  usePageTitle();
+  useEffect(() => hideSplash(), []);
+
+  // A navigator that replaces another in one render inherits its screens. After a render without one it
+  // starts from sign-in, whose guard sends the new account to its own first screen.
+  const navigating = useDeferredValue(true, false);
+
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top }]}>
+      <DemoStrip />
+      {wide && user?.role === 'shopper' && <Masthead />}
+      <OfflineBanner />
+      {navigating && (
+        <View role="main" style={styles.frame}>
+          <SafeAreaInsetsContext value={belowStatusBar}>
+            <StackLayout
+              screenLayout={({ route, children }) => <RoleGuard route={route.name}>{children}</RoleGuard>}
+            >
+              <Stack.Screen name="sign-in" />
+            </StackLayout>
+          </SafeAreaInsetsContext>
+          {user && <PushListener />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({ frame: { flex: 1, backgroundColor: colours.ground } }));

@@ -1,0 +1,1 @@
+export { ShopActions } from './shop-actions';

@@ -1,0 +1,2 @@
+/** A phone app has no title bar. */
+export const setPageTitle: (title: string) => void = () => undefined;
