@@ -9,7 +9,7 @@ const root = process.env.npm_config_local_prefix ?? process.cwd();
 export const cliPath = resolve(root, process.env.BUILD_DIR ?? 'dist', 'cli.js');
 
 /** Runs the built demo in a process of its own, on a free port, and answers with its `url` and the scenes. */
-export async function startShop({ empty = true, dataDir, port = 0, env } = {}) {
+export async function startShop({ empty = true, dataDir, port = 0, env, request = fetch } = {}) {
   const dir = dataDir ?? mkdtempSync(join(tmpdir(), 'home-saree-'));
   const args = [cliPath, 'demo', '--port', String(port), '--data', dir, ...(empty ? ['--empty'] : [])];
   const server = spawn(process.execPath, args, {
@@ -27,7 +27,7 @@ export async function startShop({ empty = true, dataDir, port = 0, env } = {}) {
   });
 
   async function send(method, path, { token, body, headers }) {
-    const response = await fetch(url + path, {
+    const response = await request(url + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
