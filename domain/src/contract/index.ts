@@ -1,5 +1,5 @@
 import type * as v from 'valibot';
-import { accountRoutes } from './accounts';
+import { accountRoutes, authRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { bookingRoutes, visitRoutes } from './bookings';
 import { catalogRoutes } from './catalog';
@@ -31,6 +31,7 @@ export * from './stock';
 export const routes = {
   ...accountRoutes,
   ...addressRoutes,
+  ...authRoutes,
   ...bookingRoutes,
   ...catalogRoutes,
   ...demoRoutes,

@@ -1,4 +1,4 @@
-import { after, type Instant } from './india-time';
+import { after, indiaDate, indiaInstant, type Instant } from './india-time';
 
 export const unpaidMinutes = 30;
 export const changeCutoffHours = 6;
@@ -21,4 +21,10 @@ export function changeCutoff(startsAt: Instant): Instant {
 
 export function isPastCutoff(startsAt: Instant, now: Instant): boolean {
   return now > changeCutoff(startsAt);
+}
+
+/** The last 6 pm that leaves her an hour before the cut-off, or null if that has passed. */
+export function reminderAt(startsAt: Instant, now: Instant): Instant | null {
+  const evening = indiaInstant(indiaDate(after(changeCutoff(startsAt), -19, 'hour')), '18:00');
+  return evening > now ? evening : null;
 }

@@ -4,9 +4,14 @@ import type { Role } from './roles';
 export const screenPaths = {
   order: (id: string) => `/orders/${id}`,
   booking: (id: string) => `/bookings/${id}`,
+  visits: '/stylist',
   visit: (id: string) => `/stylist/${id}`,
   saree: (id: string) => `/sarees/${id}`,
   catalog: (categoryId?: string | null) => (categoryId ? `/catalog?category=${categoryId}` : '/catalog'),
 };
 
-export const homePaths: Record<Role, string> = { shopper: '/', stylist: '/stylist', operator: '/desk' };
+export const homePaths: Record<Role, string> = {
+  shopper: '/',
+  stylist: screenPaths.visits,
+  operator: '/desk',
+};

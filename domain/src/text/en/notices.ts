@@ -63,4 +63,8 @@ export const notices = {
   stylistMoved: { title: 'Visit {{number}} has a new time', body: 'It is now {{slot}}.' },
   stylistRecalled: { title: 'The desk recalled visit {{number}}', body: 'Please call the shop.' },
   stylistPaid: { title: 'Visit {{number}} is paid', body: 'You can hand over the sarees.' },
+  amountMismatch: {
+    title: 'Check a payment for {{number}}',
+    body: 'The payment service reports {{reported}}, but {{amount}} was asked for. It has not been counted.',
+  },
 } as const;

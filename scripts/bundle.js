@@ -1,0 +1,61 @@
+import { build } from 'esbuild';
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
+
+export const buildDir = resolve(process.env.BUILD_DIR ?? 'dist');
+
+function filesUnder(path) {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
+}
+
+async function whenStale(name, inputs, make) {
+  const hash = createHash('sha1');
+  for (const file of ['package-lock.json', 'scripts/bundle.js', ...inputs].flatMap(filesUnder)) {
+    hash.update(file).update(readFileSync(file));
+  }
+  const stamp = hash.digest('hex');
+  const stampFile = join(buildDir, `.${name}-stamp`);
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
+  rmSync(stampFile, { force: true });
+  await make();
+  writeFileSync(stampFile, stamp);
+}
+
+export function bundleServer() {
+  return whenStale('server', ['server/src', 'domain/src'], async () => {
+    rmSync(join(buildDir, 'chunks'), { recursive: true, force: true });
+    await build({
+      entryPoints: { cli: 'server/src/cli/main.ts' },
+      outdir: buildDir,
+      chunkNames: 'chunks/[name]-[hash]',
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
+      logLevel: 'warning',
+    });
+  });
+}
+
+export function bundleWebApp() {
+  const inputs = ['domain/src', 'app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'];
+  return whenStale('web', inputs, () => {
+    console.error('Building the app. This takes about a minute.');
+    const expo = createRequire(resolve('app/package.json')).resolve('expo/bin/cli');
+    execFileSync(
+      process.execPath,
+      [expo, 'export', '--platform', 'web', '--output-dir', join(buildDir, 'web')],
+      {
+        cwd: 'app',
+        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        stdio: ['ignore', 'pipe', 'inherit'],
+      },
+    );
+  });
+}

@@ -1,0 +1,18 @@
+import type { LiveHub } from '../core/live/hub';
+import type { PushSender } from '../core/ports';
+
+const isValid = (token: string) => /^(local:|ExponentPushToken\[)/.test(token);
+
+/** Delivers over the socket, and the app shows it as a local notification. */
+export function localPush(live: LiveHub): PushSender {
+  return {
+    async send(messages) {
+      live.publish(
+        messages
+          .filter(({ token }) => isValid(token))
+          .map(({ userId, push }) => ({ type: 'push', userId, push })),
+      );
+      return { invalidTokens: messages.map(({ token }) => token).filter((token) => !isValid(token)) };
+    },
+  };
+}

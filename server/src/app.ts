@@ -1,0 +1,101 @@
+import { backgroundTask } from './core/background-task';
+import type { Database } from './core/db/database';
+import { transactor } from './core/db/transact';
+import { createServer } from './core/http/create-server';
+import { forgetOldKeys } from './core/http/idempotency';
+import { routeServer } from './core/http/serve-routes';
+import { serveWebApp } from './core/http/serve-web-app';
+import type { LiveHub } from './core/live/hub';
+import { serveLive } from './core/live/serve-live';
+import { drainOutbox } from './core/outbox/drain-outbox';
+import type { JobRunners } from './core/outbox/jobs';
+import type { Adapters, Config, Shop } from './core/shop';
+import { accountHandlers } from './features/accounts';
+import { addressHandlers } from './features/addresses';
+import { authenticator, authHandlers, forgetOldSignIns } from './features/auth';
+import { bookingHandlers, sweepBookings } from './features/bookings';
+import { catalogHandlers } from './features/catalog';
+import { checkoutHandlers, pollPayments, refundJob } from './features/checkout';
+import { notificationHandlers, pushJob } from './features/notifications';
+import { offerHandlers, offerJob } from './features/offers';
+import { expireOrders, orderHandlers } from './features/orders';
+import { removePhotosJob, servePhotos } from './features/photos';
+import { shopHandlers } from './features/shop';
+import { slotHandlers } from './features/slots';
+import { stockHandlers } from './features/stock';
+import { visitHandlers } from './features/visits';
+
+interface AppParts extends Adapters {
+  database: Database;
+  live: LiveHub;
+  config: Config;
+  logLevel: string;
+  /** The exported web app. Without it, only the API is served. */
+  webDir?: string;
+}
+
+const handlers = [
+  accountHandlers,
+  addressHandlers,
+  authHandlers,
+  bookingHandlers,
+  catalogHandlers,
+  checkoutHandlers,
+  notificationHandlers,
+  offerHandlers,
+  orderHandlers,
+  shopHandlers,
+  slotHandlers,
+  stockHandlers,
+  visitHandlers,
+];
+
+const jobRunners = (shop: Shop): JobRunners => ({
+  refund: refundJob(shop),
+  push: pushJob(shop),
+  offer: offerJob(shop),
+  remove_photos: removePhotosJob(shop),
+});
+
+/** What the passing of time does. Payments come first, so that a lost success is found before its order expires. */
+async function sweep(shop: Shop): Promise<void> {
+  await pollPayments(shop);
+  await expireOrders(shop);
+  await sweepBookings(shop);
+}
+
+export async function buildApp({ database, logLevel, webDir, ...parts }: AppParts) {
+  const app = await createServer(parts.clock, logLevel);
+  const transact = transactor(database, parts.clock, parts.live, () => void outbox.run());
+  const shop: Shop = { ...parts, db: database.reads, transact, log: app.log };
+
+  const authenticate = authenticator(shop);
+  await serveLive(app, shop, authenticate);
+  const serve = routeServer(app, shop, authenticate);
+  handlers.forEach(serve);
+  servePhotos(app, shop.images);
+  if (webDir) await serveWebApp(app, webDir);
+
+  const runners = jobRunners(shop);
+  const outbox = backgroundTask((stop) => drainOutbox(shop, runners, stop), app.log);
+  const sweeper = backgroundTask(() => sweep(shop), app.log);
+  const tidier = backgroundTask(async () => {
+    await transact(forgetOldKeys);
+    await transact(forgetOldSignIns);
+  }, app.log);
+  app.addHook('onListen', async () => {
+    outbox.repeat(5_000);
+    sweeper.repeat(5_000);
+    tidier.repeat(3_600_000);
+  });
+  app.addHook('onClose', () => Promise.all([sweeper.stop(), tidier.stop(), outbox.stop()]));
+
+  /** Does now whatever is due in the background. */
+  async function catchUp(): Promise<void> {
+    await sweeper.run();
+    await outbox.run();
+  }
+  return { app, shop, serve, catchUp };
+}
+
+export type ShopServer = Awaited<ReturnType<typeof buildApp>>;

@@ -1,0 +1,163 @@
+import { sql, type Kysely } from 'kysely';
+
+// Only SQL that SQLite and PostgreSQL both accept. Instants are ISO text, and yes or no is 1 or 0.
+const schema = `
+create table settings (key text primary key, value text not null);
+create table counters (name text primary key, value bigint not null);
+insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0);
+
+create table users (
+  id text primary key, phone text not null unique, name text not null, role text not null,
+  "offersOptIn" bigint not null default 0, "pushToken" text, "pushSessionId" text, "createdAt" text not null
+);
+create unique index users_push_token on users ("pushToken") where "pushToken" is not null;
+create index users_role on users (role, "offersOptIn", id);
+
+create table sessions (id text primary key, "userId" text not null references users (id), "expiresAt" text not null);
+create index sessions_user on sessions ("userId");
+create index sessions_expiry on sessions ("expiresAt");
+
+create table sign_in_codes (phone text primary key, "codeHash" text, "sentAt" text, guesses bigint not null default 0);
+create table sign_in_events (kind text not null, phone text not null, ip text not null, at text not null);
+create index sign_in_events_phone on sign_in_events (phone, kind, at);
+create index sign_in_events_ip on sign_in_events (ip, kind, at);
+create index sign_in_events_time on sign_in_events (at, kind);
+
+create table service_areas (
+  pin text primary key, delivers bigint not null, visits bigint not null, lat double precision, lng double precision
+);
+create table addresses (
+  id text primary key, "userId" text not null references users (id), label text not null, recipient text not null,
+  phone text not null, line1 text not null, line2 text, city text not null, state text not null, pin text not null,
+  lat double precision, lng double precision, "isDefault" bigint not null
+);
+create index addresses_user on addresses ("userId");
+
+create table categories (id text primary key, name text not null, "nameKey" text not null unique, sort bigint not null);
+create table sarees (
+  id text primary key, sku text not null, "skuKey" text not null unique, name text not null,
+  "categoryId" text not null references categories (id), fabric text not null, weave text not null,
+  colour text not null, "lengthM" double precision not null, "blouseIncluded" bigint not null,
+  description text not null, "pricePaise" bigint not null, stock bigint not null default 0 check (stock >= 0),
+  "inStock" bigint generated always as (case when stock > 0 then 1 else 0 end) stored,
+  "soldOut" bigint generated always as (case when stock > 0 then 0 else 1 end) stored,
+  active bigint not null, "createdAt" text not null
+);
+create index sarees_newest on sarees ("inStock", id);
+create index sarees_dearest on sarees ("inStock", "pricePaise", id);
+create index sarees_cheapest on sarees ("soldOut", "pricePaise", id);
+create index sarees_category on sarees ("categoryId", "inStock", id);
+create table saree_occasions (
+  "sareeId" text not null references sarees (id), occasion text not null, primary key ("sareeId", occasion)
+);
+create table saree_photos (
+  id text primary key, "sareeId" text not null references sarees (id), position bigint not null,
+  placeholder text not null
+);
+create index saree_photos_saree on saree_photos ("sareeId", position);
+
+create table stock_moves (
+  id text primary key, "sareeId" text not null references sarees (id), qty bigint not null check (qty > 0),
+  "fromPlace" text not null, "toPlace" text not null, reason text not null, "ownerId" text,
+  "actorId" text references users (id), at text not null
+);
+create index stock_moves_saree on stock_moves ("sareeId", id);
+
+create table slots (
+  id text primary key, kind text not null, date text not null, start text not null, "end" text not null,
+  "startsAt" text not null, capacity bigint not null, booked bigint not null default 0,
+  closed bigint not null default 0, check (booked between 0 and capacity)
+);
+create index slots_start on slots ("startsAt", id);
+
+create table orders (
+  id text primary key, number bigint not null unique, status text not null, channel text not null,
+  "userId" text references users (id), "addressSnapshot" text, "slotId" text references slots (id),
+  "startsAt" text not null, "subtotalPaise" bigint not null, "deliveryPaise" bigint not null,
+  "totalPaise" bigint not null, "paymentRef" text, courier text, "trackingNumber" text, "cancelReason" text,
+  "createdAt" text not null
+);
+create index orders_user on orders ("userId", id);
+create index orders_status on orders (status, id);
+create index orders_slot on orders ("slotId");
+create table order_lines (
+  "orderId" text not null references orders (id), "sareeId" text not null references sarees (id),
+  position bigint not null, sku text not null, name text not null, "pricePaise" bigint not null,
+  qty bigint not null, "returnedQty" bigint not null default 0, primary key ("orderId", "sareeId")
+);
+
+create table bookings (
+  id text primary key, number bigint not null unique, status text not null,
+  "userId" text not null references users (id), "addressSnapshot" text not null,
+  "slotId" text not null references slots (id), "startsAt" text not null,
+  "rescheduleCount" bigint not null default 0, "remindAt" text, note text, occasion text, "budgetPaise" bigint,
+  "stylistId" text references users (id), "stylistLat" double precision, "stylistLng" double precision,
+  "positionAt" text, "depositPaise" bigint not null, "balancePaise" bigint not null default 0,
+  "balancePaidPaise" bigint not null default 0, "writtenOffPaise" bigint not null default 0, "cancelReason" text,
+  "createdAt" text not null
+);
+create index bookings_user on bookings ("userId", id);
+create index bookings_status on bookings (status, "startsAt");
+create index bookings_slot on bookings ("slotId");
+create index bookings_stylist on bookings ("stylistId", "startsAt");
+create index bookings_reminder on bookings ("remindAt") where "remindAt" is not null;
+create table booking_wishes (
+  "bookingId" text not null references bookings (id), "sareeId" text not null references sarees (id),
+  position bigint not null, primary key ("bookingId", "sareeId")
+);
+create index booking_wishes_saree on booking_wishes ("sareeId");
+create table booking_pieces (
+  "bookingId" text not null references bookings (id), "sareeId" text not null references sarees (id),
+  sku text not null, name text not null, "pricePaise" bigint not null, kept bigint not null default 0,
+  returned bigint not null default 0, primary key ("bookingId", "sareeId")
+);
+create index booking_pieces_saree on booking_pieces ("sareeId");
+
+create table history (
+  "ownerId" text not null, seq bigint not null, event text not null, status text not null,
+  "actorId" text references users (id), note text, at text not null, primary key ("ownerId", seq)
+);
+
+create table payments (
+  id text primary key, "ownerType" text not null, "ownerId" text not null,
+  "amountPaise" bigint not null check ("amountPaise" > 0), method text not null, "providerRef" text not null,
+  checkout text, state text not null, applied bigint not null default 0, "refundingPaise" bigint not null default 0,
+  "mismatchPaise" bigint, "checkAt" text, "actorId" text references users (id), "createdAt" text not null,
+  check ("refundingPaise" between 0 and "amountPaise")
+);
+create index payments_owner on payments ("ownerId");
+create index payments_check on payments ("checkAt") where "checkAt" is not null;
+create table refunds (
+  id text primary key, "paymentId" text not null references payments (id), "ownerId" text not null,
+  "amountPaise" bigint not null check ("amountPaise" > 0), reason text not null, state text not null,
+  "byHand" bigint not null, "attemptId" text not null, "settledBy" text references users (id), note text,
+  "createdAt" text not null
+);
+create index refunds_owner on refunds ("ownerId");
+create index refunds_state on refunds (state);
+
+create table notifications (
+  id text primary key, "userId" text not null references users (id), kind text not null, title text not null,
+  body text not null, "targetId" text, path text not null, read bigint not null default 0, at text not null
+);
+create index notifications_user on notifications ("userId", id);
+create table offers (
+  id text primary key, title text not null, body text not null, "sareeId" text, "categoryId" text,
+  "sentCount" bigint not null default 0, "sentThrough" text not null default '', "createdAt" text not null
+);
+
+create table outbox (
+  id text primary key, kind text not null, payload text not null, priority bigint not null, "runAt" text not null,
+  attempts bigint not null default 0, "lastError" text
+);
+create index outbox_due on outbox (priority, "runAt");
+create table idempotency_keys (
+  "userId" text not null, key text not null, fingerprint text not null, reply text, "createdAt" text not null,
+  primary key ("userId", key)
+);
+create index idempotency_keys_age on idempotency_keys ("createdAt")
+`;
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  for (const statement of schema.split(';')) await sql.raw(statement).execute(db);
+}

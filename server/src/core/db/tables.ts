@@ -1,0 +1,243 @@
+import type { BookingStatus } from '@home-saree/domain/rules/booking-status';
+import type { Instant } from '@home-saree/domain/rules/india-time';
+import type { OrderStatus } from '@home-saree/domain/rules/order-status';
+import type {
+  OwnerType,
+  PaymentMethod,
+  PaymentState,
+  RefundReason,
+  RefundState,
+} from '@home-saree/domain/rules/payments';
+import type { Role } from '@home-saree/domain/rules/roles';
+import type { Fabric, Occasion, StockPlace } from '@home-saree/domain/rules/sarees';
+import type { SlotKind } from '@home-saree/domain/rules/slots';
+import type { CancelReason } from '@home-saree/domain/rules/transitions';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+/** SQLite has no booleans. */
+export type Bit = 0 | 1;
+export const bit = (value: boolean): Bit => (value ? 1 : 0);
+
+type Json = string;
+
+interface RecordColumns {
+  id: string;
+  number: number;
+  cancelReason: CancelReason | null;
+  createdAt: Instant;
+}
+
+/** What a sale keeps of a saree, whatever is edited later. */
+interface SoldAs {
+  sareeId: string;
+  sku: string;
+  name: string;
+  pricePaise: number;
+}
+
+export interface Tables {
+  settings: { key: string; value: Json };
+  counters: { name: string; value: number };
+  users: {
+    id: string;
+    phone: string;
+    name: string;
+    role: Role;
+    offersOptIn: Generated<Bit>;
+    pushToken: string | null;
+    /** Pushes stop when the session that gave the token ends. */
+    pushSessionId: string | null;
+    createdAt: Instant;
+  };
+  sessions: { id: string; userId: string; expiresAt: Instant };
+  sign_in_codes: {
+    phone: string;
+    codeHash: string | null;
+    sentAt: Instant | null;
+    guesses: Generated<number>;
+  };
+  sign_in_events: { kind: 'send' | 'miss'; phone: string; ip: string; at: Instant };
+  service_areas: { pin: string; delivers: Bit; visits: Bit; lat: number | null; lng: number | null };
+  addresses: {
+    id: string;
+    userId: string;
+    label: string;
+    recipient: string;
+    phone: string;
+    line1: string;
+    line2: string | null;
+    city: string;
+    state: string;
+    pin: string;
+    lat: number | null;
+    lng: number | null;
+    isDefault: Bit;
+  };
+  categories: { id: string; name: string; nameKey: string; sort: number };
+  sarees: {
+    id: string;
+    sku: string;
+    /** The tag code in lower case: "kj-01" and "KJ-01" are one tag. */
+    skuKey: string;
+    name: string;
+    categoryId: string;
+    fabric: Fabric;
+    weave: string;
+    colour: string;
+    lengthM: number;
+    blouseIncluded: Bit;
+    description: string;
+    pricePaise: number;
+    stock: Generated<number>;
+    // Both exist so that every sort, with sold-out pieces last, runs one way along one index.
+    inStock: GeneratedAlways<Bit>;
+    soldOut: GeneratedAlways<Bit>;
+    active: Bit;
+    createdAt: Instant;
+  };
+  saree_occasions: { sareeId: string; occasion: Occasion };
+  saree_photos: { id: string; sareeId: string; position: number; placeholder: string };
+  stock_moves: {
+    id: string;
+    sareeId: string;
+    qty: number;
+    fromPlace: StockPlace;
+    toPlace: StockPlace;
+    reason: string;
+    ownerId: string | null;
+    actorId: string | null;
+    at: Instant;
+  };
+  slots: {
+    id: string;
+    kind: SlotKind;
+    date: string;
+    start: string;
+    end: string;
+    startsAt: Instant;
+    capacity: number;
+    booked: Generated<number>;
+    closed: Generated<Bit>;
+  };
+  orders: RecordColumns & {
+    status: OrderStatus;
+    channel: 'app' | 'phone' | 'counter';
+    userId: string | null;
+    addressSnapshot: Json | null;
+    slotId: string | null;
+    /** The slot's start, or the time of a counter sale. */
+    startsAt: Instant;
+    subtotalPaise: number;
+    deliveryPaise: number;
+    totalPaise: number;
+    paymentRef: string | null;
+    courier: string | null;
+    trackingNumber: string | null;
+  };
+  order_lines: SoldAs & { orderId: string; position: number; qty: number; returnedQty: Generated<number> };
+  bookings: RecordColumns & {
+    status: BookingStatus;
+    userId: string;
+    addressSnapshot: Json;
+    slotId: string;
+    startsAt: Instant;
+    rescheduleCount: Generated<number>;
+    /** Null once she has been reminded of the cut-off, or needs no reminder. */
+    remindAt: Instant | null;
+    note: string | null;
+    occasion: Occasion | null;
+    budgetPaise: number | null;
+    stylistId: string | null;
+    stylistLat: number | null;
+    stylistLng: number | null;
+    positionAt: Instant | null;
+    depositPaise: number;
+    balancePaise: Generated<number>;
+    balancePaidPaise: Generated<number>;
+    writtenOffPaise: Generated<number>;
+  };
+  booking_wishes: { bookingId: string; sareeId: string; position: number };
+  booking_pieces: SoldAs & { bookingId: string; kept: Generated<Bit>; returned: Generated<Bit> };
+  history: {
+    ownerId: string;
+    seq: number;
+    event: string;
+    status: string;
+    actorId: string | null;
+    note: string | null;
+    at: Instant;
+  };
+  payments: {
+    id: string;
+    ownerType: OwnerType;
+    ownerId: string;
+    amountPaise: number;
+    method: PaymentMethod;
+    providerRef: string;
+    checkout: Json | null;
+    state: PaymentState;
+    applied: Generated<Bit>;
+    /** The sum of its refunds, in whatever state. */
+    refundingPaise: Generated<number>;
+    /** What the provider said it took, if that was not the amount. */
+    mismatchPaise: number | null;
+    /** When to ask the provider for a result next. */
+    checkAt: Instant | null;
+    actorId: string | null;
+    createdAt: Instant;
+  };
+  refunds: {
+    id: string;
+    paymentId: string;
+    ownerId: string;
+    amountPaise: number;
+    reason: RefundReason;
+    state: RefundState;
+    byHand: Bit;
+    /** The provider's idempotency key. Retrying a failed refund needs a new one. */
+    attemptId: string;
+    settledBy: string | null;
+    note: string | null;
+    createdAt: Instant;
+  };
+  notifications: {
+    id: string;
+    userId: string;
+    kind: 'booking' | 'order' | 'offer';
+    title: string;
+    body: string;
+    targetId: string | null;
+    path: string;
+    read: Generated<Bit>;
+    at: Instant;
+  };
+  offers: {
+    id: string;
+    title: string;
+    body: string;
+    sareeId: string | null;
+    categoryId: string | null;
+    sentCount: Generated<number>;
+    /** The last shopper reached; they are taken in id order. */
+    sentThrough: Generated<string>;
+    createdAt: Instant;
+  };
+  outbox: {
+    id: string;
+    kind: string;
+    payload: Json;
+    priority: number;
+    runAt: Instant;
+    attempts: Generated<number>;
+    lastError: string | null;
+  };
+  idempotency_keys: {
+    userId: string;
+    key: string;
+    fingerprint: string;
+    reply: Json | null;
+    createdAt: Instant;
+  };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

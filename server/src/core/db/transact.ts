@@ -1,0 +1,46 @@
+import type { Topic } from '@home-saree/domain/contract';
+import type { Instant } from '@home-saree/domain/rules/india-time';
+import type { Transaction } from 'kysely';
+import type { Audience, Broadcast, LiveHub } from '../live/hub';
+import type { Clock } from '../ports';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+/**
+ * Inside a transaction, use only this handle and await nothing else.
+ * Rows are locked in one order: order or booking, payment, slots by id, sarees by id.
+ */
+export type Tx = Transaction<Tables> & {
+  now: Instant;
+  /** Null when the shop acts by itself. */
+  actorId: string | null;
+  /** Tells open apps what to refetch, once the transaction has committed. */
+  changed(topic: Topic, audience: Audience): void;
+  publish(broadcast: Broadcast): void;
+  hasJobs: boolean;
+};
+
+export type Transact = <Result>(work: (tx: Tx) => Promise<Result>, actorId?: string) => Promise<Result>;
+
+export function transactor(database: Database, clock: Clock, live: LiveHub, onJobs: () => void): Transact {
+  return async (work, actorId) => {
+    const broadcasts: Broadcast[] = [];
+    let hasJobs = false;
+    const result = await database.writes.transaction().execute(async (transaction) => {
+      const tx: Tx = Object.assign(transaction, {
+        now: clock.now(),
+        actorId: actorId ?? null,
+        changed: (topic: Topic, audience: Audience) =>
+          void broadcasts.push({ type: 'changed', topic, audience }),
+        publish: (broadcast: Broadcast) => void broadcasts.push(broadcast),
+        hasJobs: false,
+      });
+      const outcome = await work(tx);
+      hasJobs = tx.hasJobs;
+      return outcome;
+    });
+    live.publish(broadcasts);
+    if (hasJobs) onJobs();
+    return result;
+  };
+}

@@ -1,0 +1,55 @@
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import { limits } from '@home-saree/domain/rules/limits';
+import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import { randomBytes } from 'node:crypto';
+import type { Clock } from '../ports';
+import { Refusal } from '../refusal';
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('too_large', { limit: `${limits.jsonBytes / 1024} KB` });
+  if (error.statusCode === 415)
+    return new Refusal('unreadable', { problem: 'send JSON, as application/json.' });
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal('unreadable', { problem: error.message });
+  request.log.error(error);
+  return new Refusal('server_error', { requestId: request.id });
+}
+
+/** Fastify with the shop's limits, in which every reply has the shop's time and every error one shape. */
+export async function createServer(clock: Clock, logLevel: string) {
+  function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+    const refusal = asRefusal(error, request);
+    void reply.code(refusal.status).header('x-shop-time', clock.now()).send(refusal.body);
+  }
+
+  const app = Fastify({
+    logger: { level: logLevel, stream: process.stderr },
+    // URLs can hold a shopper's position.
+    disableRequestLogging: true,
+    genReqId: () => randomBytes(4).toString('hex'),
+    bodyLimit: limits.jsonBytes,
+    forceCloseConnections: 'idle',
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  app.addHook('onSend', (_request, reply, payload, next) => {
+    reply.header('x-shop-time', clock.now()).header('x-content-type-options', 'nosniff');
+    next(null, payload);
+  });
+
+  // Many clients label every POST as JSON, with a body or without.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, next) =>
+    body === '' ? next(null, undefined) : parseJson(request, body, next),
+  );
+
+  await app.register(multipart);
+  await app.register(rateLimit, { global: false });
+  return app;
+}

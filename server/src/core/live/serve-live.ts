@@ -1,0 +1,52 @@
+import websocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import type { WebSocket } from 'ws';
+import type { Authenticate } from '../http/handlers';
+import type { Shop } from '../shop';
+import { signedOutCode } from './hub';
+
+const maxInboundBytes = 4 * 1024;
+const helloWithinMs = 5_000;
+const pingEveryMs = 25_000;
+
+const Hello = v.pipe(v.string(), v.parseJson(), v.object({ token: v.string() }));
+
+function dropWhenSilent(socket: WebSocket, hasExpired: () => boolean): void {
+  let answered = true;
+  socket.on('pong', () => (answered = true));
+  const timer = setInterval(() => {
+    if (!answered) return socket.terminate();
+    if (hasExpired()) return socket.close(signedOutCode);
+    answered = false;
+    socket.ping();
+  }, pingEveryMs);
+  socket.once('close', () => clearInterval(timer));
+}
+
+/** The token comes in the first message, since a URL would put it in proxies' logs. */
+export async function serveLive(app: FastifyInstance, shop: Shop, authenticate: Authenticate): Promise<void> {
+  await app.register(websocket, { options: { maxPayload: maxInboundBytes } });
+
+  async function admit(socket: WebSocket, message: string) {
+    const hello = v.safeParse(Hello, message);
+    const caller = hello.success ? await authenticate(hello.output.token) : undefined;
+    if (!caller) return socket.close(signedOutCode);
+    if (socket.readyState !== socket.OPEN) return;
+    dropWhenSilent(socket, () => shop.clock.now() >= caller.expiresAt);
+    shop.live.join(socket, caller, shop.clock.now());
+  }
+
+  app.get('/live', { websocket: true }, (socket) => {
+    // Not the signed-out code: a slow network must not cost her the session.
+    const deadline = setTimeout(() => socket.close(1008, 'Send {token} first'), helloWithinMs);
+    socket.once('close', () => clearTimeout(deadline));
+    socket.once('message', (message) => {
+      clearTimeout(deadline);
+      admit(socket, String(message)).catch((error: unknown) => {
+        shop.log.error(error);
+        socket.close(1011);
+      });
+    });
+  });
+}

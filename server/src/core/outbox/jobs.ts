@@ -1,0 +1,26 @@
+import type { Tx } from '../db/transact';
+import { newId } from '../ids';
+
+export interface Jobs {
+  refund: { refundId: string };
+  push: { notificationIds: string[] };
+  offer: { offerId: string };
+  remove_photos: { photoIds: string[] };
+}
+
+/** Delivery is at least once, so each must be safe to repeat. `again` asks for a later retry, as a throw does. */
+export type JobRunners = { [Kind in keyof Jobs]: (payload: Jobs[Kind]) => Promise<'done' | 'again'> };
+
+/** The job commits with its cause and runs afterwards. Bulk jobs wait for all others. */
+export async function enqueue<Kind extends keyof Jobs>(
+  tx: Tx,
+  kind: Kind,
+  payload: Jobs[Kind],
+  { bulk = false } = {},
+): Promise<void> {
+  await tx
+    .insertInto('outbox')
+    .values({ id: newId(), kind, payload: JSON.stringify(payload), priority: bulk ? 1 : 0, runAt: tx.now })
+    .execute();
+  tx.hasJobs = true;
+}

@@ -1,0 +1,2 @@
+export { accountHandlers } from './handlers';
+export { ensureUser, lockUser, toUser } from './users';

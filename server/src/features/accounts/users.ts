@@ -1,0 +1,27 @@
+import type { User } from '@home-saree/domain/contract';
+import type { Role } from '@home-saree/domain/rules/roles';
+import type { Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import { newId } from '../../core/ids';
+
+export function toUser(row: Row<'users'>): User {
+  return { ...row, offersOptIn: row.offersOptIn === 1 };
+}
+
+/** The account with this phone. `name` and `role` apply only if it has to be made. */
+export async function ensureUser(
+  tx: Tx,
+  { phone, name = '', role = 'shopper' }: { phone: string; name?: string; role?: Role },
+): Promise<Row<'users'>> {
+  await tx
+    .insertInto('users')
+    .values({ id: newId(), phone, name, role, createdAt: tx.now })
+    .onConflict((conflict) => conflict.column('phone').doNothing())
+    .execute();
+  return tx.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirstOrThrow();
+}
+
+/** Makes one person's writes take turns, for rules that count her rows. */
+export function lockUser(tx: Tx, id: string): Promise<Row<'users'> | undefined> {
+  return tx.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+}

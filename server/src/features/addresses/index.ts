@@ -1,0 +1,2 @@
+export { addAddress, addressesOf, snapshotAddress } from './address-book';
+export { addressHandlers } from './handlers';

@@ -1,0 +1,3 @@
+export { forgetOldSignIns } from './codes';
+export { authHandlers } from './handlers';
+export { authenticator } from './sessions';

@@ -1,0 +1,85 @@
+import { bookingAllows } from '@home-saree/domain/rules/booking-status';
+import { reminderAt } from '@home-saree/domain/rules/cutoffs';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { whyNoPlace } from '@home-saree/domain/rules/slots';
+import type { Tx } from '../../core/db/transact';
+import { Refusal, refuseIf } from '../../core/refusal';
+import type { Bill } from '../payments';
+import { lockSlot, takePlace } from '../slots';
+import {
+  bookingChanged,
+  bookingSubject,
+  checkStep,
+  lockBooking,
+  stepBooking,
+  tellShopper,
+  tellStylist,
+} from './booking-steps';
+import { expireIfLate } from './cancel-booking';
+import { duePaiseOf, type BookingRow, type Viewer } from './read-bookings';
+
+function billOf(tx: Tx, booking: BookingRow): Omit<Bill, 'duePaise' | 'accept'> {
+  return {
+    number: booking.number,
+    userId: booking.userId,
+    subject: bookingSubject(booking),
+    changed: () => bookingChanged(tx, booking),
+    tell: (notice, values) => tellShopper(tx, booking, notice, values),
+  };
+}
+
+export async function lockDepositBill(tx: Tx, id: string, viewer?: Viewer): Promise<Bill> {
+  const booking = await lockBooking(tx, id, viewer);
+  const isUnpaid = bookingAllows(booking.status, 'pay_deposit');
+  return {
+    ...billOf(tx, booking),
+    async duePaise() {
+      if (!isUnpaid) throw new Refusal(booking.cancelReason === 'expired' ? 'expired' : 'nothing_due');
+      checkStep(tx, booking, 'pay_deposit');
+      refuseIf(whyNoPlace(await lockSlot(tx, booking.slotId)));
+      return booking.depositPaise;
+    },
+    async accept() {
+      if (!isUnpaid || (await expireIfLate(tx, booking))) return 'not_due';
+      if (!(await takePlace(tx, booking.slotId))) return 'slot_full';
+      await stepBooking(tx, booking, 'pay_deposit', { remindAt: reminderAt(booking.startsAt, tx.now) });
+      await tellShopper(tx, booking, 'visitConfirmed');
+      return undefined;
+    },
+  };
+}
+
+export async function lockBalanceBill(tx: Tx, id: string, viewer?: Viewer): Promise<Bill> {
+  const booking = await lockBooking(tx, id, viewer);
+  const duePaise = duePaiseOf(booking);
+  return {
+    ...billOf(tx, booking),
+    async duePaise() {
+      if (duePaise === 0) throw new Refusal('nothing_due');
+      return duePaise;
+    },
+    async accept({ amountPaise }) {
+      if (amountPaise > duePaise) return 'not_due';
+      const leftPaise = duePaise - amountPaise;
+      await stepBooking(tx, booking, 'pay_balance', {
+        status: leftPaise > 0 ? 'awaiting_balance' : 'completed',
+        balancePaidPaise: booking.balancePaidPaise + amountPaise,
+      });
+      if (leftPaise > 0) {
+        await tellShopper(tx, booking, 'balancePartPaid', {
+          amount: formatRupees(amountPaise),
+          due: formatRupees(leftPaise),
+        });
+      } else {
+        await tellShopper(tx, booking, 'visitCompleted');
+        await tellStylist(tx, booking, 'stylistPaid');
+      }
+      return undefined;
+    },
+  };
+}
+
+export async function writeOffBalance(tx: Tx, booking: BookingRow, reason: string): Promise<void> {
+  await stepBooking(tx, booking, 'write_off', { writtenOffPaise: duePaiseOf(booking) }, reason);
+  await tellShopper(tx, booking, 'visitCompleted');
+}

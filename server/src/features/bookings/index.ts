@@ -1,0 +1,19 @@
+export { actOnBooking } from './act-on-booking';
+export { assignStylist } from './assign-stylist';
+export { lockBalanceBill, lockDepositBill } from './booking-bills';
+export {
+  bookingCause,
+  bookingChanged,
+  checkStep,
+  lockBooking,
+  stepBooking,
+  tellShopper,
+  tellStylist,
+} from './booking-steps';
+export { cancelBooking } from './cancel-booking';
+export { createBooking } from './create-booking';
+export { bookingHandlers } from './handlers';
+export { oneOfEach, packSuitcase, piecesOf } from './pack-suitcase';
+export { toBookings, visibleBookings, type BookingRow } from './read-bookings';
+export { rescheduleBooking } from './reschedule-booking';
+export { sweepBookings } from './sweep-bookings';

@@ -1,0 +1,51 @@
+import type { Tx } from '../../core/db/transact';
+import { found, Refusal } from '../../core/refusal';
+import { lockSarees, moveStock } from '../stock';
+import { refreshWishers } from '../wishes';
+import { bookingCause, stepBooking, tellShopper } from './booking-steps';
+import type { BookingRow } from './read-bookings';
+
+export function piecesOf(tx: Tx, booking: BookingRow) {
+  return tx.selectFrom('booking_pieces').selectAll().where('bookingId', '=', booking.id).execute();
+}
+
+export const oneOfEach = (sareeIds: string[]) => sareeIds.map((sareeId) => ({ sareeId, qty: 1 }));
+
+/** Makes the suitcase hold exactly these. Pieces that stay keep the price at which they were packed. */
+async function fillSuitcase(tx: Tx, booking: BookingRow, sareeIds: string[]) {
+  const packedIds = (await piecesOf(tx, booking)).map((piece) => piece.sareeId);
+  const added = [...new Set(sareeIds)].filter((id) => !packedIds.includes(id));
+  const removed = packedIds.filter((id) => !sareeIds.includes(id));
+  const sarees = await lockSarees(tx, [...added, ...removed]);
+
+  for (const sareeId of added) {
+    const { sku, name, pricePaise, active } = found(sarees.find(({ id }) => id === sareeId));
+    if (!active) throw new Refusal('saree_unavailable', { name });
+    await tx
+      .insertInto('booking_pieces')
+      .values({ bookingId: booking.id, sareeId, sku, name, pricePaise })
+      .execute();
+  }
+  if (removed.length > 0) {
+    await tx
+      .deleteFrom('booking_pieces')
+      .where('bookingId', '=', booking.id)
+      .where('sareeId', 'in', removed)
+      .execute();
+  }
+  await moveStock(tx, oneOfEach(added), { from: 'rack', to: 'suitcase', ...bookingCause(booking) });
+  await moveStock(tx, oneOfEach(removed), { from: 'suitcase', to: 'rack', ...bookingCause(booking) });
+  await refreshWishers(tx, [...added, ...removed]);
+  return { wasEmpty: packedIds.length === 0 };
+}
+
+export async function packSuitcase(tx: Tx, booking: BookingRow, sareeIds: string[]): Promise<void> {
+  await stepBooking(tx, booking, 'pack');
+  const { wasEmpty } = await fillSuitcase(tx, booking, sareeIds);
+  // Packing goes piece by piece, and she should hear of it once.
+  if (wasEmpty && sareeIds.length > 0) await tellShopper(tx, booking, 'visitPacked');
+}
+
+export async function unpackSuitcase(tx: Tx, booking: BookingRow): Promise<void> {
+  await fillSuitcase(tx, booking, []);
+}

@@ -1,0 +1,117 @@
+import type { Category } from '@home-saree/domain/contract';
+import { nextNumber } from '../../core/db/counters';
+import type { Db } from '../../core/db/database';
+import { paged, type PageRequest } from '../../core/db/paged';
+import type { Tx } from '../../core/db/transact';
+import { newId } from '../../core/ids';
+import { found, Refusal } from '../../core/refusal';
+import { photosOf } from '../photos';
+
+function selectCategories(db: Db) {
+  return db
+    .selectFrom('categories')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('sarees')
+        .select('sarees.id')
+        .whereRef('sarees.categoryId', '=', 'categories.id')
+        .where('active', '=', 1)
+        .where((saree) =>
+          saree.exists(saree.selectFrom('saree_photos').select('id').whereRef('sareeId', '=', 'sarees.id')),
+        )
+        .orderBy('inStock', 'desc')
+        .orderBy('sarees.id', 'desc')
+        .limit(1)
+        .as('coverSareeId'),
+    );
+}
+
+async function withCovers(db: Db, rows: (Omit<Category, 'photo'> & { coverSareeId: string | null })[]) {
+  const photos = await photosOf(
+    db,
+    rows.flatMap((row) => row.coverSareeId ?? []),
+  );
+  return rows.map((row): Category => ({ ...row, photo: photos(row.coverSareeId ?? '')[0] ?? null }));
+}
+
+export async function listCategories(db: Db, request: PageRequest) {
+  const page = await paged(
+    selectCategories(db),
+    { by: { sort: 'number', id: 'string' }, direction: 'asc' },
+    request,
+  );
+  return { ...page, items: await withCovers(db, page.items) };
+}
+
+async function categoryWhere(db: Db, column: 'id' | 'nameKey', value: string): Promise<Category | undefined> {
+  return (await withCovers(db, await selectCategories(db).where(column, '=', value).execute()))[0];
+}
+
+/** Holds the category against deletion while a saree is put in it. */
+export async function requireCategory(tx: Tx, id: string): Promise<void> {
+  const category = await tx
+    .selectFrom('categories')
+    .select('id')
+    .where('id', '=', id)
+    .forKeyShare()
+    .executeTakeFirst();
+  if (!category)
+    throw new Refusal('invalid', { field: 'categoryId', problem: 'must be the id of a category' });
+}
+
+/** A name that is already there gives that category, not a twin. */
+export async function ensureCategory(
+  tx: Tx,
+  { name, sort }: { name: string; sort?: number },
+): Promise<Category> {
+  const last = await nextNumber(tx, 'category');
+  const nameKey = name.toLowerCase();
+  const existing = await categoryWhere(tx, 'nameKey', nameKey);
+  if (existing) return existing;
+  const highest = await tx
+    .selectFrom('categories')
+    .select('sort')
+    .orderBy('sort', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const category = { id: newId(), name, sort: sort ?? Math.max(last, (highest?.sort ?? 0) + 1) };
+  await tx
+    .insertInto('categories')
+    .values({ ...category, nameKey })
+    .execute();
+  tx.changed('categories', 'everyone');
+  return { ...category, photo: null };
+}
+
+export async function editCategory(
+  tx: Tx,
+  id: string,
+  changes: { name?: string; sort?: number },
+): Promise<Category> {
+  await nextNumber(tx, 'category');
+  const category = { ...found(await categoryWhere(tx, 'id', id)), ...changes };
+  const nameKey = category.name.toLowerCase();
+  const twin = await categoryWhere(tx, 'nameKey', nameKey);
+  if (twin && twin.id !== id) throw new Refusal('category_exists', { name: twin.name });
+  await tx
+    .updateTable('categories')
+    .set({ ...changes, nameKey })
+    .where('id', '=', id)
+    .execute();
+  tx.changed('categories', 'everyone');
+  return category;
+}
+
+export async function removeCategory(tx: Tx, id: string): Promise<void> {
+  found(await tx.selectFrom('categories').select('id').where('id', '=', id).forUpdate().executeTakeFirst());
+  const member = await tx
+    .selectFrom('sarees')
+    .select('id')
+    .where('categoryId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  if (member) throw new Refusal('category_in_use');
+  await tx.deleteFrom('categories').where('id', '=', id).execute();
+  tx.changed('categories', 'everyone');
+}

@@ -1,0 +1,88 @@
+import type { NewSaree, Parsed } from '@home-saree/domain/contract';
+import type { Occasion } from '@home-saree/domain/rules/sarees';
+import { nextNumber } from '../../core/db/counters';
+import { bit } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import { newId } from '../../core/ids';
+import { found, Refusal } from '../../core/refusal';
+import { arrangePhotos } from '../photos';
+import { lockSarees, moveStock } from '../stock';
+import { requireCategory } from './categories';
+
+const skuKeyOf = (sku: string) => sku.toLowerCase();
+const optionalBit = (value: boolean | undefined) => (value === undefined ? undefined : bit(value));
+
+/** The given tag code if no other saree has it, or else the shop's next free one. */
+async function claimTag(tx: Tx, sareeId: string, wanted: string | undefined) {
+  for (;;) {
+    // Taken for a given code too, so that two editors cannot claim it at once.
+    const serial = await nextNumber(tx, 'tag');
+    const sku = wanted ?? `S${String(serial).padStart(4, '0')}`;
+    const skuKey = skuKeyOf(sku);
+    const holder = await tx
+      .selectFrom('sarees')
+      .select(['id', 'name'])
+      .where('skuKey', '=', skuKey)
+      .executeTakeFirst();
+    if (!holder || holder.id === sareeId) return { sku, skuKey };
+    if (wanted) throw new Refusal('sku_taken', { sku, name: holder.name });
+  }
+}
+
+async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Promise<void> {
+  await tx.deleteFrom('saree_occasions').where('sareeId', '=', sareeId).execute();
+  const rows = [...new Set(occasions)].map((occasion) => ({ sareeId, occasion }));
+  if (rows.length > 0) await tx.insertInto('saree_occasions').values(rows).execute();
+}
+
+export async function addSaree(tx: Tx, { occasions, stock, ...fields }: NewSaree): Promise<string> {
+  const id = newId();
+  await requireCategory(tx, fields.categoryId);
+  await tx
+    .insertInto('sarees')
+    .values({
+      ...fields,
+      ...(await claimTag(tx, id, fields.sku)),
+      id,
+      weave: fields.weave ?? '',
+      description: fields.description ?? '',
+      blouseIncluded: bit(fields.blouseIncluded ?? false),
+      active: bit(fields.active ?? true),
+      createdAt: tx.now,
+    })
+    .execute();
+  await setOccasions(tx, id, occasions);
+  if (stock > 0) {
+    await moveStock(tx, [{ sareeId: id, qty: stock }], {
+      from: 'supplier',
+      to: 'rack',
+      reason: 'Opening stock',
+    });
+  }
+  tx.changed('sarees', 'everyone');
+  return id;
+}
+
+export async function editSaree(
+  tx: Tx,
+  id: string,
+  changes: Parsed<'PATCH /sarees/:id', 'body'>,
+): Promise<void> {
+  const { occasions, photoIds, ...fields } = changes;
+  const before = found((await lockSarees(tx, [id]))[0]);
+  if (fields.categoryId) await requireCategory(tx, fields.categoryId);
+  await tx
+    .updateTable('sarees')
+    .set({
+      ...fields,
+      ...(fields.sku && fields.sku !== before.sku && (await claimTag(tx, id, fields.sku))),
+      blouseIncluded: optionalBit(fields.blouseIncluded),
+      active: optionalBit(fields.active) ?? before.active,
+    })
+    .where('id', '=', id)
+    .execute();
+  if (occasions) await setOccasions(tx, id, occasions);
+  if (photoIds) await arrangePhotos(tx, id, photoIds);
+  tx.changed('sarees', 'everyone');
+  tx.changed('categories', 'everyone');
+}

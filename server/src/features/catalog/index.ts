@@ -1,0 +1,3 @@
+export { ensureCategory } from './categories';
+export { addSaree } from './edit-sarees';
+export { catalogHandlers } from './handlers';

@@ -1,0 +1,53 @@
+import type { ListedSaree, Saree } from '@home-saree/domain/contract';
+import { occasions, photoPath } from '@home-saree/domain/rules/sarees';
+import type { Db } from '../../core/db/database';
+import type { Row } from '../../core/db/tables';
+import { groupBy } from '../../core/group-by';
+import { found } from '../../core/refusal';
+import { photosOf } from '../photos';
+
+const listedColumns = [
+  'id',
+  'sku',
+  'name',
+  'categoryId',
+  'fabric',
+  'weave',
+  'colour',
+  'lengthM',
+  'blouseIncluded',
+  'pricePaise',
+  'stock',
+  'inStock',
+  'soldOut',
+  'active',
+  'createdAt',
+] as const;
+
+export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns);
+
+export async function toListed(
+  db: Db,
+  rows: Pick<Row<'sarees'>, (typeof listedColumns)[number]>[],
+): Promise<ListedSaree[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const photos = await photosOf(db, ids);
+  const tags = groupBy(
+    await db.selectFrom('saree_occasions').selectAll().where('sareeId', 'in', ids).execute(),
+    (tag) => tag.sareeId,
+  );
+  return rows.map((row) => ({
+    ...row,
+    active: row.active === 1,
+    blouseIncluded: row.blouseIncluded === 1,
+    occasions: occasions.filter((occasion) => tags(row.id).some((tag) => tag.occasion === occasion)),
+    photos: photos(row.id),
+    images: photos(row.id).map((photo) => photoPath(photo.id, 'page')),
+  }));
+}
+
+export async function sareeById(db: Db, id: string): Promise<Saree> {
+  const row = found(await selectListed(db).select('description').where('id', '=', id).executeTakeFirst());
+  return { ...found((await toListed(db, [row]))[0]), description: row.description };
+}

@@ -1,0 +1,63 @@
+import { formatRupees } from '@home-saree/domain/rules/money';
+import type { RefundReason } from '@home-saree/domain/rules/payments';
+import { homePaths } from '@home-saree/domain/rules/screen-paths';
+import { bit, type Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import type { PaymentResult } from '../../core/ports';
+import { notify, type Notice } from '../notifications';
+import { oweRefund, type Bill } from '../payments';
+
+const refundNotices: Partial<Record<RefundReason, Notice>> = {
+  out_of_stock: 'orderSoldOut',
+  slot_full: 'slotFilled',
+};
+
+async function reportMismatch(
+  tx: Tx,
+  bill: Bill,
+  payment: Row<'payments'>,
+  mismatchPaise: number,
+): Promise<void> {
+  if (payment.mismatchPaise === mismatchPaise) return;
+  await tx.updateTable('payments').set({ mismatchPaise }).where('id', '=', payment.id).execute();
+  const operators = await tx.selectFrom('users').select('id').where('role', '=', 'operator').execute();
+  await notify(
+    tx,
+    operators.map(({ id }) => id),
+    { ...bill.subject, path: homePaths.operator },
+    'amountMismatch',
+    {
+      number: bill.number,
+      reported: formatRupees(mismatchPaise),
+      amount: formatRupees(payment.amountPaise),
+    },
+  );
+}
+
+/** Results come late, twice and out of order. A success overrides a refusal, and nothing overrides a success. */
+export async function applyResult(
+  tx: Tx,
+  bill: Bill,
+  payment: Row<'payments'>,
+  result: PaymentResult,
+): Promise<void> {
+  if (payment.state === 'authorised' || payment.state === 'refunded') return;
+  const update = tx.updateTable('payments').where('id', '=', payment.id);
+
+  if (result.outcome === 'failure') {
+    if (payment.state === 'refused') return;
+    await update.set({ state: 'refused' }).execute();
+    return bill.changed();
+  }
+  if (result.amountPaise !== payment.amountPaise)
+    return reportMismatch(tx, bill, payment, result.amountPaise);
+
+  const refundReason = await bill.accept(payment);
+  await update.set({ state: 'authorised', applied: bit(!refundReason), checkAt: null }).execute();
+  bill.changed();
+  if (!refundReason) return;
+  await oweRefund(tx, payment, payment.amountPaise, refundReason);
+  await bill.tell(refundNotices[refundReason] ?? 'paymentNotDue', {
+    amount: formatRupees(payment.amountPaise),
+  });
+}

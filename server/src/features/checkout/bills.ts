@@ -1,0 +1,37 @@
+import type { OwnerType } from '@home-saree/domain/rules/payments';
+import type { Db } from '../../core/db/database';
+import type { Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import type { Caller } from '../../core/http/handlers';
+import { found } from '../../core/refusal';
+import { lockBalanceBill, lockDepositBill, visibleBookings } from '../bookings';
+import { lockOrderBill, visibleOrders } from '../orders';
+import { paymentById, type Bill } from '../payments';
+
+interface Owner {
+  ownerType: OwnerType;
+  ownerId: string;
+}
+
+const lockers = { order: lockOrderBill, booking_deposit: lockDepositBill, booking_balance: lockBalanceBill };
+
+/** A record's payments and refunds change only under this lock, so they need none of their own. */
+export function lockBill(tx: Tx, { ownerType, ownerId }: Owner, caller?: Caller): Promise<Bill> {
+  return lockers[ownerType](tx, ownerId, caller);
+}
+
+export async function lockPayment(tx: Tx, id: string, caller?: Caller) {
+  const bill = await lockBill(tx, await paymentById(tx, id), caller);
+  // Read again, since it may have changed while the lock was awaited.
+  return { bill, payment: await paymentById(tx, id) };
+}
+
+export async function visiblePayment(db: Db, id: string, caller: Caller): Promise<Row<'payments'>> {
+  const payment = await paymentById(db, id);
+  const owner =
+    payment.ownerType === 'order'
+      ? visibleOrders(db, caller).where('id', '=', payment.ownerId)
+      : visibleBookings(db, caller).where('id', '=', payment.ownerId);
+  found(await owner.executeTakeFirst());
+  return payment;
+}

@@ -1,0 +1,106 @@
+import type { NewPayment } from '@home-saree/domain/contract';
+import { after } from '@home-saree/domain/rules/india-time';
+import { limits } from '@home-saree/domain/rules/limits';
+import { cashBarPaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
+import { isOnline } from '@home-saree/domain/rules/payments';
+import type { Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import type { Caller } from '../../core/http/handlers';
+import { newId } from '../../core/ids';
+import { Refusal } from '../../core/refusal';
+import type { Shop } from '../../core/shop';
+import type { Bill } from '../payments';
+import { applyResult } from './apply-result';
+import { lockBill, lockPayment } from './bills';
+
+const firstCheckSeconds = 15;
+const methodsOf = { shopper: ['upi', 'card'], stylist: ['cash'], operator: ['cash', 'external'] };
+
+async function amountToAsk(bill: Bill, { ownerType, amountPaise }: NewPayment): Promise<number> {
+  const duePaise = await bill.duePaise();
+  if (amountPaise === undefined || amountPaise === duePaise) return duePaise;
+  const due = formatRupees(duePaise);
+  if (ownerType !== 'booking_balance') throw new Refusal('pay_in_full', { due });
+  if (amountPaise > duePaise) throw new Refusal('more_than_due', { due });
+  return amountPaise;
+}
+
+async function checkLimits(
+  tx: Tx,
+  { ownerType, ownerId, method }: NewPayment,
+  amountPaise: number,
+): Promise<void> {
+  const earlier = await tx.selectFrom('payments').selectAll().where('ownerId', '=', ownerId).execute();
+  const attempts = earlier.filter((payment) => payment.ownerType === ownerType && isOnline(payment.method));
+  if (isOnline(method) && attempts.length >= limits.paymentAttempts) throw new Refusal('attempt_limit');
+  const cashPaise = sumOf(earlier, (payment) => (payment.method === 'cash' ? payment.amountPaise : 0));
+  if (method === 'cash' && cashPaise + amountPaise >= cashBarPaise) throw new Refusal('cash_limit');
+}
+
+async function insertPayment(tx: Tx, bill: Bill, asked: NewPayment): Promise<Row<'payments'>> {
+  const { ownerType, ownerId, method, reference } = asked;
+  if (method === 'external' && !reference) throw new Refusal('reference_needed');
+  const amountPaise = await amountToAsk(bill, asked);
+  await checkLimits(tx, asked, amountPaise);
+  bill.changed();
+  return tx
+    .insertInto('payments')
+    .values({
+      id: newId(),
+      ownerType,
+      ownerId,
+      amountPaise,
+      method,
+      providerRef: reference ?? '',
+      state: 'pending',
+      checkAt: after(tx.now, firstCheckSeconds, 'second'),
+      actorId: tx.actorId,
+      createdAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Money that is already in hand: it is recorded and applied in one step. */
+export async function takePayment(tx: Tx, asked: NewPayment, caller?: Caller): Promise<string> {
+  const bill = await lockBill(tx, asked, caller);
+  const payment = await insertPayment(tx, bill, asked);
+  await applyResult(tx, bill, payment, { outcome: 'success', amountPaise: payment.amountPaise });
+  return payment.id;
+}
+
+/** Each attempt is a payment of its own. Gives its id. */
+export async function openPayment(tx: Tx, asked: NewPayment, caller: Caller): Promise<string> {
+  if (!methodsOf[caller.role].includes(asked.method)) throw new Refusal('forbidden');
+  if (isOnline(asked.method)) {
+    return (await insertPayment(tx, await lockBill(tx, asked, caller), { ...asked, reference: undefined }))
+      .id;
+  }
+  if (caller.role === 'stylist' && asked.ownerType !== 'booking_balance')
+    throw new Refusal('cash_only_for_balance');
+  return takePayment(tx, asked, caller);
+}
+
+/** The call to the provider, which follows the commit. It is safe to repeat after a lost reply. */
+export async function startAtProvider(shop: Shop, payment: Row<'payments'>): Promise<Row<'payments'>> {
+  const { id, method, amountPaise } = payment;
+  if (payment.state !== 'pending' || payment.checkout || !isOnline(method)) return payment;
+  const { providerRef, ...checkout } = await shop.payments
+    .start({ paymentId: id, reference: payment.ownerId, amountPaise, method })
+    .catch(async (error: unknown) => {
+      shop.log.error(error);
+      await shop.transact(async (tx) => {
+        const locked = await lockPayment(tx, id);
+        await applyResult(tx, locked.bill, locked.payment, { outcome: 'failure' });
+      });
+      throw new Refusal('provider_unavailable');
+    });
+  return shop.transact((tx) =>
+    tx
+      .updateTable('payments')
+      .set({ providerRef, checkout: JSON.stringify(checkout) })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+}

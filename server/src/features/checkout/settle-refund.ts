@@ -1,0 +1,71 @@
+import { formatRupees, sumOf } from '@home-saree/domain/rules/money';
+import type { Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import { newId } from '../../core/ids';
+import { enqueue, type JobRunners } from '../../core/outbox/jobs';
+import { Refusal } from '../../core/refusal';
+import type { Shop } from '../../core/shop';
+import { refundById } from '../payments';
+import { lockPayment } from './bills';
+
+async function lockRefund(tx: Tx, id: string) {
+  const locked = await lockPayment(tx, (await refundById(tx, id)).paymentId);
+  locked.bill.changed();
+  return { ...locked, refund: await refundById(tx, id) };
+}
+
+function updateRefund(tx: Tx, id: string, changes: Partial<Row<'refunds'>>) {
+  return tx.updateTable('refunds').set(changes).where('id', '=', id).execute();
+}
+
+async function markPaid(
+  tx: Tx,
+  { bill, payment, refund }: Awaited<ReturnType<typeof lockRefund>>,
+  byHandNote?: string,
+) {
+  const byHand =
+    byHandNote === undefined ? {} : ({ byHand: 1, note: byHandNote, settledBy: tx.actorId } as const);
+  await updateRefund(tx, refund.id, { state: 'succeeded', ...byHand });
+
+  const refunds = await tx.selectFrom('refunds').selectAll().where('ownerId', '=', refund.ownerId).execute();
+  const paidBack = refunds.filter((each) => each.paymentId === payment.id && each.state === 'succeeded');
+  if (sumOf(paidBack, (each) => each.amountPaise) === payment.amountPaise) {
+    await tx.updateTable('payments').set({ state: 'refunded' }).where('id', '=', payment.id).execute();
+  }
+  if (refunds.every((each) => each.state === 'succeeded')) await bill.refundsSettled?.();
+  await bill.tell(byHandNote === undefined ? 'refunded' : 'refundedByHand', {
+    amount: formatRupees(refund.amountPaise),
+  });
+}
+
+export function refundJob(shop: Shop): JobRunners['refund'] {
+  return async ({ refundId }) => {
+    const { state, byHand, paymentId, attemptId, amountPaise } = await refundById(shop.db, refundId);
+    if (state !== 'pending' || byHand) return 'done';
+    const outcome = await shop.payments.refund(paymentId, { refundId: attemptId, amountPaise });
+    if (outcome === 'pending') return 'again';
+
+    await shop.transact(async (tx) => {
+      const locked = await lockRefund(tx, refundId);
+      if (locked.refund.state !== 'pending' || locked.refund.attemptId !== attemptId) return;
+      if (outcome === 'succeeded') await markPaid(tx, locked);
+      else await updateRefund(tx, refundId, { state: 'failed' });
+    });
+    return 'done';
+  };
+}
+
+export async function retryRefund(tx: Tx, refundId: string): Promise<void> {
+  const { refund } = await lockRefund(tx, refundId);
+  if (refund.state !== 'failed') throw new Refusal('wrong_status');
+  await updateRefund(tx, refundId, { state: 'pending', attemptId: newId() });
+  await enqueue(tx, 'refund', { refundId });
+}
+
+export async function payRefundByHand(tx: Tx, refundId: string, note: string): Promise<void> {
+  const locked = await lockRefund(tx, refundId);
+  const { state, byHand } = locked.refund;
+  // One that the provider is still working on would be paid twice.
+  if (state === 'succeeded' || (state === 'pending' && !byHand)) throw new Refusal('wrong_status');
+  await markPaid(tx, locked, note);
+}

@@ -1,0 +1,42 @@
+import type { RefusalValues } from '@home-saree/domain/contract';
+import { t, type notices } from '@home-saree/domain/text';
+import type { Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
+import { newId } from '../../core/ids';
+import { enqueue } from '../../core/outbox/jobs';
+
+export type Notice = keyof typeof notices;
+export type NoticeValues = RefusalValues;
+export type Subject = Pick<Row<'notifications'>, 'kind' | 'targetId' | 'path'>;
+
+/** The rows commit with their event; the pushes follow through the outbox. */
+export async function sendNotifications(
+  tx: Tx,
+  userIds: string[],
+  message: Subject & { title: string; body: string },
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const rows = userIds.map((userId) => ({ ...message, id: newId(), userId, at: tx.now }));
+  await tx.insertInto('notifications').values(rows).execute();
+  await enqueue(
+    tx,
+    'push',
+    { notificationIds: rows.map((row) => row.id) },
+    { bulk: message.kind === 'offer' },
+  );
+  tx.changed('notifications', { userIds });
+}
+
+export function notify(
+  tx: Tx,
+  userIds: (string | null)[],
+  subject: Subject,
+  notice: Notice,
+  values: NoticeValues,
+) {
+  return sendNotifications(
+    tx,
+    userIds.filter((userId) => userId !== null),
+    { ...subject, title: t(`notices.${notice}.title`, values), body: t(`notices.${notice}.body`, values) },
+  );
+}

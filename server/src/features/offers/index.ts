@@ -1,0 +1,2 @@
+export { offerHandlers } from './handlers';
+export { offerJob } from './send-offer';

@@ -1,0 +1,5 @@
+export { expireOrders } from './cancel-order';
+export { orderHandlers } from './handlers';
+export { lockOrderBill } from './order-bill';
+export { placeOrder } from './place-order';
+export { visibleOrders } from './read-orders';

@@ -1,0 +1,75 @@
+import type { AddressSnapshot, Order, Parsed } from '@home-saree/domain/contract';
+import { activeOrderStatuses, type OrderStatus } from '@home-saree/domain/rules/order-status';
+import { placesLeft } from '@home-saree/domain/rules/slots';
+import type { Db } from '../../core/db/database';
+import { paged } from '../../core/db/paged';
+import type { Row } from '../../core/db/tables';
+import { groupBy } from '../../core/group-by';
+import type { Caller } from '../../core/http/handlers';
+import { found } from '../../core/refusal';
+import { moneyOf } from '../payments';
+import { photosOf } from '../photos';
+import { historyOf, peopleById, recordOrdering, slotsById } from '../records';
+
+export type Viewer = Pick<Caller, 'id' | 'role'>;
+
+/** With no viewer, the shop itself is looking. */
+export function visibleOrders(db: Db, viewer?: Viewer) {
+  const orders = db.selectFrom('orders').selectAll();
+  return !viewer || viewer.role === 'operator' ? orders : orders.where('userId', '=', viewer.id);
+}
+
+export async function toOrders(db: Db, rows: Row<'orders'>[], viewer: Viewer): Promise<Order[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const lines = await db
+    .selectFrom('order_lines')
+    .selectAll()
+    .where('orderId', 'in', ids)
+    .orderBy('position')
+    .execute();
+  const linesOf = groupBy(lines, (line) => line.orderId);
+  const photos = await photosOf(
+    db,
+    lines.map((line) => line.sareeId),
+  );
+  const slots = await slotsById(
+    db,
+    rows.map((row) => row.slotId),
+  );
+  const people = await peopleById(
+    db,
+    rows.map((row) => row.userId),
+  );
+  const history = await historyOf<OrderStatus>(db, ids, viewer.role);
+  const money = await moneyOf(db, ids);
+
+  return rows.map((row) => {
+    const slot = slots.get(row.slotId) ?? null;
+    return {
+      ...row,
+      ...history(row.id),
+      ...money(row.id),
+      slot,
+      needsNewSlot: row.status === 'awaiting_payment' && slot !== null && placesLeft(slot) === 0,
+      shopper: people.get(row.userId) ?? null,
+      addressSnapshot: row.addressSnapshot ? (JSON.parse(row.addressSnapshot) as AddressSnapshot) : null,
+      lines: linesOf(row.id).map((line) => ({ ...line, photo: photos(line.sareeId)[0] ?? null })),
+    };
+  });
+}
+
+export async function orderById(db: Db, id: string, viewer: Viewer): Promise<Order> {
+  return found(
+    (await toOrders(db, await visibleOrders(db, viewer).where('id', '=', id).execute(), viewer))[0],
+  );
+}
+
+export async function listOrders(db: Db, query: Parsed<'GET /orders', 'query'>, viewer: Viewer) {
+  let orders = visibleOrders(db, viewer);
+  if (query.status) orders = orders.where('status', '=', query.status);
+  if (query.active !== undefined)
+    orders = orders.where('status', query.active ? 'in' : 'not in', activeOrderStatuses);
+  const page = await paged(orders, recordOrdering('orders', query.sort), query);
+  return { ...page, items: await toOrders(db, page.items, viewer) };
+}

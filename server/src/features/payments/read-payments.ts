@@ -1,0 +1,32 @@
+import type { Payment, Refund } from '@home-saree/domain/contract';
+import type { Db } from '../../core/db/database';
+import type { Row } from '../../core/db/tables';
+import { groupBy } from '../../core/group-by';
+import { found } from '../../core/refusal';
+
+export const toPayment = (row: Row<'payments'>): Payment => ({ ...row, applied: row.applied === 1 });
+export const toRefund = (row: Row<'refunds'>): Refund => ({ ...row, byHand: row.byHand === 1 });
+
+export async function paymentById(db: Db, id: string): Promise<Row<'payments'>> {
+  return found(await db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+export async function refundById(db: Db, id: string): Promise<Row<'refunds'>> {
+  return found(await db.selectFrom('refunds').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+/** A look-up of each record's payments and refunds, oldest first. */
+export async function moneyOf(db: Db, ownerIds: string[]) {
+  const payments = groupBy(
+    await db.selectFrom('payments').selectAll().where('ownerId', 'in', ownerIds).orderBy('id').execute(),
+    (row) => row.ownerId,
+  );
+  const refunds = groupBy(
+    await db.selectFrom('refunds').selectAll().where('ownerId', 'in', ownerIds).orderBy('id').execute(),
+    (row) => row.ownerId,
+  );
+  return (ownerId: string) => ({
+    payments: payments(ownerId).map(toPayment),
+    refunds: refunds(ownerId).map(toRefund),
+  });
+}

@@ -1,0 +1,71 @@
+import { limits } from '@home-saree/domain/rules/limits';
+import { photoWidths, type PhotoSize } from '@home-saree/domain/rules/sarees';
+import pLimit from 'p-limit';
+import type { Sharp } from 'sharp';
+import { Refusal } from '../../core/refusal';
+
+const decodes = pLimit(2);
+const acceptedFormats = ['jpeg', 'png', 'webp'];
+// Dense zari compresses badly, so the grid's quality steps down until a picture fits.
+const grid = { maxBytes: 30_000, qualities: [72, 60, 48, 36, 24] };
+
+const box = (size: PhotoSize) =>
+  ({
+    width: photoWidths[size],
+    height: Math.round((photoWidths[size] * 4) / 3),
+    withoutEnlargement: true,
+  }) as const;
+
+async function decode(bytes: Buffer): Promise<() => Sharp> {
+  // Loaded on the first upload, which keeps it out of every start.
+  const { default: sharp } = await import('sharp');
+  const unreadable = () => Promise.reject(new Refusal('photo_unreadable'));
+  if (bytes.length === 0) return unreadable();
+
+  const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(unreadable);
+  if (!acceptedFormats.includes(format)) return unreadable();
+  if (width * height > limits.photoPixels) {
+    throw new Refusal('too_large', { limit: `${limits.photoPixels / 1e6} megapixels` });
+  }
+
+  // Going through raw pixels leaves every piece of metadata behind, the place it was taken above all.
+  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize({ ...box('zoom'), width: box('zoom').height, fit: 'inside' })
+    .flatten({ background: '#ffffff' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(unreadable);
+  return () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+async function encodeGrid(picture: () => Sharp): Promise<Buffer> {
+  let encoded: Buffer = Buffer.alloc(0);
+  for (const quality of grid.qualities) {
+    encoded = await picture().resize(box('grid')).webp({ quality }).toBuffer();
+    if (encoded.length <= grid.maxBytes) break;
+  }
+  return encoded;
+}
+
+/** Upright WebP files in every size. The two small ones are cropped to 3:4; the others keep the whole picture. */
+export function encodePhoto(
+  bytes: Buffer,
+): Promise<{ files: Record<PhotoSize, Buffer>; placeholder: string }> {
+  return decodes(async () => {
+    const picture = await decode(bytes);
+    const [thumb, gridFile, page, zoom, average] = await Promise.all([
+      picture().resize(box('thumb')).webp({ quality: 70 }).toBuffer(),
+      encodeGrid(picture),
+      picture()
+        .resize({ ...box('page'), fit: 'outside' })
+        .webp({ quality: 76, effort: 2 })
+        .toBuffer(),
+      picture().webp({ quality: 80, effort: 1 }).toBuffer(),
+      picture().resize(1, 1).raw().toBuffer(),
+    ]);
+    return { files: { thumb, grid: gridFile, page, zoom }, placeholder: `#${average.toString('hex', 0, 3)}` };
+  });
+}

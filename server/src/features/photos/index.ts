@@ -1,0 +1,2 @@
+export { addPhoto, arrangePhotos, photoFileNames, photosOf, removePhotosJob } from './saree-photos';
+export { servePhotos } from './serve-photos';

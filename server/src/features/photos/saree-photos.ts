@@ -1,0 +1,76 @@
+import type { Photo } from '@home-saree/domain/contract';
+import { limits } from '@home-saree/domain/rules/limits';
+import { photoPath, photoWidths, type PhotoSize } from '@home-saree/domain/rules/sarees';
+import { basename } from 'node:path/posix';
+import type { Db } from '../../core/db/database';
+import type { Tx } from '../../core/db/transact';
+import { groupBy } from '../../core/group-by';
+import { newId } from '../../core/ids';
+import { enqueue, type JobRunners } from '../../core/outbox/jobs';
+import type { ImageStore } from '../../core/ports';
+import { found, Refusal } from '../../core/refusal';
+import type { Shop } from '../../core/shop';
+import { lockSarees } from '../stock';
+import { encodePhoto } from './encode-photo';
+
+const sizes = Object.keys(photoWidths) as PhotoSize[];
+const fileName = (photoId: string, size: PhotoSize) => basename(photoPath(photoId, size));
+
+export const photoFileNames = (photoId: string) => sizes.map((size) => fileName(photoId, size));
+
+async function removeFiles(images: ImageStore, photoIds: string[]): Promise<void> {
+  await Promise.all(photoIds.flatMap(photoFileNames).map((name) => images.remove(name)));
+}
+
+/** A look-up of each saree's photos, in order. */
+export async function photosOf(db: Db, sareeIds: string[]): Promise<(sareeId: string) => Photo[]> {
+  if (sareeIds.length === 0) return () => [];
+  const rows = await db
+    .selectFrom('saree_photos')
+    .select(['id', 'sareeId', 'placeholder'])
+    .where('sareeId', 'in', sareeIds)
+    .orderBy('position')
+    .execute();
+  return groupBy(rows, (row) => row.sareeId);
+}
+
+export async function addPhoto(shop: Shop, sareeId: string, bytes: Buffer): Promise<void> {
+  const { files, placeholder } = await encodePhoto(bytes);
+  const id = newId();
+  try {
+    await Promise.all(sizes.map((size) => shop.images.put(fileName(id, size), files[size])));
+    await shop.transact(async (tx) => {
+      found((await lockSarees(tx, [sareeId]))[0]);
+      const position = (await photosOf(tx, [sareeId]))(sareeId).length;
+      if (position >= limits.photosPerSaree)
+        throw new Refusal('photo_limit', { limit: limits.photosPerSaree });
+      await tx.insertInto('saree_photos').values({ id, sareeId, position, placeholder }).execute();
+      tx.changed('sarees', 'everyone');
+      if (position === 0) tx.changed('categories', 'everyone');
+    });
+  } catch (error) {
+    // After any other failure the row may have committed, and then it needs its files.
+    if (error instanceof Refusal) await removeFiles(shop.images, [id]);
+    throw error;
+  }
+}
+
+/** Puts a locked saree's photos in this order, and drops those left out. */
+export async function arrangePhotos(tx: Tx, sareeId: string, photoIds: string[]): Promise<void> {
+  const existing = (await photosOf(tx, [sareeId]))(sareeId).map((photo) => photo.id);
+  for (const [position, id] of [...new Set(photoIds)].entries()) {
+    if (!existing.includes(id)) throw new Refusal('not_found');
+    await tx.updateTable('saree_photos').set({ position }).where('id', '=', id).execute();
+  }
+  const dropped = existing.filter((id) => !photoIds.includes(id));
+  if (dropped.length === 0) return;
+  await tx.deleteFrom('saree_photos').where('id', 'in', dropped).execute();
+  await enqueue(tx, 'remove_photos', { photoIds: dropped }, { bulk: true });
+}
+
+export function removePhotosJob({ images }: Shop): JobRunners['remove_photos'] {
+  return async ({ photoIds }) => {
+    await removeFiles(images, photoIds);
+    return 'done';
+  };
+}

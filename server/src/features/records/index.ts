@@ -1,0 +1,3 @@
+export { appendHistory, historyOf } from './history';
+export { peopleById, recordOrdering, slotsById, slotTime } from './record-rows';
+export { checkUnpaidLimit, expiredRecords } from './unpaid';

@@ -1,0 +1,27 @@
+import { unpaidMinutes } from '@home-saree/domain/rules/cutoffs';
+import { after, type Instant } from '@home-saree/domain/rules/india-time';
+import { limits } from '@home-saree/domain/rules/limits';
+import { countRows } from '../../core/db/count-rows';
+import type { Db } from '../../core/db/database';
+import type { Tx } from '../../core/db/transact';
+import { Refusal } from '../../core/refusal';
+import { lockUser } from '../accounts';
+
+const unpaidStatus = { orders: 'awaiting_payment', bookings: 'awaiting_deposit' } as const;
+type RecordTable = keyof typeof unpaidStatus;
+
+const unpaid = (db: Db, table: RecordTable) => db.selectFrom(table).where('status', '=', unpaidStatus[table]);
+const oldestLive = (now: Instant) => after(now, -unpaidMinutes, 'minute');
+
+export async function checkUnpaidLimit(tx: Tx, userId: string): Promise<void> {
+  await lockUser(tx, userId);
+  const count = (table: RecordTable) =>
+    countRows(unpaid(tx, table).where('userId', '=', userId).where('createdAt', '>', oldestLive(tx.now)));
+  if ((await count('orders')) + (await count('bookings')) >= limits.unpaidRecords) {
+    throw new Refusal('unpaid_limit', { limit: limits.unpaidRecords });
+  }
+}
+
+export function expiredRecords(db: Db, table: RecordTable, now: Instant): Promise<{ id: string }[]> {
+  return unpaid(db, table).select('id').where('createdAt', '<=', oldestLive(now)).execute();
+}

@@ -1,0 +1,12 @@
+import type { shopRoutes } from '@home-saree/domain/contract';
+import type { Handlers } from '../../core/http/handlers';
+import { shopSettings } from './shop-settings';
+
+export const shopHandlers: Handlers<typeof shopRoutes> = {
+  'GET /health': async ({ shop }) => ({
+    ok: true,
+    demo: shop.config.demo !== undefined,
+    now: shop.clock.now(),
+  }),
+  'GET /shop': async ({ shop, db }) => ({ ...(await shopSettings.read(db)), mapTiles: shop.config.mapTiles }),
+};

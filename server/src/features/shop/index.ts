@@ -1,0 +1,2 @@
+export { shopHandlers } from './handlers';
+export { shopSettings } from './shop-settings';

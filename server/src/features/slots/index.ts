@@ -1,0 +1,3 @@
+export { addSlot } from './edit-slots';
+export { slotHandlers } from './handlers';
+export { chooseSlot, freePlace, lockSlot, movePlace, takePlace, toSlot } from './places';

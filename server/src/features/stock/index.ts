@@ -1,0 +1,2 @@
+export { stockHandlers } from './handlers';
+export { lockSarees, moveStock, shortageOf, type LockedSaree, type Pieces } from './move-stock';

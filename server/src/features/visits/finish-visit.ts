@@ -1,0 +1,49 @@
+import { balancePaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
+import type { Tx } from '../../core/db/transact';
+import { Refusal } from '../../core/refusal';
+import {
+  bookingCause,
+  checkStep,
+  oneOfEach,
+  piecesOf,
+  stepBooking,
+  tellShopper,
+  type BookingRow,
+} from '../bookings';
+import { moveStock } from '../stock';
+import { refreshWishers, tellWishersOfSale } from '../wishes';
+
+/** Kept sarees are sold from this moment, and the others go back on sale. A no-show keeps nothing. */
+export async function finishVisit(tx: Tx, booking: BookingRow, keptSareeIds: string[]): Promise<void> {
+  checkStep(tx, booking, 'finish');
+  const pieces = await piecesOf(tx, booking);
+  const keptIds = [...new Set(keptSareeIds)];
+  const kept = pieces.filter((piece) => keptIds.includes(piece.sareeId));
+  if (kept.length < keptIds.length) throw new Refusal('not_in_suitcase');
+  const otherIds = pieces.map((piece) => piece.sareeId).filter((id) => !keptIds.includes(id));
+
+  if (keptIds.length > 0) {
+    await tx
+      .updateTable('booking_pieces')
+      .set({ kept: 1 })
+      .where('bookingId', '=', booking.id)
+      .where('sareeId', 'in', keptIds)
+      .execute();
+  }
+  await moveStock(tx, oneOfEach(otherIds), { from: 'suitcase', to: 'rack', ...bookingCause(booking) });
+  await moveStock(tx, oneOfEach(keptIds), { from: 'suitcase', to: 'sold', ...bookingCause(booking) });
+
+  const balance = balancePaise(
+    sumOf(kept, (piece) => piece.pricePaise),
+    booking.depositPaise,
+  );
+  await stepBooking(tx, booking, 'finish', {
+    status: balance > 0 ? 'awaiting_balance' : 'completed',
+    balancePaise: balance,
+  });
+  await tellShopper(tx, booking, balance > 0 ? 'balanceDue' : 'visitCompleted', {
+    amount: formatRupees(balance),
+  });
+  await refreshWishers(tx, otherIds);
+  await tellWishersOfSale(tx, keptIds, booking.userId);
+}

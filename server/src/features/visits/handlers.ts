@@ -1,0 +1,31 @@
+import type { visitRoutes } from '@home-saree/domain/contract';
+import { activeBookingStatuses } from '@home-saree/domain/rules/booking-status';
+import { indiaDate, indiaInstant } from '@home-saree/domain/rules/india-time';
+import { paged } from '../../core/db/paged';
+import type { Handlers } from '../../core/http/handlers';
+import { actOnBooking, toBookings, visibleBookings } from '../bookings';
+import { recordOrdering } from '../records';
+import { finishVisit } from './finish-visit';
+import { arrive, recallTrip, reportPosition, startTrip } from './trip';
+
+export const visitHandlers: Handlers<typeof visitRoutes> = {
+  async 'GET /visits'({ shop, db, caller, query }) {
+    const now = shop.clock.now();
+    const own = visibleBookings(db, { id: caller.id, role: 'stylist' }).where((eb) =>
+      eb('status', 'in', activeBookingStatuses).or(
+        eb('status', '=', 'completed').and('startsAt', '>=', indiaInstant(indiaDate(now))),
+      ),
+    );
+    const page = await paged(own, recordOrdering('bookings', 'slot'), query);
+    return { ...page, items: await toBookings(db, page.items, caller, now) };
+  },
+
+  'POST /bookings/:id/start-trip': (call) => actOnBooking(call, startTrip),
+  'POST /bookings/:id/position': (call) =>
+    actOnBooking(call, (tx, booking) => reportPosition(tx, booking, call.body)),
+  'POST /bookings/:id/recall': (call) =>
+    actOnBooking(call, (tx, booking) => recallTrip(tx, booking, call.body.reason)),
+  'POST /bookings/:id/arrive': (call) => actOnBooking(call, arrive),
+  'POST /bookings/:id/finish': (call) =>
+    actOnBooking(call, (tx, booking) => finishVisit(tx, booking, call.body.keptSareeIds)),
+};

@@ -1,0 +1,61 @@
+import { whyTripCannotStart } from '@home-saree/domain/rules/booking-status';
+import { positionEverySeconds, type Point } from '@home-saree/domain/rules/eta';
+import { secondsBetween } from '@home-saree/domain/rules/india-time';
+import type { Tx } from '../../core/db/transact';
+import { Refusal, refuseIf } from '../../core/refusal';
+import { lockUser } from '../accounts';
+import {
+  bookingChanged,
+  piecesOf,
+  stepBooking,
+  tellShopper,
+  tellStylist,
+  type BookingRow,
+} from '../bookings';
+
+const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
+
+/** An operator sees every visit, but travels only on her own. */
+function ownStylistId(tx: Tx, booking: BookingRow): string {
+  if (!booking.stylistId || booking.stylistId !== tx.actorId) throw new Refusal('forbidden');
+  return booking.stylistId;
+}
+
+export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
+  const stylistId = ownStylistId(tx, booking);
+  await lockUser(tx, stylistId);
+  const otherTrip = await tx
+    .selectFrom('bookings')
+    .select('id')
+    .where('stylistId', '=', stylistId)
+    .where('status', '=', 'on_the_way')
+    .executeTakeFirst();
+  const packedCount = (await piecesOf(tx, booking)).length;
+  refuseIf(whyTripCannotStart(booking, { packedCount, isOnAnotherTrip: otherTrip !== undefined }, tx.now));
+  await stepBooking(tx, booking, 'start_trip');
+  await tellShopper(tx, booking, 'tripStarted');
+}
+
+/** Only the latest position is kept, and only during the trip. */
+export async function reportPosition(tx: Tx, booking: BookingRow, { lat, lng }: Point): Promise<void> {
+  ownStylistId(tx, booking);
+  if (booking.status !== 'on_the_way') throw new Refusal('wrong_status');
+  if (booking.positionAt && secondsBetween(booking.positionAt, tx.now) < positionEverySeconds) return;
+  await tx
+    .updateTable('bookings')
+    .set({ stylistLat: lat, stylistLng: lng, positionAt: tx.now })
+    .where('id', '=', booking.id)
+    .execute();
+  bookingChanged(tx, booking);
+}
+
+export async function recallTrip(tx: Tx, booking: BookingRow, reason: string): Promise<void> {
+  await stepBooking(tx, booking, 'recall', noPosition, reason);
+  await tellStylist(tx, booking, 'stylistRecalled');
+  await tellShopper(tx, booking, 'tripRecalled');
+}
+
+export async function arrive(tx: Tx, booking: BookingRow): Promise<void> {
+  await stepBooking(tx, booking, 'arrive', noPosition);
+  await tellShopper(tx, booking, 'arrived');
+}

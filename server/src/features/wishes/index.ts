@@ -1,0 +1,1 @@
+export { refreshWishers, tellWishersOfSale } from './tell-wishers';
