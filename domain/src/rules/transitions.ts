@@ -3,15 +3,13 @@ export type Transitions<Status extends string> = Record<
   { from: readonly Status[]; to?: readonly Status[] }
 >;
 
-/** Whether a history entry fits a table. A step with no `to` keeps the status. */
-export function isLegalStep<Status extends string>(
-  table: Transitions<Status>,
-  step: { event: string; from: Status | undefined; to: Status },
-): boolean {
-  const rule = table[step.event];
-  if (!rule) return false;
-  const startsRight = step.from === undefined ? rule.from.length === 0 : rule.from.includes(step.from);
-  return startsRight && (rule.to ? rule.to.includes(step.to) : step.to === step.from);
+/** Every step that a table allows. An event with no `from` creates the record; one with no `to` keeps its status. */
+export function legalSteps(table: Transitions<string>) {
+  return Object.entries(table).flatMap(([event, rule]) =>
+    (rule.from.length > 0 ? rule.from : [undefined]).flatMap((from) =>
+      (rule.to ?? [from]).map((to) => ({ event, from, to })),
+    ),
+  );
 }
 
 export const cancelReasons = [

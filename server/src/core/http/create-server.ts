@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { limits } from '@home-saree/domain/rules/limits';
-import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import Fastify, { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import type { Clock } from '../ports';
 import { Refusal } from '../refusal';
@@ -27,7 +27,7 @@ export async function createServer(clock: Clock, logLevel: string) {
   const app = Fastify({
     logger: { level: logLevel, stream: process.stderr },
     // URLs can hold a shopper's position.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomBytes(4).toString('hex'),
     bodyLimit: limits.jsonBytes,
     forceCloseConnections: 'idle',
