@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 export const buildDir = resolve(process.env.BUILD_DIR ?? 'dist');
 
@@ -43,6 +44,18 @@ export function bundleServer() {
   });
 }
 
+/** Done once here, so that the server only has to pick the file. */
+function compress(dir) {
+  for (const file of filesUnder(dir).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+    );
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+  }
+}
+
 export function bundleWebApp() {
   const inputs = ['domain/src', 'app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'];
   return whenStale('web', inputs, () => {
@@ -57,5 +70,6 @@ export function bundleWebApp() {
         stdio: ['ignore', 'pipe', 'inherit'],
       },
     );
+    compress(join(buildDir, 'web'));
   });
 }
