@@ -13,6 +13,9 @@ export function isOnline(method: PaymentMethod): method is OnlineMethod {
   return onlineMethods.some((online) => online === method);
 }
 
+/** The most that an ordinary merchant can take in one UPI payment. */
+export const upiLimitPaise = 1_00_000_00;
+
 export const paymentStates = ['pending', 'authorised', 'refused', 'refunded'] as const;
 export type PaymentState = (typeof paymentStates)[number];
 

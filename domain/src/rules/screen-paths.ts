@@ -1,9 +1,12 @@
+import type { OwnerType } from './payments';
 import type { Role } from './roles';
 
 /** The app's screens that notifications and other features link to. */
 export const screenPaths = {
   order: (id: string) => `/orders/${id}`,
   booking: (id: string) => `/bookings/${id}`,
+  pay: (ownerType: OwnerType, id: string) => `/pay/${ownerType}/${id}`,
+  confirmation: (ownerType: OwnerType, id: string) => `/confirmation/${ownerType}/${id}`,
   visits: '/stylist',
   visit: (id: string) => `/stylist/${id}`,
   saree: (id: string) => `/sarees/${id}`,

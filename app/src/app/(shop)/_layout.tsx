@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/features/shell/stack-layout';
+export { ShopLayout as default } from '@/features/shell/shop-layout';

@@ -1,0 +1,1 @@
+export { AddressPickScreen as default } from '@/features/checkout/address-pick-screen';

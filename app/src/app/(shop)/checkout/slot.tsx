@@ -1,0 +1,1 @@
+export { SlotPickScreen as default } from '@/features/checkout/slot-pick-screen';

@@ -1,0 +1,1 @@
+export { useEmptyCartOncePaid } from './placed-order';

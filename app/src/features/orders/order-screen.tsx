@@ -1,0 +1,88 @@
+import type { Order } from '@home-saree/domain/contract';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { activeOrderStatuses } from '@home-saree/domain/rules/order-status';
+import { screenPaths } from '@home-saree/domain/rules/screen-paths';
+import { formatMoment, formatSlot, t } from '@home-saree/domain/text';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { AddressSummary } from '@/features/addresses';
+import { MoneyHistory, OrderAmounts, OrderLines, OrderTimeline } from '@/features/records';
+import { apiQuery } from '@/lib/queries';
+import { Button } from '@/ui/button';
+import { Facts } from '@/ui/facts';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { CancelOrder } from './cancel-order';
+
+function Progress({ order }: { order: Order }) {
+  const { cancelReason: why } = order;
+  return (
+    <>
+      <Stack gap="xs" aria-live="polite">
+        <Text variant="title" level={2}>
+          {t(`orders.headline.${order.status}`)}
+        </Text>
+        {(why === 'expired' || why === 'out_of_stock' || why === 'shop') && (
+          <Text tone="muted">{t(`orders.why.${why}`)}</Text>
+        )}
+      </Stack>
+      <OrderTimeline order={order} />
+      <Section title={t('orders.sarees')}>
+        <OrderLines lines={order.lines} linked />
+        <OrderAmounts totals={order} />
+      </Section>
+    </>
+  );
+}
+
+function Particulars({ order }: { order: Order }) {
+  return (
+    <>
+      <Section title={t('orders.delivery')}>
+        {order.addressSnapshot && <AddressSummary address={order.addressSnapshot} />}
+        <Facts
+          rows={[
+            { label: t('orders.slot'), value: order.slot && formatSlot(order.slot) },
+            { label: t('orders.courier'), value: order.courier },
+            { label: t('orders.trackingNumber'), value: order.trackingNumber },
+            { label: t('orders.paymentRef'), value: order.paymentRef },
+          ]}
+        />
+      </Section>
+      <MoneyHistory payments={order.payments} refunds={order.refunds} />
+      {activeOrderStatuses.includes(order.status) && <CancelOrder order={order} />}
+    </>
+  );
+}
+
+export function OrderScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(apiQuery('GET /orders/:id', { params: { id } }));
+  const order = query.data;
+  return (
+    <Screen
+      title={order ? t('words.orderNumber', { number: order.number }) : t('orders.title')}
+      subtitle={order && t('orders.placed', { moment: formatMoment(order.createdAt) })}
+      back
+      width="wide"
+      onRefresh={query.refetch}
+      aside={order && <Particulars order={order} />}
+      footer={
+        order?.status === 'awaiting_payment' && (
+          <Button
+            label={t('checkout.pay.action', { amount: formatRupees(order.totalPaise) })}
+            href={screenPaths.pay('order', id)}
+          />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<SkeletonRows photo />}>
+        {(loaded) => <Progress order={loaded} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { expiresAt } from '@home-saree/domain/rules/cutoffs';
+import { secondsBetween } from '@home-saree/domain/rules/india-time';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { upiLimitPaise } from '@home-saree/domain/rules/payments';
+import { t } from '@home-saree/domain/text';
+import { useState } from 'react';
+import { useNow } from '@/lib/clock';
+import { useOnline } from '@/lib/connection';
+import { useAction } from '@/lib/use-action';
+import { toast } from '@/platform/toast';
+import { openUpiApp } from '@/platform/upi-apps';
+import { Button } from '@/ui/button';
+import { ChoiceRow } from '@/ui/choice-row';
+import { Icon } from '@/ui/icon';
+import { Notice } from '@/ui/notice';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { PayFrame } from './pay-frame';
+import { topicOfOwner, type Payable } from './use-payable';
+import { useWaysToPay } from './use-ways-to-pay';
+
+function Terms({ payable: { owner, record } }: { payable: Payable }) {
+  const count = Math.min(30, Math.ceil(secondsBetween(useNow(), expiresAt(record.createdAt)) / 60));
+  const expires = owner.ownerType !== 'booking_balance' && count > 0;
+  return (
+    <Text variant="small" tone="muted">
+      {t(`checkout.pay.terms.${owner.ownerType}`)} {expires && t('checkout.pay.minutesLeft', { count })}
+    </Text>
+  );
+}
+
+export function ChooseWay({ payable }: { payable: Payable }) {
+  const online = useOnline();
+  const { ways, areInstalled } = useWaysToPay();
+  const [chosenName, setChosenName] = useState<string>();
+  const isLarge = payable.amountPaise > upiLimitPaise;
+  const way = ways.find(({ name }) => name === chosenName) ?? (isLarge ? ways.at(-1) : ways[0]);
+
+  const start = useAction('POST /payments', {
+    alsoRefetch: [topicOfOwner(payable.owner)],
+    onError: () => undefined,
+    async onSuccess({ checkout }) {
+      // A browser cannot tell whether the app exists, so it does not leave the page for a pretend payment.
+      if (!way?.app || !checkout?.upiLink || (checkout.simulated && !areInstalled)) return;
+      if (!(await openUpiApp(way.app, checkout.upiLink))) toast.error(t('checkout.pay.appNotOpened'));
+    },
+  });
+
+  const hasFailed = payable.attempt?.state === 'refused';
+  const amount = formatRupees(payable.amountPaise);
+  return (
+    <PayFrame
+      payable={payable}
+      footer={
+        <Button
+          label={t(hasFailed ? 'checkout.pay.retry' : 'checkout.pay.action', { amount })}
+          busy={start.isPending || !way}
+          disabledReason={online ? undefined : t('words.offline')}
+          onPress={() => way && start.mutate({ body: { ...payable.owner, method: way.method } })}
+        />
+      }
+    >
+      {start.error ? (
+        <Notice tone="danger" message={start.error.message} />
+      ) : (
+        hasFailed && (
+          <Notice tone="danger" title={t('checkout.pay.failed')} message={t('checkout.pay.failedHelp')} />
+        )
+      )}
+      {isLarge && <Notice tone="warning" message={t('checkout.pay.upiLimit')} />}
+      <Section title={t('checkout.pay.methods')}>
+        <Stack gap="sm" role="radiogroup" aria-label={t('checkout.pay.methods')}>
+          {ways.map((each) => (
+            <ChoiceRow
+              key={each.name}
+              title={each.name}
+              detail={each.detail}
+              trailing={<Icon icon={each.icon} tone="muted" />}
+              selected={each === way}
+              onPress={() => setChosenName(each.name)}
+            />
+          ))}
+        </Stack>
+      </Section>
+      <Terms payable={payable} />
+    </PayFrame>
+  );
+}

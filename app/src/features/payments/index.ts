@@ -1,0 +1,1 @@
+export { useResumePayment } from './resume-payment';
