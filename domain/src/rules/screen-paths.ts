@@ -9,6 +9,7 @@ export const screenPaths = {
   confirmation: (ownerType: OwnerType, id: string) => `/confirmation/${ownerType}/${id}`,
   visits: '/stylist',
   visit: (id: string) => `/stylist/${id}`,
+  finishVisit: (id: string) => `/stylist/${id}/finish`,
   saree: (id: string) => `/sarees/${id}`,
   catalog: (categoryId?: string | null) => (categoryId ? `/catalog?category=${categoryId}` : '/catalog'),
 };

@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 
 type Dotted<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string
-    ? Key extends `${infer Counted}_${'one' | 'other'}`
+    ? Key extends `${infer Counted}_${'zero' | 'one' | 'other'}`
       ? Counted
       : Key
     : `${Key}.${Dotted<Tree[Key]>}`;

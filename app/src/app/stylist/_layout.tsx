@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/features/shell/stack-layout';
+export { StylistLayout as default } from '@/features/visits/stylist-layout';

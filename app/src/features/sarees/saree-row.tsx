@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { photoProps } from '@/lib/photo-url';
 import { ListRow } from '@/ui/list-row';
 import { Photo } from '@/ui/photo';
+import { Row } from '@/ui/row';
 
 interface SareeRowProps {
   line: Pick<SareeLine, 'name' | 'pricePaise' | 'photo'>;
@@ -13,10 +14,18 @@ interface SareeRowProps {
   /** It may hold a control only when there is no `href`. */
   right?: ReactNode;
   href?: Href;
+  /** Badges beneath the detail. */
+  children?: ReactNode;
 }
 
 /** It draws its own hairline, so rows go in a Stack with no gap. */
-export function SareeRow({ line, detail = formatRupees(line.pricePaise), right, href }: SareeRowProps) {
+export function SareeRow({
+  line,
+  detail = formatRupees(line.pricePaise),
+  right,
+  href,
+  children,
+}: SareeRowProps) {
   return (
     <ListRow
       title={line.name}
@@ -24,6 +33,8 @@ export function SareeRow({ line, detail = formatRupees(line.pricePaise), right, 
       leading={<Photo {...photoProps(line.photo, 'thumb')} alt="" width={60} />}
       trailing={right}
       href={href}
-    />
+    >
+      {children && <Row wrap>{children}</Row>}
+    </ListRow>
   );
 }

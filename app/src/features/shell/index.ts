@@ -1,1 +1,2 @@
 export { ShopActions } from './shop-actions';
+export { StackLayout } from './stack-layout';

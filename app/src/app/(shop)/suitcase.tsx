@@ -1,0 +1,1 @@
+export { SuitcaseScreen as default } from '@/features/suitcase/suitcase-screen';

@@ -1,0 +1,1 @@
+export { KeptSareesScreen as default } from '@/features/visits/kept-sarees-screen';

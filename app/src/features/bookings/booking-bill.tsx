@@ -1,0 +1,34 @@
+import type { Booking } from '@home-saree/domain/contract';
+import { t } from '@home-saree/domain/text';
+import { SareeRow } from '@/features/sarees';
+import { AmountRows } from '@/ui/amount-rows';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+export const isFinished = ({ status }: Booking) => status === 'awaiting_balance' || status === 'completed';
+
+/** What she kept, and how that comes to what is due. */
+export function BookingBill({ booking }: { booking: Booking }) {
+  const { keptPaise, balancePaise, duePaise, writtenOffPaise } = booking;
+  const kept = booking.pieces.filter((piece) => piece.kept);
+  if (kept.length === 0) return <Text tone="muted">{t('bookings.bill.nothingKept')}</Text>;
+  return (
+    <Section title={t('bookings.bill.title')}>
+      <Stack gap="none">
+        {kept.map((piece) => (
+          <SareeRow key={piece.sareeId} line={piece} />
+        ))}
+      </Stack>
+      <AmountRows
+        rows={[
+          { label: t('bookings.bill.kept'), paise: keptPaise },
+          { label: t('bookings.bill.deposit'), paise: balancePaise - keptPaise },
+          { label: t('bookings.bill.paid'), paise: duePaise + writtenOffPaise - balancePaise },
+          { label: t('bookings.bill.waived'), paise: -writtenOffPaise },
+        ].filter((row) => row.paise !== 0)}
+        total={{ label: t('bookings.bill.due'), paise: duePaise }}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Booking } from '@home-saree/domain/contract';
+import { isStale } from '@home-saree/domain/rules/eta';
+import { secondsBetween, type Instant } from '@home-saree/domain/rules/india-time';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { formatSlot, t } from '@home-saree/domain/text';
+import { useNow } from '@/lib/clock';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+function wordsFor(booking: Booking, now: Instant): { headline: string; detail: string } {
+  const { status, positionAt, etaMin, cancelReason } = booking;
+  const values = { stylist: booking.stylistName ?? '', amount: formatRupees(booking.duePaise) };
+  const words = { headline: t(`bookings.headline.${status}`, values), detail: formatSlot(booking.slot) };
+
+  if (
+    cancelReason === 'expired' ||
+    cancelReason === 'late_request' ||
+    cancelReason === 'not_started' ||
+    cancelReason === 'shop'
+  ) {
+    return { ...words, detail: t(`bookings.why.${cancelReason}`) };
+  }
+  if (!positionAt) return words;
+  if (isStale(positionAt, now)) {
+    return {
+      ...words,
+      detail: t('bookings.lastSeen', { minutes: Math.floor(secondsBetween(positionAt, now) / 60) }),
+    };
+  }
+  return etaMin ? { ...words, headline: t('bookings.onHerWayIn', { ...values, minutes: etaMin }) } : words;
+}
+
+export function BookingHeadline({ booking }: { booking: Booking }) {
+  const { headline, detail } = wordsFor(booking, useNow());
+  return (
+    <Stack gap="xs" aria-live="polite">
+      <Text variant="title" level={2}>
+        {headline}
+      </Text>
+      <Text tone="muted">{detail}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { RecordPayment } from './record-payment';
