@@ -1,1 +1,21 @@
-export const offers = {} as const;
+export const offers = {
+  new: 'New offer',
+  title: 'Title',
+  body: 'Message',
+  tooLong: 'Please keep it to {{limit}} characters.',
+  opens: 'A tap opens',
+  wholeCatalog: 'The whole catalogue',
+  link: 'Link',
+  preview: 'Preview',
+  reach_zero: 'No shopper has offers switched on yet.',
+  reach_one: 'It will reach the 1 shopper who has offers on.',
+  reach_other: 'It will reach the {{count}} shoppers who have offers on.',
+  send: 'Send offer',
+  needWords: 'Write a title and a message first.',
+  sent: 'Sent',
+  to: 'Reached',
+  reached_one: '1 shopper',
+  reached_other: '{{count}} shoppers',
+  none: 'No offers sent yet',
+  noneHelp: 'An offer goes only to shoppers who have switched offers on.',
+} as const;

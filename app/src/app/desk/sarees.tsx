@@ -1,0 +1,1 @@
+export { SareesScreen as default } from '@/features/desk-sarees/sarees-screen';

@@ -1,0 +1,1 @@
+export { SlotsScreen as default } from '@/features/desk-slots/slots-screen';

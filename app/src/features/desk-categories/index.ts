@@ -1,0 +1,1 @@
+export { AddCategory } from './add-category';

@@ -1,0 +1,96 @@
+import type { Order } from '@home-saree/domain/contract';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { orderAllows } from '@home-saree/domain/rules/order-status';
+import { formatSlot, t } from '@home-saree/domain/text';
+import { td } from '@home-saree/domain/text/desk';
+import { useState } from 'react';
+import { MoneyAndLog, ShopperSection, StepButton, StepDialog } from '@/features/desk';
+import { OrderAmounts, OrderBadge } from '@/features/records';
+import { SareeRow } from '@/features/sarees';
+import { Facts } from '@/ui/facts';
+import { Field } from '@/ui/field';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+
+function Steps({ order: { id, status, totalPaise } }: { order: Order }) {
+  const [courier, setCourier] = useState('');
+  const [trackingNumber, setTrackingNumber] = useState('');
+  const params = { id };
+  return (
+    <Row wrap gap="sm">
+      {orderAllows(status, 'pack') && (
+        <StepButton
+          variant="primary"
+          label={td('orders.pack')}
+          route="POST /orders/:id/pack"
+          input={{ params }}
+        />
+      )}
+      {orderAllows(status, 'ship') && (
+        <StepDialog
+          variant={status === 'packed' ? 'primary' : 'secondary'}
+          label={td('orders.ship')}
+          message={td('orders.shipHelp')}
+          route="POST /orders/:id/ship"
+          input={() => ({ params, body: { courier, trackingNumber } })}
+        >
+          <Field label={t('orders.courier')} value={courier} onChangeText={setCourier} />
+          <Field label={t('orders.trackingNumber')} value={trackingNumber} onChangeText={setTrackingNumber} />
+        </StepDialog>
+      )}
+      {orderAllows(status, 'deliver') && (
+        <StepButton
+          variant="primary"
+          label={td('orders.deliver')}
+          route="POST /orders/:id/deliver"
+          input={{ params }}
+        />
+      )}
+      {orderAllows(status, 'cancel') && (
+        <StepDialog
+          variant="quiet"
+          destructive
+          label={t('orders.cancel.action')}
+          message={
+            status === 'awaiting_payment'
+              ? t('orders.cancel.unpaid')
+              : td('orders.cancelRefund', { amount: formatRupees(totalPaise) })
+          }
+          reason="optional"
+          route="POST /orders/:id/cancel"
+          input={({ reason }) => ({ params, body: { reason } })}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function OrderDetail({ order }: { order: Order }) {
+  return (
+    <>
+      <Row>
+        <OrderBadge status={order.status} />
+      </Row>
+      <Steps order={order} />
+      <Section title={t('orders.sarees')}>
+        {order.lines.map((line) => (
+          <SareeRow
+            key={line.sareeId}
+            line={line}
+            detail={`${line.sku} · ${t('orders.qtyAtPrice', { qty: line.qty, price: formatRupees(line.pricePaise) })}`}
+          />
+        ))}
+        <OrderAmounts totals={order} />
+      </Section>
+      <ShopperSection record={order} />
+      <Facts
+        rows={[
+          { label: t('orders.slot'), value: order.slot && formatSlot(order.slot) },
+          { label: t('orders.courier'), value: order.courier },
+          { label: t('orders.trackingNumber'), value: order.trackingNumber },
+        ]}
+      />
+      <MoneyAndLog record={order} />
+    </>
+  );
+}

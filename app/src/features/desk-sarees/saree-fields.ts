@@ -1,0 +1,59 @@
+import type { Saree } from '@home-saree/domain/contract';
+import { limits } from '@home-saree/domain/rules/limits';
+import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
+import { fabrics, occasions } from '@home-saree/domain/rules/sarees';
+import { td } from '@home-saree/domain/text/desk';
+import { array, boolean, number, object, string } from 'yup';
+import { requiredText, wholeNumber } from '@/features/desk';
+import { shortText } from '@/lib/form-text';
+
+const priceMessage = td('sarees.badPrice', {
+  min: formatRupees(limits.minPricePaise),
+  max: formatRupees(limits.maxPricePaise),
+});
+const lengthMessage = td('sarees.badLength');
+
+export const sareeSchema = object({
+  name: requiredText,
+  sku: shortText.transform((sku: string) => sku || undefined).optional(),
+  categoryId: string().required(td('sarees.needCategory')),
+  fabric: string().required().oneOf(fabrics),
+  weave: shortText,
+  occasions: array(string().required().oneOf(occasions)).required(),
+  colour: requiredText,
+  lengthM: number()
+    .typeError(lengthMessage)
+    .required(lengthMessage)
+    .min(0.5, lengthMessage)
+    .max(20, lengthMessage),
+  pricePaise: number()
+    .transform((_, typed: string) => parseRupees(typed))
+    .required(priceMessage)
+    .min(limits.minPricePaise, priceMessage)
+    .max(limits.maxPricePaise, priceMessage),
+  stock: wholeNumber(0, limits.stock),
+  blouseIncluded: boolean().required(),
+  description: string()
+    .defined()
+    .max(limits.descriptionChars, td('sarees.longDescription', { limit: limits.descriptionChars })),
+});
+
+/** The editor's fields as they are typed: numbers are text, and the price is in rupees. */
+export function typedFields(saree?: Saree) {
+  return {
+    name: saree?.name ?? '',
+    sku: saree?.sku ?? '',
+    categoryId: saree?.categoryId ?? '',
+    fabric: saree?.fabric ?? 'silk',
+    weave: saree?.weave ?? '',
+    occasions: saree?.occasions ?? [],
+    colour: saree?.colour ?? '',
+    lengthM: String(saree?.lengthM ?? 5.5),
+    pricePaise: saree ? formatRupees(saree.pricePaise).slice(1) : '',
+    stock: '1',
+    blouseIncluded: saree?.blouseIncluded ?? false,
+    description: saree?.description ?? '',
+  };
+}
+
+export type TypedFields = ReturnType<typeof typedFields>;

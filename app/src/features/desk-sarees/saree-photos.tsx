@@ -1,0 +1,107 @@
+import type { Saree } from '@home-saree/domain/contract';
+import { limits } from '@home-saree/domain/rules/limits';
+import { t } from '@home-saree/domain/text';
+import { td } from '@home-saree/domain/text/desk';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useOfflineReason } from '@/features/desk';
+import { photoProps } from '@/lib/photo-url';
+import { useAction } from '@/lib/use-action';
+import { pickPhotos, type PickedPhoto } from '@/platform/pick-photos';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { Photo } from '@/ui/photo';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+
+/** Sends photos one after another, so that they keep their order. A failed one waits for a retry. */
+function useUploads(id: string) {
+  const [unsent, setUnsent] = useState<{ photo: PickedPhoto; error?: string }[]>([]);
+  const upload = useAction('POST /sarees/:id/images', { onError: () => undefined });
+  const without = (all: typeof unsent, photos: PickedPhoto[]) =>
+    all.filter(({ photo }) => !photos.includes(photo));
+
+  async function send(photos: PickedPhoto[]) {
+    setUnsent((all) => [...without(all, photos), ...photos.map((photo) => ({ photo }))]);
+    for (const photo of photos) {
+      const failure = await upload.mutateAsync({ params: { id }, form: photo.form }).then(
+        () => [],
+        (error: Error) => [{ photo, error: error.message }],
+      );
+      setUnsent((all) => [...without(all, [photo]), ...failure]);
+    }
+  }
+  return { unsent, send };
+}
+
+export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
+  const { unsent, send } = useUploads(id);
+  const [removing, setRemoving] = useState<string>();
+  const arrange = useAction('PATCH /sarees/:id', { onSuccess: () => setRemoving(undefined) });
+  const others = (photoId?: string) => photos.map((photo) => photo.id).filter((other) => other !== photoId);
+  const setOrder = (photoIds: string[]) => arrange.mutate({ params: { id }, body: { photoIds } });
+  const room = limits.photosPerSaree - photos.length;
+  const add = {
+    label: td('sarees.photos.add'),
+    icon: ImagePlus,
+    disabledReason:
+      useOfflineReason() ??
+      (room > 0 ? undefined : t('refusals.photo_limit', { limit: limits.photosPerSaree })),
+    onPress: () => void pickPhotos(room).then(send),
+  };
+
+  return (
+    <Section
+      title={td('sarees.photos.title')}
+      detail={photos.length > 0 ? undefined : td('sarees.photos.none')}
+      action={add}
+    >
+      <Row wrap gap="sm" align="flex-start">
+        {photos.map((photo, index) => (
+          <Stack key={photo.id} gap="none">
+            <Photo
+              {...photoProps(photo, 'thumb')}
+              alt={td('sarees.photos.nth', { number: index + 1 })}
+              width={96}
+            />
+            <Row gap="none">
+              <IconButton
+                icon={Star}
+                filled={index === 0}
+                label={td('sarees.photos.makeFirst', { number: index + 1 })}
+                onPress={() => setOrder([photo.id, ...others(photo.id)])}
+              />
+              <IconButton
+                icon={Trash}
+                label={td('sarees.photos.remove', { number: index + 1 })}
+                onPress={() => setRemoving(photo.id)}
+              />
+            </Row>
+          </Stack>
+        ))}
+      </Row>
+      {unsent.map(({ photo, error }, index) => (
+        <Notice
+          key={index}
+          tone={error ? 'danger' : 'info'}
+          title={photo.name}
+          message={error ?? td('sarees.photos.sending')}
+          action={error ? { label: t('ui.retry'), onPress: () => void send([photo]) } : undefined}
+        />
+      ))}
+      <ConfirmDialog
+        open={removing !== undefined}
+        onClose={() => setRemoving(undefined)}
+        title={td('sarees.photos.removeTitle')}
+        confirmLabel={td('records.confirm')}
+        destructive
+        busy={arrange.isPending}
+        onConfirm={() => setOrder(others(removing))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import { screenPaths } from '@home-saree/domain/rules/screen-paths';
+import { td } from '@home-saree/domain/text/desk';
+import { useQuery } from '@tanstack/react-query';
+import { Slot, usePathname } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Layers from 'lucide-react-native/icons/layers';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Package from 'lucide-react-native/icons/package';
+import Route from 'lucide-react-native/icons/route';
+import Tag from 'lucide-react-native/icons/tag';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { ScrollView, View } from 'react-native';
+import { shopQuery } from '@/lib/queries';
+import { Icon } from '@/ui/icon';
+import { Pressable } from '@/ui/pressable';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { space, touchTarget } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+import { Wordmark } from '@/ui/wordmark';
+
+const sections = [
+  { name: 'visits', path: '/desk', icon: Briefcase },
+  { name: 'orders', path: '/desk/orders', icon: Package },
+  { name: 'sarees', path: '/desk/sarees', icon: Tag },
+  { name: 'categories', path: '/desk/categories', icon: Layers },
+  { name: 'slots', path: '/desk/slots', icon: CalendarDays },
+  { name: 'offers', path: '/desk/offers', icon: Megaphone },
+  { name: 'myVisits', path: screenPaths.visits, icon: Route },
+  { name: 'account', path: '/staff-account', icon: UserRound },
+] as const;
+
+/** A sidebar on a laptop, and a strip that scrolls sideways on a phone. */
+export function DeskLayout() {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const pathname = usePathname();
+  const shopName = useQuery(shopQuery).data?.name;
+  return (
+    <View style={[styles.fill, wide && styles.beside]}>
+      <View role="navigation" aria-label={td('shell.title')} style={wide ? styles.sidebar : styles.strip}>
+        {wide && (
+          <View style={styles.brand}>
+            <Wordmark name={shopName} />
+            <Text variant="eyebrow" tone="muted">
+              {td('shell.title')}
+            </Text>
+          </View>
+        )}
+        <ScrollView horizontal={!wide} showsHorizontalScrollIndicator={false}>
+          {sections.map(({ name, path, icon }) => {
+            const tone = path === pathname ? 'primary' : 'text';
+            return (
+              <Pressable
+                key={name}
+                href={path}
+                aria-current={path === pathname}
+                style={[styles.link, path === pathname && styles.current]}
+              >
+                <Icon icon={icon} size={20} tone={tone} />
+                <Text variant="label" tone={tone}>
+                  {td(`shell.sections.${name}`)}
+                </Text>
+              </Pressable>
+            );
+          })}
+        </ScrollView>
+      </View>
+      <View style={styles.fill}>
+        <Slot />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  fill: { flex: 1, backgroundColor: colours.ground },
+  beside: { flexDirection: 'row' },
+  sidebar: { width: 232, backgroundColor: colours.surface, borderRightWidth: 1, borderColor: colours.line },
+  strip: { backgroundColor: colours.surface, borderBottomWidth: 1, borderColor: colours.line },
+  brand: { padding: space.lg, paddingVertical: space.xl, gap: space.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touchTarget,
+    paddingHorizontal: space.lg,
+  },
+  current: { backgroundColor: colours.primarySoft },
+}));

@@ -1,0 +1,103 @@
+import type { Booking, Order } from '@home-saree/domain/contract';
+import type { BookingEvent } from '@home-saree/domain/rules/booking-status';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import type { OrderEvent } from '@home-saree/domain/rules/order-status';
+import { formatPhone } from '@home-saree/domain/rules/patterns';
+import { formatMoment, t } from '@home-saree/domain/text';
+import { td } from '@home-saree/domain/text/desk';
+import { router, useLocalSearchParams } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import { AddressSummary } from '@/features/addresses';
+import { MoneyHistory } from '@/features/records';
+import { callPhone } from '@/platform/links';
+import { ChipGroup } from '@/ui/chip-group';
+import { Panel } from '@/ui/panel';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { StepButton, StepDialog } from './desk-action';
+
+type ShopRecord = Order | Booking;
+
+export function shopperName({ shopper, addressSnapshot }: ShopRecord): string {
+  return shopper?.name || addressSnapshot?.recipient || '';
+}
+
+/** Open records by slot, finished ones newest first, or those of one status. The choice is kept in the URL. */
+export function useRecordFilter<Status extends string>(
+  statuses: readonly Status[],
+  labelOf: (status: Status) => string,
+) {
+  const { show = 'open' } = useLocalSearchParams<{ show?: string }>();
+  const status = statuses.find((each) => each === show);
+  const options = [
+    { value: 'open', label: td('records.open') },
+    ...statuses.map((value) => ({ value, label: labelOf(value) })),
+    { value: 'closed', label: td('records.closed') },
+  ];
+  return {
+    query: { status, active: show !== 'closed', sort: show === 'closed' ? 'newest' : 'slot' } as const,
+    chips: (
+      <ChipGroup
+        label={td('records.show')}
+        hideLabel
+        options={options}
+        value={show}
+        scroll
+        onChange={(next) => router.setParams({ show: next })}
+      />
+    ),
+  };
+}
+
+export function ShopperSection({ record }: { record: ShopRecord }) {
+  const { shopper, addressSnapshot } = record;
+  if (!shopper) return null;
+  const call = { label: formatPhone(shopper.phone), icon: Phone, onPress: () => callPhone(shopper.phone) };
+  return (
+    <Section title={shopperName(record) || t('words.role.shopper')} action={call}>
+      {addressSnapshot && <AddressSummary address={addressSnapshot} />}
+    </Section>
+  );
+}
+
+export function MoneyAndLog({ record: { payments, refunds, log } }: { record: ShopRecord }) {
+  const alsoRefetch = ['orders', 'bookings'];
+  const owed = refunds.filter(({ state, byHand }) => state === 'failed' || (state === 'pending' && byHand));
+  return (
+    <>
+      <MoneyHistory payments={payments} refunds={refunds} />
+      {owed.map(({ id, state, amountPaise }) => (
+        <Panel key={id} tone="sunken">
+          <Text variant="strong">{td('records.refundOwed', { amount: formatRupees(amountPaise) })}</Text>
+          <Row wrap>
+            {state === 'failed' && (
+              <StepButton
+                label={td('records.retryRefund')}
+                route="POST /refunds/:id/retry"
+                input={{ params: { id } }}
+                alsoRefetch={alsoRefetch}
+              />
+            )}
+            <StepDialog
+              label={td('records.paidByHand')}
+              route="POST /refunds/:id/paid-by-hand"
+              reason="required"
+              input={({ reason }) => ({ params: { id }, body: { note: reason } })}
+              alsoRefetch={alsoRefetch}
+            />
+          </Row>
+        </Panel>
+      ))}
+      <Section title={td('records.log')} gap="xs">
+        {log.map(({ event, at, by, note }, index) => (
+          <Text key={index} variant="small" tone="muted">
+            {[formatMoment(at), td(`records.events.${event as OrderEvent | BookingEvent}`), by, note]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        ))}
+      </Section>
+    </>
+  );
+}
