@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -45,5 +45,7 @@ export async function startShop({ empty = true, dataDir, port = 0, env, request 
     if (!dataDir) rmSync(dir, { recursive: true, force: true });
   }
 
-  return { url, dataDir: dir, stop, ...scenes(send) };
+  const audit = () => execFileSync(process.execPath, [cliPath, 'audit', '--data', dir], { encoding: 'utf8' });
+
+  return { url, dataDir: dir, stop, audit, ...scenes(send) };
 }

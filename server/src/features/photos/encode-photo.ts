@@ -6,15 +6,17 @@ import { Refusal } from '../../core/refusal';
 
 const decodes = pLimit(2);
 const acceptedFormats = ['jpeg', 'png', 'webp'];
-// Dense zari compresses badly, so the grid's quality steps down until a picture fits.
-const grid = { maxBytes: 30_000, qualities: [72, 60, 48, 36, 24] };
+// Dense zari compresses badly, so a grid picture gives up quality, then size, until it fits.
+const gridMaxBytes = 30_000;
+const gridSteps = [
+  { quality: 72, width: photoWidths.grid },
+  { quality: 55, width: photoWidths.grid },
+  { quality: 40, width: 360 },
+  { quality: 30, width: 300 },
+  { quality: 20, width: 210 },
+];
 
-const box = (size: PhotoSize) =>
-  ({
-    width: photoWidths[size],
-    height: Math.round((photoWidths[size] * 4) / 3),
-    withoutEnlargement: true,
-  }) as const;
+const box = (width: number) => ({ width, height: Math.round((width * 4) / 3), withoutEnlargement: true });
 
 async function decode(bytes: Buffer): Promise<() => Sharp> {
   // Loaded on the first upload, which keeps it out of every start.
@@ -32,7 +34,7 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
 
   // Going through raw pixels leaves every piece of metadata behind, the place it was taken above all.
   const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
-    .resize({ ...box('zoom'), width: box('zoom').height, fit: 'inside' })
+    .resize({ ...box(photoWidths.zoom), width: box(photoWidths.zoom).height, fit: 'inside' })
     .flatten({ background: '#ffffff' })
     .toColourspace('srgb')
     .raw()
@@ -43,9 +45,9 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
 
 async function encodeGrid(picture: () => Sharp): Promise<Buffer> {
   let encoded: Buffer = Buffer.alloc(0);
-  for (const quality of grid.qualities) {
-    encoded = await picture().resize(box('grid')).webp({ quality }).toBuffer();
-    if (encoded.length <= grid.maxBytes) break;
+  for (const { quality, width } of gridSteps) {
+    encoded = await picture().resize(box(width)).webp({ quality }).toBuffer();
+    if (encoded.length <= gridMaxBytes) break;
   }
   return encoded;
 }
@@ -57,10 +59,10 @@ export function encodePhoto(
   return decodes(async () => {
     const picture = await decode(bytes);
     const [thumb, gridFile, page, zoom, average] = await Promise.all([
-      picture().resize(box('thumb')).webp({ quality: 70 }).toBuffer(),
+      picture().resize(box(photoWidths.thumb)).webp({ quality: 70 }).toBuffer(),
       encodeGrid(picture),
       picture()
-        .resize({ ...box('page'), fit: 'outside' })
+        .resize({ ...box(photoWidths.page), fit: 'outside' })
         .webp({ quality: 76, effort: 2 })
         .toBuffer(),
       picture().webp({ quality: 80, effort: 1 }).toBuffer(),

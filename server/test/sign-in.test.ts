@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+import { outcomeOf, testShop } from './support/test-shop';
+
+const phone = '9845012345';
+
+async function signInScene(options) {
+  const shop = await testShop(options);
+  const send = async () => (await shop.anyone.post('/auth/otp', { phone })).demoCode;
+  const trySend = (to = phone) => outcomeOf(shop.anyone.try('POST', '/auth/otp', { phone: to }));
+  const verify = (code) => outcomeOf(shop.anyone.try('POST', '/auth/verify', { phone, code }));
+  return { shop, send, trySend, verify };
+}
+const wrong = (code) => (code === '000000' ? '111111' : '000000');
+
+test('a code works once, for 5 minutes, and can be resent after 30 seconds', async () => {
+  const { shop, send, trySend, verify } = await signInScene();
+  const first = await send();
+  await shop.wait({ seconds: 29 });
+  expect(await trySend()).toBe('code_too_soon');
+  await shop.wait({ minutes: 4, seconds: 31 });
+  expect(await verify(first)).toBe('code_expired');
+  const second = await send();
+  expect([await verify(wrong(second)), await verify(second), await verify(second)]).toEqual([
+    'code_incorrect',
+    200,
+    'code_expired',
+  ]);
+  expect(await trySend()).toBe(200);
+});
+
+test('guesses stop at 5 for a code and 20 for a phone in a day, across resends', async () => {
+  const { shop, send, verify } = await signInScene();
+  for (let round = 0; round < 4; round += 1) {
+    const code = await send();
+    const outcomes = await Promise.all(Array.from({ length: 8 }, () => verify(wrong(code))));
+    expect(outcomes.filter((outcome) => outcome === 'code_incorrect')).toHaveLength(5);
+    expect(await verify(code)).toBe(round < 3 ? 'code_guess_limit' : 'sign_in_locked');
+    await shop.wait({ seconds: 30 });
+  }
+  expect(await verify(await send())).toBe('sign_in_locked');
+  await shop.wait({ hours: 24 });
+  expect(await verify(await send())).toBe(200);
+});
+
+test('sends are capped by phone and by address, but not for the demo’s accounts', async () => {
+  const { shop, trySend } = await signInScene({ env: { CODES_PER_PHONE_HOUR: '1', CODES_PER_IP_HOUR: '2' } });
+  await trySend();
+  await shop.wait({ seconds: 30 });
+  expect([await trySend(), await trySend('9845000001'), await trySend('9845000002')]).toEqual([
+    'code_send_limit',
+    200,
+    'code_send_limit',
+  ]);
+  expect(await trySend('9000000003')).toBe(200);
+});
+
+test('signing out revokes that session, closes its socket and leaves her other one', async () => {
+  const shop = await testShop();
+  const [one, other] = [await shop.signIn(phone), await shop.signIn(phone)];
+  const { closed } = await shop.listen(one.token);
+  await one.post('/auth/sign-out');
+  expect(await closed).toBe(4401);
+  expect([await outcomeOf(one.try('GET', '/me')), await outcomeOf(other.try('GET', '/me'))]).toEqual([
+    'signed_out',
+    200,
+  ]);
+  expect(await (await shop.listen(one.token)).closed).toBe(4401);
+});
+
+test('staff sessions last 30 days and shoppers’ 90', async () => {
+  const shop = await testShop();
+  const people = [await shop.stylist(), await shop.shopper()];
+  const states = () => Promise.all(people.map((person) => outcomeOf(person.try('GET', '/me'))));
+  await shop.wait({ hours: 30 * 24 });
+  expect(await states()).toEqual(['signed_out', 200]);
+  await shop.wait({ hours: 60 * 24 });
+  expect(await states()).toEqual(['signed_out', 'signed_out']);
+});
+
+test('requests past the limit for one person are refused, and others carry on', async () => {
+  const shop = await testShop({ env: { REQUESTS_PER_MINUTE: '2' } });
+  const [her, other] = [await shop.signIn(phone), await shop.stylist()];
+  const ask = (person) => outcomeOf(person.try('GET', '/me'));
+  expect([await ask(her), await ask(her), await ask(her), await ask(other)]).toEqual([
+    200,
+    200,
+    'too_many_requests',
+    200,
+  ]);
+});
