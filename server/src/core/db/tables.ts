@@ -96,6 +96,9 @@ export interface Tables {
     createdAt: Instant;
   };
   saree_occasions: { sareeId: string; occasion: Occasion };
+  saree_terms: { term: string; sareeId: string };
+  /** Every word that a saree has had, for correcting typos. */
+  search_words: { term: string };
   saree_photos: { id: string; sareeId: string; position: number; placeholder: string };
   stock_moves: {
     id: string;

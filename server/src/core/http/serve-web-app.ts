@@ -17,6 +17,8 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
     // A path with no file ending is a screen, which the app's own router draws.
     const file = extname(path) ? path : 'index.html';
     reply.header('cache-control', hashedName.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+    // Its scope has to reach /app itself, which is not beneath /app/.
+    if (file === 'sw.js') reply.header('service-worker-allowed', '/app');
     return reply.header('vary', 'accept-encoding').sendFile(file);
   });
 }

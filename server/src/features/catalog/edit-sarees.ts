@@ -1,4 +1,4 @@
-import type { NewSaree, Parsed } from '@home-saree/domain/contract';
+import type { NewSaree, Parsed, Saree } from '@home-saree/domain/contract';
 import type { Occasion } from '@home-saree/domain/rules/sarees';
 import { nextNumber } from '../../core/db/counters';
 import { bit } from '../../core/db/tables';
@@ -6,8 +6,10 @@ import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
 import { arrangePhotos } from '../photos';
+import { indexSaree } from '../search';
 import { lockSarees, moveStock } from '../stock';
 import { requireCategory } from './categories';
+import { sareeById } from './read-sarees';
 
 const skuKeyOf = (sku: string) => sku.toLowerCase();
 const optionalBit = (value: boolean | undefined) => (value === undefined ? undefined : bit(value));
@@ -35,7 +37,14 @@ async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Pro
   if (rows.length > 0) await tx.insertInto('saree_occasions').values(rows).execute();
 }
 
-export async function addSaree(tx: Tx, { occasions, stock, ...fields }: NewSaree): Promise<string> {
+async function announce(tx: Tx, id: string): Promise<Saree> {
+  const saree = await sareeById(tx, id);
+  await indexSaree(tx, id, saree);
+  tx.changed('sarees', 'everyone');
+  return saree;
+}
+
+export async function addSaree(tx: Tx, { occasions, stock, ...fields }: NewSaree): Promise<Saree> {
   const id = newId();
   await requireCategory(tx, fields.categoryId);
   await tx
@@ -59,15 +68,14 @@ export async function addSaree(tx: Tx, { occasions, stock, ...fields }: NewSaree
       reason: 'Opening stock',
     });
   }
-  tx.changed('sarees', 'everyone');
-  return id;
+  return announce(tx, id);
 }
 
 export async function editSaree(
   tx: Tx,
   id: string,
   changes: Parsed<'PATCH /sarees/:id', 'body'>,
-): Promise<void> {
+): Promise<Saree> {
   const { occasions, photoIds, ...fields } = changes;
   const before = found((await lockSarees(tx, [id]))[0]);
   if (fields.categoryId) await requireCategory(tx, fields.categoryId);
@@ -83,6 +91,6 @@ export async function editSaree(
     .execute();
   if (occasions) await setOccasions(tx, id, occasions);
   if (photoIds) await arrangePhotos(tx, id, photoIds);
-  tx.changed('sarees', 'everyone');
   tx.changed('categories', 'everyone');
+  return announce(tx, id);
 }

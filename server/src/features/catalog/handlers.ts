@@ -35,12 +35,8 @@ export const catalogHandlers: Handlers<typeof catalogRoutes> = {
   'GET /sarees/:id/alternatives': async ({ db, params }) =>
     wholeList(await alternativesTo(db, await sareeById(db, params.id))),
 
-  'POST /sarees': ({ write, body }) => write(async (tx) => sareeById(tx, await addSaree(tx, body))),
-  'PATCH /sarees/:id': ({ write, params, body }) =>
-    write(async (tx) => {
-      await editSaree(tx, params.id, body);
-      return sareeById(tx, params.id);
-    }),
+  'POST /sarees': ({ write, body }) => write((tx) => addSaree(tx, body)),
+  'PATCH /sarees/:id': ({ write, params, body }) => write((tx) => editSaree(tx, params.id, body)),
   async 'POST /sarees/:id/images'({ shop, db, params, readUpload }) {
     const file = await readUpload(limits.photoBytes);
     if (!file) throw new Refusal('photo_missing');

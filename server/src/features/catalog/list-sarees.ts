@@ -1,8 +1,8 @@
 import type { SareeQuery } from '@home-saree/domain/contract';
 import type { SareeSort } from '@home-saree/domain/rules/sarees';
-import { sql } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { paged, type Ordering } from '../../core/db/paged';
+import { colourTerm, meaningsOf, sareesMeaning } from '../search';
 import { selectListed, toListed } from './read-sarees';
 
 // Sold-out pieces come last in each.
@@ -33,10 +33,9 @@ export async function listSarees(db: Db, query: SareeQuery) {
       ),
     );
   }
-  for (const word of `${query.q ?? ''} ${query.colour ?? ''}`.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ??
-    []) {
-    sarees = sarees.where(sql<string>`lower(name || ' ' || sku || ' ' || colour)`, 'like', `%${word}%`);
-  }
+  const meanings = await meaningsOf(db, query.q ?? '');
+  if (query.colour) meanings.push({ terms: [colourTerm(query.colour)] });
+  for (const meaning of meanings) sarees = sarees.where('id', 'in', sareesMeaning(db, meaning));
 
   const page = await paged(sarees, orderings[query.sort], query);
   return { ...page, items: await toListed(db, page.items) };

@@ -1,7 +1,7 @@
-import { sql, type Kysely } from 'kysely';
+import { PostgresAdapter, sql, type Kysely } from 'kysely';
 
 // Only SQL that SQLite and PostgreSQL both accept. Instants are ISO text, and yes or no is 1 or 0.
-const schema = `
+const schema = (byteOrder: string) => `
 create table settings (key text primary key, value text not null);
 create table counters (name text primary key, value bigint not null);
 insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0);
@@ -50,6 +50,11 @@ create index sarees_category on sarees ("categoryId", "inStock", id);
 create table saree_occasions (
   "sareeId" text not null references sarees (id), occasion text not null, primary key ("sareeId", occasion)
 );
+create table saree_terms (
+  term text ${byteOrder} not null, "sareeId" text not null references sarees (id), primary key (term, "sareeId")
+);
+create index saree_terms_saree on saree_terms ("sareeId", term);
+create table search_words (term text ${byteOrder} primary key);
 create table saree_photos (
   id text primary key, "sareeId" text not null references sarees (id), position bigint not null,
   placeholder text not null
@@ -159,5 +164,7 @@ create index idempotency_keys_age on idempotency_keys ("createdAt")
 `;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  for (const statement of schema.split(';')) await sql.raw(statement).execute(db);
+  // A search by prefix is a range, which needs the plain order that SQLite uses already.
+  const byteOrder = db.getExecutor().adapter instanceof PostgresAdapter ? 'collate "C"' : '';
+  for (const statement of schema(byteOrder).split(';')) await sql.raw(statement).execute(db);
 }

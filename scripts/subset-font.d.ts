@@ -1,0 +1,8 @@
+// The package ships no types, and the published ones lack its newer options.
+declare module 'subset-font' {
+  export default function subsetFont(
+    font: Buffer,
+    characters: string,
+    options: { keepFeatures: string[]; noHinting: boolean },
+  ): Promise<Buffer>;
+}

@@ -1,0 +1,2 @@
+export { indexSaree, meaningsOf, sareesMeaning } from './search-index';
+export { colourTerm } from './terms';
