@@ -61,7 +61,7 @@ const config: ExpoConfig = {
     ...(projectId && { eas: { projectId } }),
   },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

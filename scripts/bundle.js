@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join, resolve } from 'node:path';
+import { join, relative, resolve, sep } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 export const buildDir = resolve(process.env.BUILD_DIR ?? 'dist');
@@ -56,9 +56,34 @@ function compress(dir) {
   }
 }
 
+function bundleServiceWorker(dir) {
+  const files = filesUnder(dir)
+    .filter((file) => !file.endsWith('metadata.json'))
+    .map((file) => ({
+      url: `/app/${relative(dir, file).replaceAll(sep, '/')}`,
+      revision: createHash('sha1').update(readFileSync(file)).digest('hex'),
+    }));
+  return build({
+    entryPoints: ['app/service-worker.ts'],
+    outfile: join(dir, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
+    logLevel: 'warning',
+  });
+}
+
 export function bundleWebApp() {
-  const inputs = ['domain/src', 'app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'];
-  return whenStale('web', inputs, () => {
+  const inputs = [
+    'domain/src',
+    'app/src',
+    'app/assets',
+    'app/public',
+    'app/index.ts',
+    'app/service-worker.ts',
+    'app/app.config.ts',
+  ];
+  return whenStale('web', inputs, async () => {
     console.error('Building the app. This takes about a minute.');
     const expo = createRequire(resolve('app/package.json')).resolve('expo/bin/cli');
     execFileSync(
@@ -70,6 +95,7 @@ export function bundleWebApp() {
         stdio: ['ignore', 'pipe', 'inherit'],
       },
     );
+    await bundleServiceWorker(join(buildDir, 'web'));
     compress(join(buildDir, 'web'));
   });
 }

@@ -43,5 +43,11 @@
   <body>
     <noscript>Home Saree needs JavaScript. Turn it on in your browser's settings, then reload.</noscript>
     <div id="root"></div>
+    <script>
+      // After the first screen has loaded. Without the worker the app still runs, but only online.
+      addEventListener('load', () =>
+        navigator.serviceWorker?.register('/app/sw.js', { scope: '/app' }).catch(() => {}),
+      );
+    </script>
   </body>
 </html>

@@ -1,1 +1,3 @@
-export { DeskLayout as default } from '@/features/desk/desk-layout';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('DeskLayout');

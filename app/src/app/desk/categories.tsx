@@ -1,1 +1,3 @@
-export { CategoriesScreen as default } from '@/features/desk-categories/categories-screen';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('CategoriesScreen');

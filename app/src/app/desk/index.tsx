@@ -1,1 +1,3 @@
-export { BookingsScreen as default } from '@/features/desk-bookings/bookings-screen';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('BookingsScreen');

@@ -1,1 +1,3 @@
-export { OffersScreen as default } from '@/features/desk-offers/offers-screen';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('OffersScreen');

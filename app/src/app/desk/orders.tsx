@@ -1,1 +1,3 @@
-export { OrdersScreen as default } from '@/features/desk-orders/orders-screen';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('OrdersScreen');

@@ -1,1 +1,3 @@
-export { SareesScreen as default } from '@/features/desk-sarees/sarees-screen';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('SareesScreen');

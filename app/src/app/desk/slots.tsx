@@ -1,1 +1,3 @@
-export { SlotsScreen as default } from '@/features/desk-slots/slots-screen';
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('SlotsScreen');

@@ -21,6 +21,7 @@ import { DoorPin } from './door-pin';
 import { LeaveGuard } from './leave-guard';
 import { LocateMe } from './locate-me';
 import { whyNotServed, type Purpose } from './queries';
+import { useAddressDraft } from './use-address-draft';
 import { usePinArea } from './use-pin-area';
 import { useSaveAddress } from './use-save-address';
 
@@ -44,6 +45,7 @@ export function AddressForm({ title, user, address, purpose, ...props }: Address
   });
   const { field: point } = useController({ control: form.control, name: 'point' });
   const { field: isDefault } = useController({ control: form.control, name: 'isDefault' });
+  const forgetDraft = useAddressDraft(form, address?.id);
   const area = usePinArea(form);
   const notServed = whyNotServed(area, purpose);
 
@@ -53,11 +55,12 @@ export function AddressForm({ title, user, address, purpose, ...props }: Address
   // In an effect, so that the guard against leaving has been lowered first.
   useEffect(() => {
     if (!savedId) return;
+    forgetDraft();
     if (purpose) setAdded(savedId);
     else toast.success(t('addresses.saved'));
     if (router.canGoBack()) router.back();
     else router.replace('/addresses');
-  }, [purpose, savedId, setAdded]);
+  }, [forgetDraft, purpose, savedId, setAdded]);
 
   const submit = form.handleSubmit((values) => (notServed ? form.setFocus('pin') : save.mutate(values)));
   const doorPin = (
@@ -107,7 +110,7 @@ export function AddressForm({ title, user, address, purpose, ...props }: Address
           />
         )}
       </Section>
-      <LeaveGuard unsaved={form.formState.isDirty && !savedId} />
+      <LeaveGuard unsaved={form.formState.isDirty && !savedId} onDiscard={forgetDraft} />
     </Screen>
   );
 }

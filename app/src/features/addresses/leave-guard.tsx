@@ -1,16 +1,14 @@
 import { t } from '@home-saree/domain/text';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
-import { warnBeforeUnload } from '@/platform/unload-warning';
+import { useState } from 'react';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 
 /** Asks before a screen with unsaved typing is left. */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+export function LeaveGuard({ unsaved, onDiscard }: { unsaved: boolean; onDiscard: () => void }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-  useEffect(() => (unsaved ? warnBeforeUnload() : undefined), [unsaved]);
   if (!leaving) return null;
   return (
     <ConfirmDialog
@@ -23,6 +21,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
       destructive
       onConfirm={() => {
         setLeaving(undefined);
+        onDiscard();
         navigation.dispatch(leaving);
       }}
     />

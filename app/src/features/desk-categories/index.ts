@@ -1,1 +1,2 @@
 export { AddCategory } from './add-category';
+export { CategoriesScreen } from './categories-screen';

@@ -15,7 +15,7 @@ const lengthMessage = td('sarees.badLength');
 
 export const sareeSchema = object({
   name: requiredText,
-  sku: shortText.transform((sku: string) => sku || undefined).optional(),
+  sku: shortText,
   categoryId: string().required(td('sarees.needCategory')),
   fabric: string().required().oneOf(fabrics),
   weave: shortText,

@@ -41,9 +41,10 @@ export function useSareeDraft(saree?: Saree) {
     submit() {
       setShowsErrors(true);
       if (!valid) return undefined;
+      const whole = { ...valid, sku: valid.sku || undefined };
       return {
-        whole: valid,
-        edited: Object.fromEntries(Object.entries(valid).filter(([name]) => name in edits)),
+        whole,
+        edited: Object.fromEntries(Object.entries(whole).filter(([name]) => name in edits)),
       };
     },
   };

@@ -4,3 +4,4 @@ export { DeskPage, useSelection } from './desk-page';
 export { MoneyAndLog, shopperName, ShopperSection, useRecordFilter } from './record-parts';
 export { SareeFinder } from './saree-finder';
 export { requiredText, wholeNumber } from './form-rules';
+export { DeskLayout } from './desk-layout';

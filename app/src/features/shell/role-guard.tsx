@@ -32,7 +32,7 @@ function SendAway({ role }: { role?: Role }) {
   return <Redirect href={href} />;
 }
 
-/** Stands before each top-level route, so a screen's code is not even fetched for the wrong role. */
+/** Stands before each top-level route, so a screen is never mounted for the wrong role. */
 export function RoleGuard({ route, children }: { route: string; children: ReactNode }) {
   const role = useUser()?.role;
   const destination = useAtomValue(destinationAtom);

@@ -1,0 +1,1 @@
+export { SareesScreen } from './sarees-screen';
