@@ -1,7 +1,6 @@
 import { demoPhones } from '../test-kit/scenes.js';
+import { button } from './support/find.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('three tabs of one browser hold three roles across reloads', async ({ open, shop }) => {
   const shopper = await open('/', { size: 'laptop' });

@@ -1,6 +1,5 @@
+import { button } from './support/find.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function askForCode(page, phone) {
   await page.getByLabel('Mobile number').fill(phone);

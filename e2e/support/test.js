@@ -50,6 +50,8 @@ export const test = base.extend({
         // Far from the shop's, so that a time shown in the device's zone is caught.
         timezoneId: 'America/New_York',
         reducedMotion: 'reduce',
+        // A worker's requests cannot be intercepted, so only the tests of offline starts allow one.
+        serviceWorkers: 'block',
         storageState: person && signedIn(shop.url, person),
         ...sizes[size],
         ...options,

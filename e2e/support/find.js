@@ -1,0 +1,4 @@
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const link = (page, name) => page.getByRole('link', { name, exact: true });
+export const radio = (page, name) => page.getByRole('radio', { name });
+export const heading = (page, name) => page.getByRole('heading', { name });
