@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { button, link, radio } from './support/find.js';
+import { plainPhoto } from './support/plain-photo.js';
 import { assignTo, openRow } from './support/steps.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
 
@@ -26,12 +26,9 @@ test('acceptance check 2: the operator’s silk wedding saree appears under thos
   await field(desk, 'Colour').fill('Pink');
   await button(desk, 'Add saree').click();
 
-  const buffer = await sharp({ create: { width: 600, height: 800, channels: 3, background: '#c2185b' } })
-    .jpeg()
-    .toBuffer();
   const chooser = desk.waitForEvent('filechooser');
   await button(desk, 'Add photos').click();
-  await (await chooser).setFiles({ name: 'front.jpg', mimeType: 'image/jpeg', buffer });
+  await (await chooser).setFiles(await plainPhoto('pink'));
   await expect(button(desk, 'Remove photo 1')).toBeVisible();
   await expect(shown(desk, '2 in stock').first()).toBeVisible();
   await expectAccessible(desk);

@@ -59,6 +59,8 @@ test('a purchase, from a new shopper’s sign-in to delivery', async ({ shop, op
   await expect(heading(her, 'Your order has reached you')).toBeVisible();
 
   await her.goBack();
+  await expect(her).not.toHaveURL(/checkout|pay|confirmation/);
+  await link(her, 'Bookings & orders').click();
   await her.getByRole('tab', { name: 'History' }).click();
   await expect(her.getByRole('link', { name: /Order 1001.*Delivered/ })).toBeVisible();
   await link(her, 'Cart').click();

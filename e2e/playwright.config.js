@@ -1,8 +1,10 @@
 import { defineConfig } from '@playwright/test';
+import { join } from 'node:path';
 import { findChromium } from './support/find-chromium.js';
 
 export default defineConfig({
-  outputDir: `../test-results/${(process.env.BUILD_DIR ?? 'dist').replaceAll(/\W/g, '-')}`,
+  outputDir: join(import.meta.dirname, '../test-results'),
+  testMatch: '*.spec.js',
   workers: 2,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -38,6 +38,11 @@
       #root {
         display: flex;
       }
+      /* The router hides the screens behind with display: none, in which a list measures zero and loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -47,7 +47,7 @@ test('with the server out of reach, she is told and her number is kept', async (
 test('staff land on their own screens, and have an account screen too', async () => {
   await openApp('/desk', { as: await shop.stylist() });
   await waitForPath('/stylist');
-  await goTo('/account');
+  await press('Account');
   await screen.findByRole('button', { name: 'Sign out' });
 });
 

@@ -5,6 +5,7 @@ import {
   act,
   cleanupAsync,
   configure,
+  fireEventAsync,
   render,
   screen,
   userEvent,
@@ -80,7 +81,7 @@ export async function press(name, role = /^(button|link|radio|checkbox|switch|ta
   await user.press(control);
 }
 
-/** Replaces what the field holds, as pasting does. */
+/** Replaces what the field holds. In one event, since a full code leaves the screen at once. */
 export async function fill(label, text) {
-  await user.paste(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

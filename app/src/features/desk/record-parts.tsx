@@ -15,6 +15,7 @@ import { Panel } from '@/ui/panel';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { StepButton, StepDialog } from './desk-action';
 
 type ShopRecord = Order | Booking;
@@ -29,6 +30,7 @@ export function useRecordFilter<Status extends string>(
   labelOf: (status: Status) => string,
 ) {
   const { show = 'open' } = useLocalSearchParams<{ show?: string }>();
+  const { wide } = useLayout();
   const status = statuses.find((each) => each === show);
   const options = [
     { value: 'open', label: td('records.open') },
@@ -43,7 +45,7 @@ export function useRecordFilter<Status extends string>(
         hideLabel
         options={options}
         value={show}
-        scroll
+        scroll={!wide}
         onChange={(next) => router.setParams({ show: next })}
       />
     ),

@@ -1,0 +1,117 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { device, reportNetwork } from '../setup/device';
+import { fill, goOffline, goTo, openApp, press, withShop } from '../support/app';
+
+const shop = withShop();
+let lastDay = 2;
+
+/** The file shares one shop, so each test fills the slot that it uses and gets a day of its own. */
+async function atSlotPick() {
+  const [her, saree] = [await shop.shopper(), await shop.saree()];
+  for (const old of (await her.get('/slots')).items)
+    await (await shop.operator()).patch(`/slots/${old.id}`, { closed: true });
+  const slot = await shop.slot({ kind: 'delivery', capacity: 1, inDays: (lastDay += 1) });
+  await openApp(`/sarees/${saree.id}`, { as: her });
+  for (const name of ['Add to cart', 'View cart', 'Checkout', 'Choose a slot']) await press(name);
+  return { her, saree, slot };
+}
+
+async function atPayment() {
+  const scene = await atSlotPick();
+  await press(/1 place left/);
+  await press('Continue to payment');
+  return scene;
+}
+
+test('acceptance check 2: the operator’s silk wedding saree appears under those filters', async () => {
+  await shop.saree({ name: 'Office cotton', fabric: 'cotton', occasions: ['office'] });
+  await openApp('/desk/sarees?open=new', { as: await shop.operator() });
+  for (const [label, text] of Object.entries({
+    Name: 'Rani Kanjivaram',
+    Price: '18,500',
+    Stock: '2',
+    Colour: 'Pink',
+  }))
+    await fill(label, text);
+  for (const name of ['Silks', 'Wedding', 'Add saree']) await press(name);
+  await screen.findByRole('heading', { name: '2 in stock' });
+
+  await openApp('/catalog', { as: await shop.shopper() });
+  await screen.findByText('Office cotton');
+  for (const name of [/^Filters/, 'Silk', 'Wedding', 'Show sarees']) await press(name);
+  await waitFor(() => expect(screen.queryByText('Office cotton')).toBeNull());
+  expect(screen.getByText('Rani Kanjivaram')).toBeOnTheScreen();
+});
+
+test('with no match she is told, and can clear the filters', async () => {
+  const saree = await shop.saree();
+  await openApp('/catalog?fabric=linen', { as: await shop.shopper() });
+  await screen.findByText('No sarees match these filters');
+  await press('Clear filters');
+  await screen.findByText(saree.name);
+});
+
+test('acceptance check 4: a ₹4,000 cart totals ₹4,099 at checkout', async () => {
+  await atSlotPick();
+  expect(await screen.findByText('Total ₹4,099')).toBeOnTheScreen();
+});
+
+test('acceptance check 5: an installed UPI app is listed first, and paying drops the stock', async () => {
+  device.schemes.push('phonepe', 'upi');
+  const { her, saree } = await atPayment();
+  await screen.findByText('Card');
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^PhonePe/);
+  await press('Pay ₹4,099');
+  await waitFor(() =>
+    expect(device.openedLinks).toEqual([expect.stringMatching(/^phonepe:\/\/pay\?.*am=4099\.00/)]),
+  );
+  // Phones often claim to be offline on coming back from another app.
+  reportNetwork(false);
+  await press('Succeed');
+  await press('View order');
+  await screen.findByText('₹4,099 paid');
+  expect((await her.get(`/sarees/${saree.id}`)).stock).toBe(0);
+  expect(device.notificationsGranted).toBe(true);
+});
+
+test('acceptance check 6: a full slot is greyed out and cannot be chosen', async () => {
+  const { slot } = await atSlotPick();
+  await shop.paidOrder(await shop.shopper(), { slotId: slot.id });
+  expect(await screen.findByRole('radio', { name: /Full/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Continue to payment' })).toBeDisabled();
+});
+
+test('acceptance check 12: in airplane mode checkout is blocked, and the catalogue still shows', async () => {
+  const saree = await shop.saree();
+  await openApp('/catalog', { as: await shop.shopper() });
+  await press(new RegExp(`^${saree.name}`), 'link');
+  await press('Add to cart');
+  await goOffline();
+  await press('View cart');
+  await screen.findByText("You're offline. Connect to the internet to do this.");
+  expect(screen.getByRole('link', { name: 'Checkout' })).toBeDisabled();
+  await goTo('/catalog');
+  expect(await screen.findByText(saree.name)).toBeOnTheScreen();
+});
+
+test('a failed payment says so, keeps the order and offers a retry', async () => {
+  const { her } = await atPayment();
+  await press('Pay ₹4,099');
+  await press('Fail');
+  await screen.findByText('Payment not completed');
+  expect((await her.get('/orders')).items).toMatchObject([{ status: 'awaiting_payment' }]);
+  await press('Retry: pay ₹4,099');
+  await press('Succeed');
+  await screen.findByText('Your order is confirmed');
+});
+
+test('the cart’s quantity stops at the stock, and a sold-out saree cannot be added', async () => {
+  const saree = await shop.saree({ stock: 2 });
+  await openApp(`/sarees/${saree.id}`, { as: await shop.shopper() });
+  await press('Add to cart');
+  await press(/^Increase/);
+  expect(screen.getByRole('button', { name: /^Increase/ })).toBeDisabled();
+  await (await shop.operator()).post(`/sarees/${saree.id}/stock`, { delta: -2, reason: 'Damaged' });
+  await screen.findByText('This saree is sold out.');
+  expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+});
