@@ -22,7 +22,7 @@ export default defineConfig(
   { files: ['**/*.{ts,tsx}'], ignores: ['app/**'], extends: [tseslint.configs.strict] },
   { languageOptions: { globals: globals.node } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
-  { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
+  { files: ['{e2e,bench}/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['{app,domain,server}/src/**/*.{ts,tsx}'],
     rules: {

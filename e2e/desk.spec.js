@@ -28,8 +28,11 @@ test('acceptance check 2: the operator’s silk wedding saree appears under thos
 
   const chooser = desk.waitForEvent('filechooser');
   await button(desk, 'Add photos').click();
-  await (await chooser).setFiles(await plainPhoto('pink'));
-  await expect(button(desk, 'Remove photo 1')).toBeVisible();
+  await (await chooser).setFiles([await plainPhoto('pink'), await plainPhoto('gold')]);
+  await button(desk, 'Show photo 2 first').click();
+  await button(desk, 'Remove photo 2').click();
+  await button(desk, 'Confirm').click();
+  await expect(button(desk, /^Remove photo/)).toHaveCount(1);
   await expect(shown(desk, '2 in stock').first()).toBeVisible();
   await expectAccessible(desk);
 

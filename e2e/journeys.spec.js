@@ -1,5 +1,5 @@
 import { button, heading, link, radio } from './support/find.js';
-import { assignTo, openRow, pay, pickFirstSlot, signIn } from './support/steps.js';
+import { askForCode, assignTo, openRow, pay, pickFirstSlot } from './support/steps.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
 
 test.use({ shopOptions: { empty: false } });
@@ -13,7 +13,7 @@ async function openAs(open, role, options) {
 test('a purchase, from a new shopper’s sign-in to delivery', async ({ shop, open }) => {
   const [saree] = (await (await shop.operator()).get('/sarees')).items;
   const her = await open();
-  await signIn(her, '98450 12345');
+  await her.getByLabel('6-digit code').fill(await askForCode(her, '98450 12345'));
   await expect(heading(her, 'The showroom comes home')).toBeVisible();
   await expectAccessible(her);
   await link(her, 'Sarees').click();

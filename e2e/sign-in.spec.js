@@ -1,11 +1,6 @@
 import { button } from './support/find.js';
+import { askForCode } from './support/steps.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
-
-async function askForCode(page, phone) {
-  await page.getByLabel('Mobile number').fill(phone);
-  await button(page, 'Send code').click();
-  return (await page.getByText(/Your code is/).textContent()).slice(-6);
-}
 
 test('acceptance check 1: a new shopper signs in to Home, with an empty cart and no addresses', async ({
   open,

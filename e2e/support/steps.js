@@ -28,8 +28,9 @@ export async function assignTo(page, stylist) {
   await button(page, 'Confirm').click();
 }
 
-export async function signIn(page, phone) {
+/** Gives the code that the demo shows. */
+export async function askForCode(page, phone) {
   await page.getByLabel('Mobile number').fill(phone);
   await button(page, 'Send code').click();
-  await page.getByLabel('6-digit code').fill((await page.getByText(/Your code is/).textContent()).slice(-6));
+  return (await page.getByText(/Your code is/).textContent()).slice(-6);
 }

@@ -19,7 +19,7 @@ import { checkoutHandlers, pollPayments, refundJob } from './features/checkout';
 import { notificationHandlers, pushJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
-import { removePhotosJob, servePhotos } from './features/photos';
+import { removePhotoJob, servePhotos } from './features/photos';
 import { shopHandlers } from './features/shop';
 import { slotHandlers } from './features/slots';
 import { stockHandlers } from './features/stock';
@@ -54,7 +54,7 @@ const jobRunners = (shop: Shop): JobRunners => ({
   refund: refundJob(shop),
   push: pushJob(shop),
   offer: offerJob(shop),
-  remove_photos: removePhotosJob(shop),
+  remove_photo: removePhotoJob(shop),
 });
 
 /** What the passing of time does. Payments come first, so that a lost success is found before its order expires. */

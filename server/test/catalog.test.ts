@@ -104,7 +104,12 @@ test('a 12-megapixel photo comes out upright, without its metadata, and small in
   ]);
   expect((await shop.http.get(url.replace('page', 'grid'))).body.length).toBeLessThanOrEqual(30_000);
 
-  await desk.patch(`/sarees/${saree.id}`, { photoIds: [] });
+  const [first, second] = (await upload(taken)).body.photos;
+  expect((await desk.patch(`/sarees/${saree.id}`, { firstPhotoId: second.id })).photos).toEqual([
+    second,
+    first,
+  ]);
+  expect((await desk.delete(`/sarees/${saree.id}/images/${first.id}`)).photos).toEqual([second]);
   await shop.catchUp();
   expect((await shop.http.get(url)).status).toBe(404);
 });

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { device, reportNetwork } from '../setup/device';
 import { fill, goOffline, goTo, openApp, press, withShop } from '../support/app';
 
@@ -92,6 +93,38 @@ test('acceptance check 12: in airplane mode checkout is blocked, and the catalog
   expect(screen.getByRole('link', { name: 'Checkout' })).toBeDisabled();
   await goTo('/catalog');
   expect(await screen.findByText(saree.name)).toBeOnTheScreen();
+});
+
+test('a cold start in airplane mode still shows the catalogue and her bookings', async () => {
+  const [her, saree] = [await shop.shopper(), await shop.saree()];
+  const visit = await shop.confirmedBooking(her);
+  await openApp('/activity', { as: her });
+  await screen.findByText(`Visit ${visit.number}`);
+  await goTo('/catalog');
+  await waitFor(async () => expect(await AsyncStorage.getItem(`cache:${her.user.id}`)).toContain(saree.name));
+  await goOffline();
+  await openApp('/catalog');
+  await screen.findByText(saree.name);
+  await goTo('/activity');
+  expect(await screen.findByText(`Visit ${visit.number}`)).toBeOnTheScreen();
+});
+
+test('killed while she is in her UPI app, it reopens on checking and never on Retry', async () => {
+  const { her } = await atPayment();
+  await press('Pay ₹4,099');
+  await screen.findByRole('button', { name: 'Succeed' });
+  // A killed app runs no clean-up, so its storage stays as it is now.
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await cleanupAsync();
+  await AsyncStorage.multiSet(stored);
+
+  await openApp('/');
+  await screen.findByText('Checking your payment');
+  const [order] = (await her.get('/orders')).items;
+  await her.post(`/payments/${order.payments[0].id}/result`, { outcome: 'success' });
+  await screen.findByText('Your order is confirmed');
+  await goTo('/cart');
+  await screen.findByText('Your cart is empty');
 });
 
 test('a failed payment says so, keeps the order and offers a retry', async () => {

@@ -41,9 +41,8 @@ function useUploads(id: string) {
 export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
   const { unsent, send } = useUploads(id);
   const [removing, setRemoving] = useState<string>();
-  const arrange = useAction('PATCH /sarees/:id', { onSuccess: () => setRemoving(undefined) });
-  const others = (photoId?: string) => photos.map((photo) => photo.id).filter((other) => other !== photoId);
-  const setOrder = (photoIds: string[]) => arrange.mutate({ params: { id }, body: { photoIds } });
+  const change = useAction('PATCH /sarees/:id');
+  const remove = useAction('DELETE /sarees/:id/images/:photoId', { onSuccess: () => setRemoving(undefined) });
   const room = limits.photosPerSaree - photos.length;
   const add = {
     label: td('sarees.photos.add'),
@@ -73,7 +72,7 @@ export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
                 icon={Star}
                 filled={index === 0}
                 label={td('sarees.photos.makeFirst', { number: index + 1 })}
-                onPress={() => setOrder([photo.id, ...others(photo.id)])}
+                onPress={() => change.mutate({ params: { id }, body: { firstPhotoId: photo.id } })}
               />
               <IconButton
                 icon={Trash}
@@ -99,8 +98,8 @@ export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
         title={td('sarees.photos.removeTitle')}
         confirmLabel={td('records.confirm')}
         destructive
-        busy={arrange.isPending}
-        onConfirm={() => setOrder(others(removing))}
+        busy={remove.isPending}
+        onConfirm={() => removing && remove.mutate({ params: { id, photoId: removing } })}
       />
     </Section>
   );

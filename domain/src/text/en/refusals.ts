@@ -16,7 +16,7 @@ export const refusals = {
   code_incorrect: 'Code incorrect',
   code_expired: 'That code has expired. Ask for a new one.',
   code_guess_limit: 'Too many wrong tries. Ask for a new code.',
-  sign_in_locked: 'Too many wrong codes today. Try tomorrow, or call the shop.',
+  sign_in_locked: 'Too many wrong codes today. Please try again tomorrow.',
 
   pin_not_served: "We don't deliver here yet",
   pin_no_visits: "We deliver here, but our stylists don't visit here yet.",

@@ -5,7 +5,7 @@ export interface Jobs {
   refund: { refundId: string };
   push: { notificationIds: string[] };
   offer: { offerId: string };
-  remove_photos: { photoIds: string[] };
+  remove_photo: { photoId: string };
 }
 
 /** Delivery is at least once, so each must be safe to repeat. `again` asks for a later retry, as a throw does. */

@@ -5,7 +5,7 @@ import { bit } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
-import { arrangePhotos } from '../photos';
+import { showPhotoFirst } from '../photos';
 import { indexSaree } from '../search';
 import { lockSarees, moveStock } from '../stock';
 import { requireCategory } from './categories';
@@ -76,7 +76,7 @@ export async function editSaree(
   id: string,
   changes: Parsed<'PATCH /sarees/:id', 'body'>,
 ): Promise<Saree> {
-  const { occasions, photoIds, ...fields } = changes;
+  const { occasions, firstPhotoId, ...fields } = changes;
   const before = found((await lockSarees(tx, [id]))[0]);
   if (fields.categoryId) await requireCategory(tx, fields.categoryId);
   await tx
@@ -90,7 +90,7 @@ export async function editSaree(
     .where('id', '=', id)
     .execute();
   if (occasions) await setOccasions(tx, id, occasions);
-  if (photoIds) await arrangePhotos(tx, id, photoIds);
+  if (firstPhotoId) await showPhotoFirst(tx, id, firstPhotoId);
   tx.changed('categories', 'everyone');
   return announce(tx, id);
 }

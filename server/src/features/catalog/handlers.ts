@@ -4,7 +4,7 @@ import type { Db } from '../../core/db/database';
 import { wholeList } from '../../core/db/paged';
 import { done, type Caller, type Handlers } from '../../core/http/handlers';
 import { Refusal } from '../../core/refusal';
-import { addPhoto } from '../photos';
+import { addPhoto, removePhoto } from '../photos';
 import { alternativesTo } from './alternatives';
 import { editCategory, ensureCategory, listCategories, removeCategory } from './categories';
 import { addSaree, editSaree } from './edit-sarees';
@@ -43,4 +43,9 @@ export const catalogHandlers: Handlers<typeof catalogRoutes> = {
     await addPhoto(shop, params.id, file.bytes);
     return sareeById(db, params.id);
   },
+  'DELETE /sarees/:id/images/:photoId': ({ write, params }) =>
+    write(async (tx) => {
+      await removePhoto(tx, params.id, params.photoId);
+      return sareeById(tx, params.id);
+    }),
 };

@@ -1,2 +1,9 @@
-export { addPhoto, arrangePhotos, photoFileNames, photosOf, removePhotosJob } from './saree-photos';
+export {
+  addPhoto,
+  photoFileNames,
+  photosOf,
+  removePhoto,
+  removePhotoJob,
+  showPhotoFirst,
+} from './saree-photos';
 export { servePhotos } from './serve-photos';

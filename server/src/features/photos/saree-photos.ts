@@ -18,8 +18,8 @@ const fileName = (photoId: string, size: PhotoSize) => basename(photoPath(photoI
 
 export const photoFileNames = (photoId: string) => sizes.map((size) => fileName(photoId, size));
 
-async function removeFiles(images: ImageStore, photoIds: string[]): Promise<void> {
-  await Promise.all(photoIds.flatMap(photoFileNames).map((name) => images.remove(name)));
+async function removeFiles(images: ImageStore, photoId: string): Promise<void> {
+  await Promise.all(photoFileNames(photoId).map((name) => images.remove(name)));
 }
 
 /** A look-up of each saree's photos, in order. */
@@ -50,27 +50,39 @@ export async function addPhoto(shop: Shop, sareeId: string, bytes: Buffer): Prom
     });
   } catch (error) {
     // After any other failure the row may have committed, and then it needs its files.
-    if (error instanceof Refusal) await removeFiles(shop.images, [id]);
+    if (error instanceof Refusal) await removeFiles(shop.images, id);
     throw error;
   }
 }
 
-/** Puts a locked saree's photos in this order, and drops those left out. */
-export async function arrangePhotos(tx: Tx, sareeId: string, photoIds: string[]): Promise<void> {
-  const existing = (await photosOf(tx, [sareeId]))(sareeId).map((photo) => photo.id);
-  for (const [position, id] of [...new Set(photoIds)].entries()) {
-    if (!existing.includes(id)) throw new Refusal('not_found');
-    await tx.updateTable('saree_photos').set({ position }).where('id', '=', id).execute();
-  }
-  const dropped = existing.filter((id) => !photoIds.includes(id));
-  if (dropped.length === 0) return;
-  await tx.deleteFrom('saree_photos').where('id', 'in', dropped).execute();
-  await enqueue(tx, 'remove_photos', { photoIds: dropped }, { bulk: true });
+async function lockOtherPhotos(tx: Tx, sareeId: string, photoId: string): Promise<string[]> {
+  await lockSarees(tx, [sareeId]);
+  const ids = (await photosOf(tx, [sareeId]))(sareeId).map((photo) => photo.id);
+  if (!ids.includes(photoId)) throw new Refusal('not_found');
+  return ids.filter((id) => id !== photoId);
 }
 
-export function removePhotosJob({ images }: Shop): JobRunners['remove_photos'] {
-  return async ({ photoIds }) => {
-    await removeFiles(images, photoIds);
+async function setOrder(tx: Tx, photoIds: string[]): Promise<void> {
+  for (const [position, id] of photoIds.entries()) {
+    await tx.updateTable('saree_photos').set({ position }).where('id', '=', id).execute();
+  }
+  tx.changed('sarees', 'everyone');
+  tx.changed('categories', 'everyone');
+}
+
+export async function showPhotoFirst(tx: Tx, sareeId: string, photoId: string): Promise<void> {
+  await setOrder(tx, [photoId, ...(await lockOtherPhotos(tx, sareeId, photoId))]);
+}
+
+export async function removePhoto(tx: Tx, sareeId: string, photoId: string): Promise<void> {
+  await setOrder(tx, await lockOtherPhotos(tx, sareeId, photoId));
+  await tx.deleteFrom('saree_photos').where('id', '=', photoId).execute();
+  await enqueue(tx, 'remove_photo', { photoId }, { bulk: true });
+}
+
+export function removePhotoJob({ images }: Shop): JobRunners['remove_photo'] {
+  return async ({ photoId }) => {
+    await removeFiles(images, photoId);
     return 'done';
   };
 }
