@@ -109,6 +109,7 @@ test('a 12-megapixel photo comes out upright, without its metadata, and small in
     second,
     first,
   ]);
+  expect((await desk.get('/categories')).items).toMatchObject([{ photo: second }]);
   expect((await desk.delete(`/sarees/${saree.id}/images/${first.id}`)).photos).toEqual([second]);
   await shop.catchUp();
   expect((await shop.http.get(url)).status).toBe(404);

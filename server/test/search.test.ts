@@ -62,3 +62,15 @@ test('an edit changes what finds a saree', async () => {
   const count = async (q) => (await desk.get(`/sarees?q=${q}`)).items.length;
   expect([await count('chanderi'), await count('maheswari')]).toEqual([0, 1]);
 });
+
+test('a word that hundreds of sarees have narrows the list as a rare one does', async () => {
+  const shop = await testShop();
+  const odd = await shop.saree({ name: 'Plain Mul', fabric: 'cotton' });
+  const { categoryId } = odd;
+  await Promise.all(Array.from({ length: 500 }, () => shop.saree({ name: 'Plain Tussar', categoryId })));
+  const her = await shop.shopper();
+  const names = async (search) => new Set((await her.get(`/sarees?${search}`)).items.map(({ name }) => name));
+  expect(await names('q=plain+mul')).toEqual(new Set(['Plain Mul']));
+  expect(await names('q=tussar&fabric=cotton')).toEqual(new Set());
+  expect(await names('q=kosa&colour=red')).toEqual(new Set(['Plain Tussar']));
+});

@@ -80,7 +80,8 @@ export function Button(props: ButtonProps) {
 
 const useStyles = makeStyles(({ colours }) => ({
   frame: { gap: space.xs, maxWidth: '100%' },
-  grow: { flex: 1 },
+  // From the label's own width, so that with large text a row of buttons wraps before a word breaks.
+  grow: { flexGrow: 1, flexShrink: 1 },
   button: {
     minHeight: touchTarget,
     minWidth: touchTarget,

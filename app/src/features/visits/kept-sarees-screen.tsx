@@ -20,12 +20,15 @@ import { Photo } from '@/ui/photo';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
+import { useLayout } from '@/ui/use-layout';
 
 /** The ticks outlast a phone call that closes the app. */
 const ticksAtom = deviceAtom('kept-ticks', { visitId: '', sareeIds: [] as string[] });
 
 function FinishBar({ visit, keptSareeIds }: { visit: Booking; keptSareeIds: string[] }) {
   const offline = useOnline() ? undefined : t('words.offline');
+  // With large text the sum would leave no room for the sarees.
+  const { cramped } = useLayout();
   const [asking, setAsking] = useState(false);
   const finish = useAction('POST /bookings/:id/finish', { onError: () => undefined });
   const kept = visit.pieces.filter((piece) => keptSareeIds.includes(piece.sareeId));
@@ -38,7 +41,7 @@ function FinishBar({ visit, keptSareeIds }: { visit: Booking; keptSareeIds: stri
   return (
     <>
       <AmountRows
-        rows={kept.length > 0 ? credit : []}
+        rows={kept.length > 0 && !cramped ? credit : []}
         total={{ label: t('bookings.bill.due'), paise: balance }}
       />
       <Button

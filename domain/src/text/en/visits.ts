@@ -27,7 +27,7 @@ export const visits = {
   handOver: 'Paid: hand over',
   nothingKept: 'Finished, with nothing kept',
   picker: {
-    title: 'Which sarees did she keep?',
+    title: 'What did she keep?',
     finish: 'Finish visit',
     confirmTitle_zero: 'Finish with nothing kept?',
     confirmTitle_one: 'Finish with 1 saree kept?',

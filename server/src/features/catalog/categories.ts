@@ -1,4 +1,5 @@
 import type { Category } from '@home-saree/domain/contract';
+import { sql } from 'kysely';
 import { nextNumber } from '../../core/db/counters';
 import type { Db } from '../../core/db/database';
 import { paged, type PageRequest } from '../../core/db/paged';
@@ -7,24 +8,28 @@ import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
 import { photosOf } from '../photos';
 
+// Bounded, so that a large category with no photos yet is not read to its end.
+const coverCandidates = 100;
+
 function selectCategories(db: Db) {
-  return db
-    .selectFrom('categories')
-    .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom('sarees')
-        .select('sarees.id')
-        .whereRef('sarees.categoryId', '=', 'categories.id')
-        .where('active', '=', 1)
-        .where((saree) =>
-          saree.exists(saree.selectFrom('saree_photos').select('id').whereRef('sareeId', '=', 'sarees.id')),
-        )
-        .orderBy('inStock', 'desc')
-        .orderBy('sarees.id', 'desc')
-        .limit(1)
-        .as('coverSareeId'),
-    );
+  const newest = db
+    .selectFrom('sarees')
+    .select(['id', 'inStock'])
+    .where('categoryId', '=', sql.ref<string>('categories.id'))
+    .where('active', '=', 1)
+    .orderBy('inStock', 'desc')
+    .orderBy('id', 'desc')
+    .limit(coverCandidates);
+  const cover = db
+    .selectFrom(newest.as('newest'))
+    .select('newest.id')
+    .where((eb) =>
+      eb.exists(eb.selectFrom('saree_photos').select('sareeId').whereRef('sareeId', '=', 'newest.id')),
+    )
+    .orderBy('inStock', 'desc')
+    .orderBy('newest.id', 'desc')
+    .limit(1);
+  return db.selectFrom('categories').selectAll().select(cover.as('coverSareeId'));
 }
 
 async function withCovers(db: Db, rows: (Omit<Category, 'photo'> & { coverSareeId: string | null })[]) {

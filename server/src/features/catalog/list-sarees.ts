@@ -2,7 +2,7 @@ import type { SareeQuery } from '@home-saree/domain/contract';
 import type { SareeSort } from '@home-saree/domain/rules/sarees';
 import type { Db } from '../../core/db/database';
 import { paged, type Ordering } from '../../core/db/paged';
-import { colourTerm, meaningsOf, sareesMeaning } from '../search';
+import { searchConditions } from '../search';
 import { selectListed, toListed } from './read-sarees';
 
 // Sold-out pieces come last in each.
@@ -33,9 +33,7 @@ export async function listSarees(db: Db, query: SareeQuery) {
       ),
     );
   }
-  const meanings = await meaningsOf(db, query.q ?? '');
-  if (query.colour) meanings.push({ terms: [colourTerm(query.colour)] });
-  for (const meaning of meanings) sarees = sarees.where('id', 'in', sareesMeaning(db, meaning));
+  for (const condition of await searchConditions(db, query)) sarees = sarees.where(condition);
 
   const page = await paged(sarees, orderings[query.sort], query);
   return { ...page, items: await toListed(db, page.items) };

@@ -1,2 +1,1 @@
-export { indexSaree, meaningsOf, sareesMeaning } from './search-index';
-export { colourTerm } from './terms';
+export { indexSaree, searchConditions } from './search-index';

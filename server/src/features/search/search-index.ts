@@ -1,10 +1,22 @@
+import type { ColourFamily } from '@home-saree/domain/rules/sarees';
 import { distance } from 'fastest-levenshtein';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
-import { knownWords, searchedWords, soundOf, termOf, termsOfSaree, type Searchable } from './terms';
+import {
+  colourTerm,
+  knownWords,
+  searchedWords,
+  soundOf,
+  termOf,
+  termsOfSaree,
+  type Searchable,
+} from './terms';
 
 const mostWords = 40;
+const rareBelow = 500;
 const lastCharacter = '\u{10FFFF}';
 
 export async function indexSaree(tx: Tx, sareeId: string, saree: Searchable): Promise<void> {
@@ -29,7 +41,7 @@ interface Meaning {
 }
 
 /** The sarees that have the meaning, as a subquery. */
-export function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
+function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
   return db
     .selectFrom('saree_terms')
     .select('sareeId')
@@ -71,9 +83,25 @@ async function meaningOf(db: Db, word: string): Promise<Meaning> {
 }
 
 /** A saree must have every meaning. Typos are corrected only in a word that matches nothing as it stands. */
-export async function meaningsOf(db: Db, typed: string): Promise<Meaning[]> {
+async function meaningsOf(db: Db, typed: string): Promise<Meaning[]> {
   const words = [...new Set(searchedWords(typed))];
   if (words.length > mostWords)
     throw new Refusal('invalid', { field: 'q', problem: `must have at most ${mostWords} words` });
   return Promise.all(words.map((word) => meaningOf(db, word)));
+}
+
+/** Conditions on `sarees`. A rare word lists its few sarees; a common one is checked on each row of the sort. */
+export async function searchConditions(db: Db, { q = '', colour }: { q?: string; colour?: ColourFamily }) {
+  const meanings = [...(await meaningsOf(db, q)), ...(colour ? [{ terms: [colourTerm(colour)] }] : [])];
+  const conditions: Expression<SqlBool>[] = [];
+  for (const meaning of meanings) {
+    const sarees = sareesMeaning(db, meaning);
+    const isRare = (await countRows(db.selectFrom(sarees.limit(rareBelow).as('sample')))) < rareBelow;
+    conditions.push(
+      isRare
+        ? sql`sarees.id in ${sarees}`
+        : sql`exists ${sarees.where('sareeId', '=', sql.ref<string>('sarees.id'))}`,
+    );
+  }
+  return conditions;
 }
