@@ -20,6 +20,7 @@ import { notificationHandlers, pushJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
 import { removePhotoJob, servePhotos } from './features/photos';
+import { setUpHandlers } from './features/set-up';
 import { shopHandlers } from './features/shop';
 import { slotHandlers } from './features/slots';
 import { stockHandlers } from './features/stock';
@@ -44,6 +45,7 @@ const handlers = [
   notificationHandlers,
   offerHandlers,
   orderHandlers,
+  setUpHandlers,
   shopHandlers,
   slotHandlers,
   stockHandlers,

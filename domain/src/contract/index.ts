@@ -8,6 +8,7 @@ import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
 import { paymentRoutes } from './payments';
+import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
 import { slotRoutes } from './slots';
 import { stockRoutes } from './stock';
@@ -24,6 +25,7 @@ export * from './orders';
 export * from './payments';
 export type * from './refusals';
 export type * from './route-table';
+export * from './set-up';
 export * from './shop';
 export * from './slots';
 export * from './stock';
@@ -39,6 +41,7 @@ export const routes = {
   ...offerRoutes,
   ...orderRoutes,
   ...paymentRoutes,
+  ...setUpRoutes,
   ...shopRoutes,
   ...slotRoutes,
   ...stockRoutes,

@@ -5,6 +5,8 @@ export type Topic =
   | 'me'
   | 'shop'
   | 'staff'
+  | 'service-areas'
+  | 'pins'
   | 'categories'
   | 'sarees'
   | 'addresses'

@@ -19,5 +19,6 @@ export const limits = {
   unpaidRecords: 10,
   paymentAttempts: 20,
   reschedules: 2,
+  pinsAtOnce: 2_000,
   offersPerDay: 10,
 } as const;

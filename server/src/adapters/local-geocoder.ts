@@ -32,6 +32,12 @@ export function localGeocoder(): Geocoder {
   return {
     lookUp: async (pin) => (await places()).get(pin),
 
+    async sameCity(pin) {
+      const table = await places();
+      const known = table.get(pin);
+      return [...table.values()].filter(({ city, state }) => city === known?.city && state === known.state);
+    },
+
     async nearby(point, count) {
       const found: { place: Place; km: number }[] = [];
       for (const place of (await places()).values()) {

@@ -37,6 +37,8 @@ export interface PushSender {
 
 export interface Geocoder {
   lookUp(pin: string): Promise<Place | undefined>;
+  /** Every PIN of the city that this one is in. */
+  sameCity(pin: string): Promise<Place[]>;
   /** Nearest first, and none beyond 25 km. */
   nearby(point: Point, count: number): Promise<Place[]>;
 }

@@ -5,3 +5,4 @@ export { OffersScreen } from '@/features/desk-offers';
 export { OrdersScreen } from '@/features/desk-orders';
 export { SareesScreen } from '@/features/desk-sarees';
 export { SlotsScreen } from '@/features/desk-slots';
+export { AreasScreen, ShopScreen, StaffScreen } from '@/features/desk-set-up';

@@ -3,10 +3,8 @@ import { formatMoment } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Plus from 'lucide-react-native/icons/plus';
-import { CompactRow, DeskPage, useSelection } from '@/features/desk';
+import { CompactRow, DeskPage, NewButton, useSelection } from '@/features/desk';
 import { apiPages } from '@/lib/queries';
-import { Button } from '@/ui/button';
 import type { Column } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/row';
@@ -23,7 +21,7 @@ const columns: Column<Offer>[] = [
 ];
 
 export function OffersScreen() {
-  const [id, open] = useSelection();
+  const [id] = useSelection();
   const query = useInfiniteQuery(apiPages('GET /offers'));
   const sent = query.data?.find((offer) => offer.id === id);
   return (
@@ -31,12 +29,7 @@ export function OffersScreen() {
       title={td('shell.sections.offers')}
       tools={
         <Row justify="flex-end">
-          <Button
-            icon={Plus}
-            variant={id ? 'secondary' : 'primary'}
-            label={td('offers.new')}
-            onPress={() => open('new')}
-          />
+          <NewButton label={td('offers.new')} />
         </Row>
       }
       query={query}

@@ -1,16 +1,11 @@
 import type { Saree } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
-import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { fabrics, occasions } from '@home-saree/domain/rules/sarees';
 import { td } from '@home-saree/domain/text/desk';
 import { array, boolean, number, object, string } from 'yup';
-import { requiredText, wholeNumber } from '@/features/desk';
+import { requiredText, rupees, typedRupees, wholeNumber } from '@/features/desk';
 import { shortText } from '@/lib/form-text';
 
-const priceMessage = td('sarees.badPrice', {
-  min: formatRupees(limits.minPricePaise),
-  max: formatRupees(limits.maxPricePaise),
-});
 const lengthMessage = td('sarees.badLength');
 
 export const sareeSchema = object({
@@ -26,11 +21,7 @@ export const sareeSchema = object({
     .required(lengthMessage)
     .min(0.5, lengthMessage)
     .max(20, lengthMessage),
-  pricePaise: number()
-    .transform((_, typed: string) => parseRupees(typed))
-    .required(priceMessage)
-    .min(limits.minPricePaise, priceMessage)
-    .max(limits.maxPricePaise, priceMessage),
+  pricePaise: rupees(limits.minPricePaise),
   stock: wholeNumber(0, limits.stock),
   blouseIncluded: boolean().required(),
   description: string()
@@ -49,7 +40,7 @@ export function typedFields(saree?: Saree) {
     occasions: saree?.occasions ?? [],
     colour: saree?.colour ?? '',
     lengthM: String(saree?.lengthM ?? 5.5),
-    pricePaise: saree ? formatRupees(saree.pricePaise).slice(1) : '',
+    pricePaise: saree ? typedRupees(saree.pricePaise) : '',
     stock: '1',
     blouseIncluded: saree?.blouseIncluded ?? false,
     description: saree?.description ?? '',

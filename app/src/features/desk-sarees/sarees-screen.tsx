@@ -3,14 +3,12 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
-import { CompactRow, DeskPage, useSelection } from '@/features/desk';
+import { CompactRow, DeskPage, NewButton, useSelection } from '@/features/desk';
 import { photoProps } from '@/lib/photo-url';
 import { apiPages, apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
-import { Button } from '@/ui/button';
 import type { Column } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Photo } from '@/ui/photo';
@@ -62,7 +60,7 @@ function SareeEditor({ saree }: { saree: Saree }) {
 }
 
 export function SareesScreen() {
-  const [id = '', open] = useSelection();
+  const [id = ''] = useSelection();
   const [q, setQ] = useState('');
   const isNew = id === 'new';
   const list = useInfiniteQuery({
@@ -84,12 +82,7 @@ export function SareesScreen() {
           <Stack grow>
             <SearchField label={td('sarees.search')} value={q} onChangeText={setQ} />
           </Stack>
-          <Button
-            icon={Plus}
-            variant={id ? 'secondary' : 'primary'}
-            label={td('sarees.new')}
-            onPress={() => open('new')}
-          />
+          <NewButton label={td('sarees.new')} />
         </Row>
       }
       query={list}

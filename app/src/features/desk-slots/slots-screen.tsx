@@ -6,12 +6,18 @@ import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { CompactRow, DeskPage, StepButton, StepDialog, useSelection, wholeNumber } from '@/features/desk';
+import {
+  CompactRow,
+  DeskPage,
+  NewButton,
+  StepButton,
+  StepDialog,
+  useSelection,
+  wholeNumber,
+} from '@/features/desk';
 import { apiPages } from '@/lib/queries';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
 import { ChipGroup } from '@/ui/chip-group';
 import type { Column } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
@@ -83,7 +89,7 @@ function SlotEditor({ slot }: { slot: Slot }) {
 }
 
 export function SlotsScreen() {
-  const [id, open] = useSelection();
+  const [id] = useSelection();
   const kind = useLocalSearchParams().kind === 'delivery' ? 'delivery' : 'visit';
   const query = useInfiniteQuery(apiPages('GET /slots', { query: { kind } }));
   const slot = query.data?.find((each) => each.id === id);
@@ -99,12 +105,7 @@ export function SlotsScreen() {
             value={kind}
             onChange={(next) => router.setParams({ kind: next })}
           />
-          <Button
-            icon={Plus}
-            variant={id ? 'secondary' : 'primary'}
-            label={td('slots.new')}
-            onPress={() => open('new')}
-          />
+          <NewButton label={td('slots.new')} />
         </Row>
       }
       query={query}

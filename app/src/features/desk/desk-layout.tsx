@@ -5,11 +5,14 @@ import { Slot, usePathname } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Layers from 'lucide-react-native/icons/layers';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Package from 'lucide-react-native/icons/package';
 import Route from 'lucide-react-native/icons/route';
+import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { ScrollView, View } from 'react-native';
 import { shopQuery } from '@/lib/queries';
 import { Icon } from '@/ui/icon';
@@ -27,6 +30,9 @@ const sections = [
   { name: 'categories', path: '/desk/categories', icon: Layers },
   { name: 'slots', path: '/desk/slots', icon: CalendarDays },
   { name: 'offers', path: '/desk/offers', icon: Megaphone },
+  { name: 'staff', path: '/desk/staff', icon: Users },
+  { name: 'areas', path: '/desk/areas', icon: MapPin },
+  { name: 'shop', path: '/desk/shop', icon: Store },
   { name: 'myVisits', path: screenPaths.visits, icon: Route },
   { name: 'account', path: '/staff-account', icon: UserRound },
 ] as const;

@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { NotificationsButton } from '@/features/notifications';
+import { Button } from '@/ui/button';
 import { DataTable } from '@/ui/data-table';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -13,6 +15,14 @@ import { useLayout } from '@/ui/use-layout';
 export function useSelection() {
   const { open } = useLocalSearchParams<{ open?: string }>();
   return [open || undefined, (id?: string) => router.setParams({ open: id })] as const;
+}
+
+/** Opens an empty editor. It steps back once a detail, with its own main action, is open. */
+export function NewButton({ label }: { label: string }) {
+  const [id, open] = useSelection();
+  return (
+    <Button icon={Plus} variant={id ? 'secondary' : 'primary'} label={label} onPress={() => open('new')} />
+  );
 }
 
 interface DeskPageProps<Item> extends Pick<ComponentProps<typeof DataTable<Item>>, 'columns' | 'compactRow'> {

@@ -1,7 +1,7 @@
 export { CompactRow } from './compact-row';
 export { StepButton, StepDialog, useOfflineReason } from './desk-action';
-export { DeskPage, useSelection } from './desk-page';
+export { DeskPage, NewButton, useSelection } from './desk-page';
 export { MoneyAndLog, shopperName, ShopperSection, useRecordFilter } from './record-parts';
 export { SareeFinder } from './saree-finder';
-export { requiredText, wholeNumber } from './form-rules';
+export { requiredText, rupees, typedRupees, wholeNumber } from './form-rules';
 export { DeskLayout } from './desk-layout';

@@ -5,8 +5,9 @@ import { offers } from './offers';
 import { orders } from './orders';
 import { records } from './records';
 import { sarees } from './sarees';
+import { setUp } from './set-up';
 import { shell } from './shell';
 import { slots } from './slots';
 
 /** The desk's sentences are apart from the shop's, so that shoppers never download them. */
-export const td = translator({ bookings, categories, offers, orders, records, sarees, shell, slots });
+export const td = translator({ bookings, categories, offers, orders, records, sarees, setUp, shell, slots });

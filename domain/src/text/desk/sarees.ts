@@ -28,7 +28,6 @@ export const sarees = {
   weaveHint: 'In your own words, such as Kanjivaram pure silk',
   skuHint: 'Leave it empty and the shop makes one.',
   needCategory: 'Choose a category.',
-  badPrice: 'Type a price from {{min}} to {{max}}.',
   badLength: 'Type a length from 0.5 to 20, such as 6.3.',
   longDescription: 'Please keep it to {{limit}} characters.',
   checkFields: 'Please correct the marked fields above.',

@@ -72,6 +72,10 @@ export const refusals = {
   reference_needed: 'Give the reference of the payment, such as the card slip or transfer number.',
   provider_unavailable: 'We could not reach the payment service. Nothing was charged. Please try again.',
 
+  last_operator: 'The shop needs an operator. Make someone else one first.',
+  staff_has_visit: '{{name}} still has visit {{number}}. Finish it or give it to someone else first.',
+  shopper_has_records: 'This number has an open order or visit as a shopper. Finish or cancel that first.',
+  city_unknown: 'We do not know which city PIN {{pin}} is in. Paste its PINs as a list.',
   offer_limit: 'You can send up to {{limit}} offers a day.',
   clock_backwards: 'The clock only moves forward. It is now {{now}}.',
 } as const;

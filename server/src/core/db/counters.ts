@@ -1,7 +1,10 @@
 import type { Tx } from './transact';
 
 /** The row stays locked until commit, so this also makes writers of one kind take turns. */
-export async function nextNumber(tx: Tx, name: 'record' | 'tag' | 'category' | 'offer'): Promise<number> {
+export async function nextNumber(
+  tx: Tx,
+  name: 'record' | 'tag' | 'category' | 'offer' | 'staff' | 'settings',
+): Promise<number> {
   const { value } = await tx
     .updateTable('counters')
     .set((eb) => ({ value: eb('value', '+', 1) }))

@@ -4,7 +4,8 @@ import { PostgresAdapter, sql, type Kysely } from 'kysely';
 const schema = (byteOrder: string) => `
 create table settings (key text primary key, value text not null);
 create table counters (name text primary key, value bigint not null);
-insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0);
+insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0),
+  ('staff', 0), ('settings', 0);
 
 create table users (
   id text primary key, phone text not null unique, name text not null, role text not null,

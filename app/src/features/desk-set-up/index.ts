@@ -1,0 +1,3 @@
+export { AreasScreen } from './areas-screen';
+export { ShopScreen } from './shop-screen';
+export { StaffScreen } from './staff-screen';

@@ -1,0 +1,90 @@
+import type { ShopSettings } from '@home-saree/domain/contract';
+import { limits } from '@home-saree/domain/rules/limits';
+import { gstinPattern, normalisePhone, phonePattern } from '@home-saree/domain/rules/patterns';
+import { td } from '@home-saree/domain/text/desk';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useQuery } from '@tanstack/react-query';
+import { useForm, type Resolver } from 'react-hook-form';
+import { object, string } from 'yup';
+import { requiredText, rupees, typedRupees, useOfflineReason } from '@/features/desk';
+import { shopQuery } from '@/lib/queries';
+import { useAction } from '@/lib/use-action';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+
+const schema = object({
+  name: requiredText,
+  phone: string()
+    .transform(normalisePhone)
+    .required(td('shell.required'))
+    .matches(phonePattern, td('setUp.shop.badPhone')),
+  address: requiredText,
+  state: requiredText,
+  gstin: string()
+    .transform((typed: string) => typed.trim().toUpperCase() || null)
+    .nullable()
+    .defined()
+    .matches(gstinPattern, td('setUp.shop.badGstin')),
+  deliveryFeePaise: rupees(0),
+  freeDeliveryFromPaise: rupees(0),
+  depositPaise: rupees(limits.minPricePaise),
+});
+
+type Typed = Record<keyof ShopSettings, string>;
+
+const typed = ({ name, phone, address, state, ...shop }: ShopSettings): Typed => ({
+  ...{ name, phone, address, state },
+  gstin: shop.gstin ?? '',
+  deliveryFeePaise: typedRupees(shop.deliveryFeePaise),
+  freeDeliveryFromPaise: typedRupees(shop.freeDeliveryFromPaise),
+  depositPaise: typedRupees(shop.depositPaise),
+});
+
+function ShopForm({ shop }: { shop: ShopSettings }) {
+  const { control, handleSubmit, reset } = useForm<Typed, unknown, ShopSettings>({
+    // yup's types do not tell a schema's typed input from what it makes of it.
+    resolver: yupResolver(schema) as unknown as Resolver<Typed, unknown, ShopSettings>,
+    values: typed(shop),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const save = useAction('PATCH /shop', {
+    onSuccess(saved) {
+      reset(typed(saved), { keepDirtyValues: false });
+      toast.success(td('shell.saved'));
+    },
+  });
+  const submit = handleSubmit((body) => save.mutate({ body }));
+  const field = (name: keyof Typed) => ({ control, name, label: td(`setUp.shop.${name}`) });
+  return (
+    <>
+      <FormField {...field('name')} />
+      <FormField {...field('phone')} inputMode="tel" hint={td('setUp.shop.phoneHint')} />
+      <FormField {...field('address')} multiline />
+      <FormField {...field('state')} />
+      <FormField {...field('gstin')} autoCapitalize="characters" hint={td('setUp.shop.gstinHint')} />
+      <Section title={td('setUp.shop.charges')} detail={td('setUp.shop.chargesHelp')} gap="lg">
+        {(['deliveryFeePaise', 'freeDeliveryFromPaise', 'depositPaise'] as const).map((name) => (
+          <FormField key={name} {...field(name)} prefix="₹" inputMode="decimal" />
+        ))}
+      </Section>
+      <Button
+        label={td('shell.save')}
+        busy={save.isPending}
+        disabledReason={useOfflineReason()}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+}
+
+export function ShopScreen() {
+  return (
+    <Screen title={td('shell.sections.shop')}>
+      <QueryView query={useQuery(shopQuery)}>{(shop) => <ShopForm shop={shop} />}</QueryView>
+    </Screen>
+  );
+}

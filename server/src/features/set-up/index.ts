@@ -1,0 +1,1 @@
+export { setUpHandlers } from './handlers';
