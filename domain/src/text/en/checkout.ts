@@ -6,7 +6,6 @@ export const checkout = {
   toSlot: 'Choose a slot',
   toPayment: 'Continue to payment',
   total: 'Total {{amount}}',
-  totalAndSlot: '{{slot}} · {{amount}}',
   needAddress: 'Add an address to continue.',
   needSlot: 'Pick a slot to continue.',
   backToCart: 'Back to cart',

@@ -58,7 +58,6 @@ export const orders = {
     noHistoryHelp: 'Finished visits and delivered orders will show here.',
     book: 'Book a suitcase',
     due: '{{amount}} to pay',
-    suitcase: 'Suitcase visit',
     next: 'Next: {{step}}',
     progress: 'Step {{step}} of {{steps}}',
   },
