@@ -65,3 +65,13 @@ test('the offers switch is saved, and goes back with a toast when it cannot be',
   await expect(shown(page, /Connect to the internet/)).toBeVisible();
   await expect(offers).toBeChecked();
 });
+
+test('a wrong link and the staff’s account screen each offer a way on', async ({ shop, open }) => {
+  const page = await open('/no-such-screen', { as: await shop.stylist() });
+  await expect(page.getByRole('button', { name: 'Go to the start' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Go to the start' }).click();
+  await page.getByRole('link', { name: 'Account' }).click();
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await expectAccessible(page);
+});
