@@ -57,7 +57,11 @@ async function send(key: RouteKey, input: AnyInput, token: string | undefined) {
     // Without the shop's time, the answer came from a proxy or a Wi-Fi sign-in page.
     if (!serverNow) return undefined;
     followServerClock(serverNow);
-    return { ok: response.ok, json: (await response.json()) as unknown };
+    const name = /filename="(.+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1];
+    const content: unknown = name
+      ? { name, bytes: new Uint8Array(await response.arrayBuffer()) }
+      : await response.json();
+    return { ok: response.ok, content };
   } catch {
     return undefined;
   } finally {
@@ -72,9 +76,9 @@ export async function api<Key extends RouteKey>(key: Key, ...[input]: ApiArgs<Ke
   const answer = await send(key, (input ?? {}) as AnyInput, token);
   store.set(shopAnswersAtom, answer !== undefined);
   if (!answer) throw unreachableError();
-  if (answer.ok) return answer.json as Reply<Key>;
+  if (answer.ok) return answer.content as Reply<Key>;
 
-  const error = refusalError((answer.json as RefusalBody).error);
+  const error = refusalError((answer.content as RefusalBody).error);
   if (error.code === 'signed_out') markEnded(token);
   throw error;
 }

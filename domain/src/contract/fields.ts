@@ -80,6 +80,9 @@ export const pageQuery = (defaultRows = 24) => ({
 export const page = <Item extends v.GenericSchema>(item: Item) =>
   v.object({ items: v.array(item), nextCursor: v.nullable(v.string()) });
 
+/** A reply that is sent as a file, not as JSON. The name is the shop's own, in plain ASCII. */
+export const Download = v.object({ name: v.string(), bytes: v.instance(Uint8Array) });
+
 export const Done = v.object({ ok: v.literal(true) });
 export const Point = v.object({ lat: Latitude, lng: Longitude });
 export const MaybeText = v.nullable(v.string());

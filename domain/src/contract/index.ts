@@ -18,6 +18,7 @@ export * from './addresses';
 export * from './bookings';
 export * from './catalog';
 export * from './demo';
+export { Download } from './fields';
 export type * from './live';
 export * from './notifications';
 export * from './offers';

@@ -100,6 +100,8 @@ export interface Tables {
   /** Every word that a saree has had, for correcting typos. */
   search_words: { term: string };
   saree_photos: { id: string; sareeId: string; position: number; placeholder: string };
+  /** The file names of an imported catalogue's photo links, as `photoNameKey` gives them. */
+  photo_names: { name: string; sareeId: string; position: number };
   stock_moves: {
     id: string;
     sareeId: string;

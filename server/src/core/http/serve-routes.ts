@@ -1,4 +1,4 @@
-import { routes, type Route, type RouteKey, type Routes } from '@home-saree/domain/contract';
+import { Download, routes, type Route, type RouteKey, type Routes } from '@home-saree/domain/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Tx } from '../db/transact';
@@ -79,7 +79,9 @@ export function routeServer(app: FastifyInstance, shop: Shop, authenticate: Auth
         handler: async (request, reply) => {
           const answer = await handle(callOf(shop, key, request) as Call<RouteKey>);
           reply.header('cache-control', 'no-store');
-          return v.parse(route.reply, answer);
+          if (route.reply !== Download) return v.parse(route.reply, answer);
+          const { name, bytes } = v.parse(Download, answer);
+          return reply.header('content-disposition', `attachment; filename="${name}"`).send(bytes);
         },
       });
     }

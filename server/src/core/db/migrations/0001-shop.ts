@@ -61,6 +61,10 @@ create table saree_photos (
   placeholder text not null
 );
 create index saree_photos_saree on saree_photos ("sareeId", position);
+create table photo_names (
+  name text not null, "sareeId" text not null references sarees (id), position bigint not null,
+  primary key (name, "sareeId")
+);
 
 create table stock_moves (
   id text primary key, "sareeId" text not null references sarees (id), qty bigint not null check (qty > 0),
