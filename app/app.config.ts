@@ -25,6 +25,8 @@ const exportingWeb = process.argv.some((argument) => /^(--platform=)?web$/.test(
 const locationReason =
   'Your location fills in an address when you ask, and shows a shopper where her stylist is during a trip.';
 
+const cameraReason = 'Shop staff scan the tags on sarees.';
+
 const config: ExpoConfig = {
   name: 'Home Saree',
   slug: 'home-saree',
@@ -91,9 +93,13 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Shop staff choose photos of sarees for the catalogue.',
-        cameraPermission: false,
+        cameraPermission: cameraReason,
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: cameraReason, microphonePermission: false, recordAudioAndroid: false },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],

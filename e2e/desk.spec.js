@@ -71,7 +71,7 @@ test('a stylist’s clash is named, and saved only when confirmed', async ({ sho
   const first = await shop.assignedBooking(await shop.shopper());
   const overlapping = await shop.slot({ start: '11:00', end: '13:00' });
   const second = await shop.confirmedBooking(await shop.shopper(), { slotId: overlapping.id });
-  const desk = await openDesk({ shop, open }, '');
+  const desk = await openDesk({ shop, open }, '/visits');
   await openRow(desk, second.number);
   await assignTo(desk, 'Meena Iyer');
   await expect(shown(desk, `Meena Iyer already has visit ${first.number}`)).toBeVisible();

@@ -20,6 +20,7 @@ const usedPermissions = [
   // These two are netinfo's.
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
+  'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
@@ -89,7 +90,7 @@ function checkIos(info) {
     Object.keys(info)
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
-    ['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription'],
+    ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription'],
   );
   assert.ok(
     info.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('homesaree')),

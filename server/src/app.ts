@@ -16,14 +16,17 @@ import { authenticator, authHandlers, forgetOldSignIns } from './features/auth';
 import { bookingHandlers, sweepBookings } from './features/bookings';
 import { catalogHandlers } from './features/catalog';
 import { checkoutHandlers, pollPayments, refundJob } from './features/checkout';
+import { counterHandlers } from './features/counter';
+import { deskHandlers } from './features/desk';
 import { notificationHandlers, pushJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
 import { removePhotoJob, servePhotos } from './features/photos';
 import { setUpHandlers } from './features/set-up';
 import { shopHandlers } from './features/shop';
-import { slotHandlers } from './features/slots';
+import { extendPattern, slotHandlers } from './features/slots';
 import { stockHandlers } from './features/stock';
+import { tagHandlers } from './features/tags';
 import { visitHandlers } from './features/visits';
 
 interface AppParts extends Adapters {
@@ -42,6 +45,8 @@ const handlers = [
   bookingHandlers,
   catalogHandlers,
   checkoutHandlers,
+  counterHandlers,
+  deskHandlers,
   notificationHandlers,
   offerHandlers,
   orderHandlers,
@@ -49,6 +54,7 @@ const handlers = [
   shopHandlers,
   slotHandlers,
   stockHandlers,
+  tagHandlers,
   visitHandlers,
 ];
 
@@ -64,6 +70,7 @@ async function sweep(shop: Shop): Promise<void> {
   await pollPayments(shop);
   await expireOrders(shop);
   await sweepBookings(shop);
+  await extendPattern(shop);
 }
 
 export async function buildApp({ database, logLevel, webDir, ...parts }: AppParts) {

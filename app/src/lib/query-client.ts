@@ -34,7 +34,9 @@ async function refetch(client: QueryClient, query: Query): Promise<void> {
 
 /** Refetches what is on screen and marks the rest stale. With no topics, everything. */
 export async function refetchTopics(client: QueryClient, topics?: readonly string[]): Promise<void> {
-  const predicate = (query: Query) => !topics || topics.includes(String(query.queryKey[0]));
+  // The desk's own views sum up everything else.
+  const predicate = ({ queryKey: [topic] }: Query) =>
+    !topics || topic === 'desk' || topics.includes(String(topic));
   void client.invalidateQueries({ predicate, refetchType: 'none' });
   // Refetching a long list costs a request a page, so that waits for a pull to refresh or the next visit.
   const shown = client.getQueryCache().findAll({ predicate, type: 'active' });

@@ -3,7 +3,7 @@ import type { PickedPhoto } from './types';
 
 export type { PickedPhoto };
 
-function toPickedPhoto(file: File): PickedPhoto {
+export function toPickedPhoto(file: File): PickedPhoto {
   const form = new FormData();
   form.append('file', file);
   return { name: file.name, form };

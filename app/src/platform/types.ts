@@ -37,3 +37,7 @@ export type MapViewProps = {
   colours: Record<'surface' | 'sunken' | 'text' | 'muted' | 'line' | 'primary' | 'gold', string>;
   fontFamily?: string;
 };
+
+export type QrCameraProps = { onRead: (text: string) => void; onUnavailable: () => void };
+
+export type PhotoDropProps = { label: string; colour: string; onDrop: (photos: PickedPhoto[]) => void };

@@ -83,6 +83,9 @@ export const page = <Item extends v.GenericSchema>(item: Item) =>
 /** A reply that is sent as a file, not as JSON. The name is the shop's own, in plain ASCII. */
 export const Download = v.object({ name: v.string(), bytes: v.instance(Uint8Array) });
 
+/** A whole page, for the app to print or save as a PDF. */
+export const Printable = v.object({ html: v.string() });
+
 export const Done = v.object({ ok: v.literal(true) });
 export const Point = v.object({ lat: Latitude, lng: Longitude });
 export const MaybeText = v.nullable(v.string());

@@ -3,7 +3,9 @@ import { accountRoutes, authRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { bookingRoutes, visitRoutes } from './bookings';
 import { catalogRoutes } from './catalog';
+import { counterRoutes } from './counter';
 import { demoRoutes } from './demo';
+import { deskRoutes } from './desk';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
@@ -12,12 +14,15 @@ import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
 import { slotRoutes } from './slots';
 import { stockRoutes } from './stock';
+import { tagRoutes } from './tags';
 
 export * from './accounts';
 export * from './addresses';
 export * from './bookings';
 export * from './catalog';
+export * from './counter';
 export * from './demo';
+export * from './desk';
 export { Download } from './fields';
 export type * from './live';
 export * from './notifications';
@@ -30,6 +35,7 @@ export * from './set-up';
 export * from './shop';
 export * from './slots';
 export * from './stock';
+export * from './tags';
 
 export const routes = {
   ...accountRoutes,
@@ -37,7 +43,9 @@ export const routes = {
   ...authRoutes,
   ...bookingRoutes,
   ...catalogRoutes,
+  ...counterRoutes,
   ...demoRoutes,
+  ...deskRoutes,
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,
@@ -46,6 +54,7 @@ export const routes = {
   ...shopRoutes,
   ...slotRoutes,
   ...stockRoutes,
+  ...tagRoutes,
   ...visitRoutes,
 };
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { cancelReasons } from '../rules/transitions';
-import { Flag, MaybeText, pageQuery } from './fields';
+import { Flag, Id, MaybeText, pageQuery } from './fields';
 import { Payment, Refund } from './payments';
 
 /** What orders and bookings have in common. */
@@ -26,5 +26,7 @@ export const recordQuery = <const Statuses extends readonly string[]>(statuses: 
   status: v.optional(v.picklist(statuses)),
   /** `slot` puts the earliest slot first. */
   sort: v.optional(v.picklist(['newest', 'slot']), 'newest'),
+  /** Operators only: one shopper's. */
+  userId: v.optional(Id),
   ...pageQuery(),
 });

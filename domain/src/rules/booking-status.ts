@@ -33,6 +33,7 @@ export const bookingTransitions = {
   create: { from: [], to: ['awaiting_deposit'] },
   change_slot: { from: ['awaiting_deposit'] },
   pay_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
+  waive_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
   pack: { from: beforeTrip },
   assign: { from: beforeTrip, to: ['assigned'] },
   unassign: { from: ['assigned'], to: ['confirmed'] },
@@ -45,6 +46,7 @@ export const bookingTransitions = {
   finish: { from: ['in_progress'], to: ['awaiting_balance', 'completed'] },
   pay_balance: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
   write_off: { from: ['awaiting_balance'], to: ['completed'] },
+  return: { from: ['completed'] },
 } as const satisfies Transitions<BookingStatus>;
 export type BookingEvent = keyof typeof bookingTransitions;
 

@@ -21,4 +21,9 @@ export const limits = {
   reschedules: 2,
   pinsAtOnce: 2_000,
   offersPerDay: 10,
+  wrongCodesPerDay: 20,
+  patternRows: 50,
+  holidays: 200,
+  labelsAtOnce: 2_000,
+  photosAtOnce: 500,
 } as const;

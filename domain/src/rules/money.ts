@@ -10,6 +10,9 @@ export const defaultCharges: Charges = {
   depositPaise: 499_00,
 };
 
+/** The charges of a counter sale. */
+export const noDelivery = { deliveryFeePaise: 0, freeDeliveryFromPaise: 0 };
+
 /** The law bars taking ₹2 lakh or more in cash against one bill. */
 export const cashBarPaise = 2_00_000_00;
 
@@ -17,13 +20,45 @@ export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => numb
   return items.reduce((total, item) => total + amount(item), 0);
 }
 
+/** Splits an amount in proportion to the weights. The shares are whole paise and add up exactly. */
+export function shareOut(paise: number, weights: readonly number[]): number[] {
+  let [paiseLeft, weightLeft] = [paise, sumOf(weights, (weight) => weight)];
+  return weights.map((weight) => {
+    // The product of two large amounts is past what a number holds exactly.
+    const share = weight === 0 ? 0 : Number((BigInt(paiseLeft) * BigInt(weight)) / BigInt(weightLeft));
+    paiseLeft -= share;
+    weightLeft -= weight;
+    return share;
+  });
+}
+
+/** What a line costs after its share of any discount. */
+export function netPaise(line: { pricePaise: number; discountPaise: number; qty?: number }): number {
+  return line.pricePaise * (line.qty ?? 1) - line.discountPaise;
+}
+
+/** What returning so many more of an order's line refunds. Returned one by one, they add up to the line. */
+export function returnPaise(
+  line: { pricePaise: number; discountPaise: number; qty: number; returnedQty: number },
+  qty: number,
+): number {
+  const worth = (units: number) => shareOut(netPaise(line), [units, line.qty - units])[0] ?? 0;
+  return worth(line.returnedQty + qty) - worth(line.returnedQty);
+}
+
 export function orderTotals(
   lines: readonly { pricePaise: number; qty: number }[],
   charges: Pick<Charges, 'deliveryFeePaise' | 'freeDeliveryFromPaise'>,
+  discountPaise = 0,
 ) {
   const subtotalPaise = sumOf(lines, (line) => line.pricePaise * line.qty);
   const deliveryPaise = subtotalPaise >= charges.freeDeliveryFromPaise ? 0 : charges.deliveryFeePaise;
-  return { subtotalPaise, deliveryPaise, totalPaise: subtotalPaise + deliveryPaise };
+  return {
+    subtotalPaise,
+    deliveryPaise,
+    discountPaise,
+    totalPaise: subtotalPaise - discountPaise + deliveryPaise,
+  };
 }
 
 export function balancePaise(keptPaise: number, depositPaise: number): number {

@@ -13,6 +13,9 @@ export const orderStatuses = [
 ] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
+export const channels = ['app', 'phone', 'counter'] as const;
+export type Channel = (typeof channels)[number];
+
 export const activeOrderStatuses: readonly OrderStatus[] = ['awaiting_payment', 'paid', 'packed', 'shipped'];
 
 export const orderTransitions = {
@@ -22,8 +25,10 @@ export const orderTransitions = {
   pack: { from: ['paid'], to: ['packed'] },
   ship: { from: ['paid', 'packed'], to: ['shipped'] },
   deliver: { from: ['shipped'], to: ['delivered'] },
+  hand_over: { from: ['paid'], to: ['delivered'] },
+  return: { from: ['shipped', 'delivered'] },
   cancel: { from: ['awaiting_payment', 'paid', 'packed'], to: ['cancelled'] },
-  refund: { from: ['cancelled'], to: ['refunded'] },
+  refund: { from: ['cancelled', 'shipped', 'delivered'], to: ['refunded'] },
 } as const satisfies Transitions<OrderStatus>;
 export type OrderEvent = keyof typeof orderTransitions;
 

@@ -14,6 +14,11 @@ export const screenPaths = {
   catalog: (categoryId?: string | null) => (categoryId ? `/catalog?category=${categoryId}` : '/catalog'),
 };
 
+export const deskPaths = {
+  order: (id: string) => `/desk/orders?open=${id}`,
+  booking: (id: string) => `/desk/visits?open=${id}`,
+};
+
 export const homePaths: Record<Role, string> = {
   shopper: '/',
   stylist: screenPaths.visits,

@@ -1,3 +1,3 @@
 import { deskRoute } from '@/features/desk-app/desk-route';
 
-export default deskRoute('BookingsScreen');
+export default deskRoute('DeskTodayScreen');

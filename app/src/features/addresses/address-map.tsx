@@ -1,8 +1,7 @@
 import type { AddressSnapshot } from '@home-saree/domain/contract';
 import { destinationOf, type Point } from '@home-saree/domain/rules/eta';
-import { t } from '@home-saree/domain/text';
+import { addressLine, t } from '@home-saree/domain/text';
 import type { MapPin } from '@/platform/map';
-import { addressLine } from './address-summary';
 import { AreaMap } from './area-map';
 
 interface AddressMapProps {

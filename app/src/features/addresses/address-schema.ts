@@ -25,7 +25,11 @@ export const addressSchema = object({
 });
 export type AddressValues = InferType<typeof addressSchema>;
 
-export function startingValues(user: User, address: Address | undefined, isFirst: boolean): AddressValues {
+export function startingValues(
+  user: Pick<User, 'name' | 'phone'>,
+  address: Address | undefined,
+  isFirst: boolean,
+): AddressValues {
   return {
     pin: address?.pin ?? '',
     city: address?.city ?? '',

@@ -1,13 +1,8 @@
 import type { Address } from '@home-saree/domain/contract';
 import { formatPhone } from '@home-saree/domain/rules/patterns';
-import { t } from '@home-saree/domain/text';
+import { addressLine, t } from '@home-saree/domain/text';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-
-export function addressLine({ line1, line2, city, state, pin }: Address): string {
-  const place = t(state ? 'addresses.place' : 'addresses.placeWithoutState', { city, state, pin });
-  return [line1, line2, place].filter(Boolean).join(', ');
-}
 
 export function AddressSummary({ address }: { address: Address }) {
   return (

@@ -1,5 +1,6 @@
 import type { Booking } from '@home-saree/domain/contract';
 import { t } from '@home-saree/domain/text';
+import { ReturnedBadge } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
 import { AmountRows } from '@/ui/amount-rows';
 import { Section } from '@/ui/section';
@@ -17,7 +18,9 @@ export function BookingBill({ booking }: { booking: Booking }) {
     <Section title={t('bookings.bill.title')}>
       <Stack gap="none">
         {kept.map((piece) => (
-          <SareeRow key={piece.sareeId} line={piece} />
+          <SareeRow key={piece.sareeId} line={piece}>
+            {piece.returned && <ReturnedBadge count={1} />}
+          </SareeRow>
         ))}
       </Stack>
       <AmountRows

@@ -3,7 +3,8 @@ import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
-import { addressesQuery, addressLine } from '@/features/addresses';
+import { addressLine } from '@home-saree/domain/text';
+import { addressesQuery } from '@/features/addresses';
 import { useAction } from '@/lib/use-action';
 import { placedOrderIdAtom, usePlacedOrder } from './placed-order';
 

@@ -7,7 +7,7 @@ import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StepButton, StepDialog } from '@/features/desk';
+import { ReturnDialog, StepButton, StepDialog } from '@/features/desk';
 import { SlotPicker } from '@/features/slots';
 import { RecordPayment } from '@/features/visits';
 import { useNow } from '@/lib/clock';
@@ -137,6 +137,17 @@ export function BookingSteps({ booking }: { booking: Booking }) {
           href={screenPaths.finishVisit(booking.id)}
         />
       )}
+      {(allows('arrive') || allows('finish')) && (
+        <StepDialog
+          variant="quiet"
+          destructive
+          label={td('bookings.noShow')}
+          message={td('bookings.noShowHelp')}
+          route="POST /bookings/:id/no-show"
+          input={() => ({ params })}
+        />
+      )}
+      {allows('return') && <ReturnDialog record={booking} />}
       {allows('pay_balance') && <RecordPayment visit={booking} method="cash" />}
       {allows('pay_balance') && <RecordPayment visit={booking} method="external" />}
       {allows('write_off') && (

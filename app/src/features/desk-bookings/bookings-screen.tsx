@@ -80,6 +80,7 @@ export function BookingsScreen() {
   return (
     <DeskPage
       title={td('shell.sections.visits')}
+      action={{ label: td('bookings.forCaller'), href: '/desk/book' }}
       tools={filter.chips}
       query={useInfiniteQuery(apiPages('GET /bookings', { query: filter.query }))}
       empty={<EmptyState icon={Briefcase} title={td('bookings.none')} message={td('records.noneHelp')} />}

@@ -1,48 +1,37 @@
 import type { Booking, SareeLine } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees, sumOf } from '@home-saree/domain/rules/money';
-import { t } from '@home-saree/domain/text';
+import { formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
-import { SareeFinder, useOfflineReason } from '@/features/desk';
-import { SareeRow } from '@/features/sarees';
+import { useQuery } from '@tanstack/react-query';
+import { PickRow, SareeFinder, useOfflineReason } from '@/features/desk';
+import { apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { SuitcaseMeter } from '@/ui/suitcase-meter';
+import { Text } from '@/ui/text';
 
-export function PackSuitcase({
-  booking: { id, pieces, wishes, packedSareeIds, preferredSareeIds },
-}: {
-  booking: Booking;
-}) {
+export function PackSuitcase({ booking }: { booking: Booking }) {
+  const { id, pieces, wishes, packedSareeIds, preferredSareeIds } = booking;
+  const advice = useQuery(apiQuery('GET /desk/packing/:id', { params: { id } })).data;
   const pack = useAction('POST /bookings/:id/pack', { alsoRefetch: ['sarees'] });
   const offline = useOfflineReason();
   const isFull = pieces.length >= limits.suitcasePieces;
   const isBusy = pack.isPending || Boolean(offline);
-  const fill = (sareeIds: string[]) => pack.mutate({ params: { id }, body: { sareeIds } });
-  const add = (sareeId: string) => fill([...packedSareeIds, sareeId]);
+  const change = (body: { add: string[] } | { remove: string[] }) => pack.mutate({ params: { id }, body });
+  const add = ({ sareeId }: SareeLine) => change({ add: [sareeId] });
 
-  const row = (line: SareeLine, verb: string, onPress: () => void, disabled: boolean, badge?: string) => (
-    <SareeRow
-      key={line.sareeId}
-      line={line}
-      detail={`${line.sku} · ${formatRupees(line.pricePaise)}`}
-      right={
-        <Button
-          variant="secondary"
-          label={verb}
-          aria-label={`${verb} ${line.name}`}
-          disabled={disabled}
-          onPress={onPress}
-        />
-      }
-    >
-      {badge && <Badge tone="neutral" label={badge} />}
-    </SareeRow>
-  );
+  const rivalsFor = ({ sareeId }: SareeLine) =>
+    advice?.rivals
+      .filter((rival) => rival.sareeId === sareeId)
+      .map(({ number, slot, isPacked }) => (
+        <Text key={number} variant="small" tone="warning">
+          {td(isPacked ? 'bookings.rivalHas' : 'bookings.rivalWants', { number, slot: formatSlot(slot) })}
+        </Text>
+      ));
 
   return (
     <Section title={t('bookings.suitcase.title')}>
@@ -51,28 +40,6 @@ export function PackSuitcase({
         capacity={limits.suitcasePieces}
         caption={td('bookings.worth', { amount: formatRupees(sumOf(pieces, (piece) => piece.pricePaise)) })}
       />
-      <Stack gap="none">
-        {pieces.map((piece) =>
-          row(
-            piece,
-            td('bookings.unpack'),
-            () => fill(packedSareeIds.filter((other) => other !== piece.sareeId)),
-            isBusy,
-            preferredSareeIds.includes(piece.sareeId) ? t('bookings.staffWish.packed') : undefined,
-          ),
-        )}
-        {wishes
-          .filter((wish) => wish.state !== 'packed')
-          .map((wish) =>
-            row(
-              wish,
-              td('bookings.pack'),
-              () => add(wish.sareeId),
-              isBusy || isFull || wish.state === 'unavailable',
-              t(`bookings.staffWish.${wish.state}`),
-            ),
-          )}
-      </Stack>
       {offline || isFull ? (
         <Notice message={offline ?? td('bookings.full')} />
       ) : (
@@ -80,8 +47,52 @@ export function PackSuitcase({
           verb={td('bookings.pack')}
           excludeIds={[...packedSareeIds, ...preferredSareeIds]}
           disabled={isBusy}
-          onPick={(saree) => add(saree.id)}
+          onPick={add}
         />
+      )}
+      <Stack gap="none">
+        {pieces.map((piece) => (
+          <PickRow
+            key={piece.sareeId}
+            line={piece}
+            verb={td('bookings.unpack')}
+            disabled={isBusy}
+            onPress={() => change({ remove: [piece.sareeId] })}
+          >
+            {preferredSareeIds.includes(piece.sareeId) && <Badge label={t('bookings.staffWish.packed')} />}
+            {rivalsFor(piece)}
+          </PickRow>
+        ))}
+        {wishes
+          .filter((wish) => wish.state !== 'packed')
+          .map((wish) => (
+            <PickRow
+              key={wish.sareeId}
+              line={wish}
+              verb={td('bookings.pack')}
+              disabled={isBusy || isFull || wish.state === 'unavailable'}
+              onPress={() => add(wish)}
+            >
+              <Badge label={t(`bookings.staffWish.${wish.state}`)} />
+              {rivalsFor(wish)}
+            </PickRow>
+          ))}
+      </Stack>
+      {!isFull && advice && advice.suggestions.length > 0 && (
+        <Stack gap="none" role="group" aria-label={td('bookings.suggestions')}>
+          <Text variant="eyebrow" tone="muted">
+            {td('bookings.suggestions')}
+          </Text>
+          {advice.suggestions.map((line) => (
+            <PickRow
+              key={line.sareeId}
+              line={line}
+              verb={td('bookings.pack')}
+              disabled={isBusy}
+              onPress={() => add(line)}
+            />
+          ))}
+        </Stack>
       )}
     </Section>
   );

@@ -50,7 +50,7 @@ export function OfferComposer() {
       />
       <SareeFinder
         verb={td('offers.link')}
-        onPick={({ id, name }) => edit({ saree: { id, name }, categoryId: '' })}
+        onPick={({ sareeId: id, name }) => edit({ saree: { id, name }, categoryId: '' })}
       />
       <Section title={td('offers.preview')} detail={reach}>
         <Notice icon={Bell} title={title || td('offers.title')} message={body || td('offers.body')} />

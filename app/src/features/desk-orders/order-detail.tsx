@@ -3,16 +3,22 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { orderAllows } from '@home-saree/domain/rules/order-status';
 import { formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
+import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { MoneyAndLog, ShopperSection, StepButton, StepDialog } from '@/features/desk';
-import { OrderAmounts, OrderBadge } from '@/features/records';
+import { MoneyAndLog, ReturnDialog, ShopperSection, StepButton, StepDialog } from '@/features/desk';
+import { OrderAmounts, OrderBadge, ReturnedBadge } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
+import { api } from '@/lib/api';
+import { usePrint } from '@/lib/use-print';
+import { Button } from '@/ui/button';
 import { Facts } from '@/ui/facts';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 
-function Steps({ order: { id, status, totalPaise } }: { order: Order }) {
+function Steps({ order }: { order: Order }) {
+  const { id, status, totalPaise } = order;
+  const slip = usePrint(() => api('GET /orders/:id/packing-slip', { params: { id } }));
   const [courier, setCourier] = useState('');
   const [trackingNumber, setTrackingNumber] = useState('');
   const params = { id };
@@ -46,6 +52,10 @@ function Steps({ order: { id, status, totalPaise } }: { order: Order }) {
           input={{ params }}
         />
       )}
+      {(orderAllows(status, 'ship') || orderAllows(status, 'deliver')) && (
+        <Button variant="secondary" icon={Printer} label={td('orders.slip.title')} {...slip} />
+      )}
+      {orderAllows(status, 'return') && <ReturnDialog record={order} />}
       {orderAllows(status, 'cancel') && (
         <StepDialog
           variant="quiet"
@@ -78,13 +88,16 @@ export function OrderDetail({ order }: { order: Order }) {
             key={line.sareeId}
             line={line}
             detail={`${line.sku} · ${t('orders.qtyAtPrice', { qty: line.qty, price: formatRupees(line.pricePaise) })}`}
-          />
+          >
+            <ReturnedBadge count={line.returnedQty} />
+          </SareeRow>
         ))}
-        <OrderAmounts totals={order} />
+        <OrderAmounts totals={order} isDelivered={order.slot !== null} />
       </Section>
       <ShopperSection record={order} />
       <Facts
         rows={[
+          { label: td('orders.channel'), value: td(`orders.channels.${order.channel}`) },
           { label: t('orders.slot'), value: order.slot && formatSlot(order.slot) },
           { label: t('orders.courier'), value: order.courier },
           { label: t('orders.trackingNumber'), value: order.trackingNumber },

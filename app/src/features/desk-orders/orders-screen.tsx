@@ -1,7 +1,7 @@
 import type { Order } from '@home-saree/domain/contract';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { activeOrderStatuses } from '@home-saree/domain/rules/order-status';
-import { formatSlot, t } from '@home-saree/domain/text';
+import { formatMoment, formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import Package from 'lucide-react-native/icons/package';
@@ -13,7 +13,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
 import { OrderDetail } from './order-detail';
 
-const when = ({ slot }: Order) => (slot ? formatSlot(slot) : '');
+const when = ({ slot, createdAt }: Order) =>
+  slot ? formatSlot(slot) : `${td('orders.channels.counter')} · ${formatMoment(createdAt)}`;
 
 const columns: Column<Order>[] = [
   { title: td('records.number'), cell: (order) => order.number, width: 56 },
@@ -42,6 +43,7 @@ export function OrdersScreen() {
   return (
     <DeskPage
       title={td('shell.sections.orders')}
+      action={{ label: td('counter.sale'), href: '/desk/sale' }}
       tools={filter.chips}
       query={useInfiniteQuery(apiPages('GET /orders', { query: filter.query }))}
       empty={<EmptyState icon={Package} title={td('orders.none')} message={td('records.noneHelp')} />}

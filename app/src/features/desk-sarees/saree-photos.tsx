@@ -7,39 +7,18 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useOfflineReason } from '@/features/desk';
+import { queuePhotos, UploadList } from '@/features/desk-photos';
 import { photoProps } from '@/lib/photo-url';
 import { useAction } from '@/lib/use-action';
-import { pickPhotos, type PickedPhoto } from '@/platform/pick-photos';
+import { pickPhotos } from '@/platform/pick-photos';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { IconButton } from '@/ui/icon-button';
-import { Notice } from '@/ui/notice';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 
-/** Sends photos one after another, so that they keep their order. A failed one waits for a retry. */
-function useUploads(id: string) {
-  const [unsent, setUnsent] = useState<{ photo: PickedPhoto; error?: string }[]>([]);
-  const upload = useAction('POST /sarees/:id/images', { onError: () => undefined });
-  const without = (all: typeof unsent, photos: PickedPhoto[]) =>
-    all.filter(({ photo }) => !photos.includes(photo));
-
-  async function send(photos: PickedPhoto[]) {
-    setUnsent((all) => [...without(all, photos), ...photos.map((photo) => ({ photo }))]);
-    for (const photo of photos) {
-      const failure = await upload.mutateAsync({ params: { id }, form: photo.form }).then(
-        () => [],
-        (error: Error) => [{ photo, error: error.message }],
-      );
-      setUnsent((all) => [...without(all, [photo]), ...failure]);
-    }
-  }
-  return { unsent, send };
-}
-
-export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
-  const { unsent, send } = useUploads(id);
+export function SareePhotos({ saree: { id, sku, photos } }: { saree: Saree }) {
   const [removing, setRemoving] = useState<string>();
   const change = useAction('PATCH /sarees/:id');
   const remove = useAction('DELETE /sarees/:id/images/:photoId', { onSuccess: () => setRemoving(undefined) });
@@ -50,7 +29,10 @@ export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
     disabledReason:
       useOfflineReason() ??
       (room > 0 ? undefined : t('refusals.photo_limit', { limit: limits.photosPerSaree })),
-    onPress: () => void pickPhotos(room).then(send),
+    onPress: () =>
+      void pickPhotos(room).then((picked) =>
+        queuePhotos(picked.map((photo) => ({ photo, saree: { sareeId: id, sku } }))),
+      ),
   };
 
   return (
@@ -83,15 +65,7 @@ export function SareePhotos({ saree: { id, photos } }: { saree: Saree }) {
           </Stack>
         ))}
       </Row>
-      {unsent.map(({ photo, error }, index) => (
-        <Notice
-          key={index}
-          tone={error ? 'danger' : 'info'}
-          title={photo.name}
-          message={error ?? td('sarees.photos.sending')}
-          action={error ? { label: t('ui.retry'), onPress: () => void send([photo]) } : undefined}
-        />
-      ))}
+      <UploadList sareeId={id} />
       <ConfirmDialog
         open={removing !== undefined}
         onClose={() => setRemoving(undefined)}

@@ -3,12 +3,18 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Images from 'lucide-react-native/icons/images';
+import Printer from 'lucide-react-native/icons/printer';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { CompactRow, DeskPage, NewButton, useSelection } from '@/features/desk';
+import { api } from '@/lib/api';
 import { photoProps } from '@/lib/photo-url';
 import { apiPages, apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
+import { usePrint } from '@/lib/use-print';
+import { Button } from '@/ui/button';
 import type { Column } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Photo } from '@/ui/photo';
@@ -43,6 +49,7 @@ const columns: Column<ListedSaree>[] = [
 
 function SareeEditor({ saree }: { saree: Saree }) {
   const change = useAction('PATCH /sarees/:id');
+  const label = usePrint(() => api('GET /tags/labels', { query: { sareeId: saree.id } }));
   return (
     <>
       <SwitchRow
@@ -54,6 +61,7 @@ function SareeEditor({ saree }: { saree: Saree }) {
       />
       <SareePhotos saree={saree} />
       <SareeForm saree={saree} />
+      <Button variant="secondary" icon={Printer} label={td('tags.labels.one')} {...label} />
       <SareeStock saree={saree} />
     </>
   );
@@ -78,12 +86,18 @@ export function SareesScreen() {
     <DeskPage
       title={td('shell.sections.sarees')}
       tools={
-        <Row>
-          <Stack grow>
-            <SearchField label={td('sarees.search')} value={q} onChangeText={setQ} />
-          </Stack>
-          <NewButton label={td('sarees.new')} />
-        </Row>
+        <>
+          <Row>
+            <Stack grow>
+              <SearchField label={td('sarees.search')} value={q} onChangeText={setQ} />
+            </Stack>
+            <NewButton label={td('sarees.new')} />
+          </Row>
+          <Row wrap gap="sm">
+            <Button variant="quiet" icon={FileSpreadsheet} label={td('sarees.import')} href="/desk/import" />
+            <Button variant="quiet" icon={Images} label={td('tags.photos.title')} href="/desk/photos" />
+          </Row>
+        </>
       }
       query={list}
       empty={

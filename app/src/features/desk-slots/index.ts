@@ -1,1 +1,2 @@
 export { SlotsScreen } from './slots-screen';
+export { PatternScreen } from './pattern-screen';

@@ -96,6 +96,7 @@ export function SlotsScreen() {
   return (
     <DeskPage
       title={td('shell.sections.slots')}
+      action={{ label: td('slots.pattern.title'), href: '/desk/pattern' }}
       tools={
         <Row justify="space-between" wrap>
           <ChipGroup

@@ -4,12 +4,15 @@ import { useQuery } from '@tanstack/react-query';
 import { Slot, usePathname } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Package from 'lucide-react-native/icons/package';
 import Route from 'lucide-react-native/icons/route';
+import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
+import Sun from 'lucide-react-native/icons/sun';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
@@ -24,12 +27,15 @@ import { useLayout } from '@/ui/use-layout';
 import { Wordmark } from '@/ui/wordmark';
 
 const sections = [
-  { name: 'visits', path: '/desk', icon: Briefcase },
+  { name: 'today', path: '/desk', icon: Sun },
+  { name: 'find', path: '/desk/find', icon: Search },
+  { name: 'visits', path: '/desk/visits', icon: Briefcase },
   { name: 'orders', path: '/desk/orders', icon: Package },
   { name: 'sarees', path: '/desk/sarees', icon: Tag },
   { name: 'categories', path: '/desk/categories', icon: Layers },
   { name: 'slots', path: '/desk/slots', icon: CalendarDays },
   { name: 'offers', path: '/desk/offers', icon: Megaphone },
+  { name: 'overview', path: '/desk/overview', icon: ChartColumn },
   { name: 'staff', path: '/desk/staff', icon: Users },
   { name: 'areas', path: '/desk/areas', icon: MapPin },
   { name: 'shop', path: '/desk/shop', icon: Store },

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { NotificationsButton } from '@/features/notifications';
-import { Button } from '@/ui/button';
+import { Button, type LabelledAction } from '@/ui/button';
 import { DataTable } from '@/ui/data-table';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -27,6 +27,8 @@ export function NewButton({ label }: { label: string }) {
 
 interface DeskPageProps<Item> extends Pick<ComponentProps<typeof DataTable<Item>>, 'columns' | 'compactRow'> {
   title: string;
+  /** Beside the title. */
+  action?: LabelledAction;
   /** Filters and buttons above the table. */
   tools?: ReactNode;
   query: ComponentProps<typeof QueryView<Item[]>>['query'] & {
@@ -40,11 +42,21 @@ interface DeskPageProps<Item> extends Pick<ComponentProps<typeof DataTable<Item>
 
 /** A table with the open row's detail beside it. */
 export function DeskPage<Item extends { id: string }>(props: DeskPageProps<Item>) {
-  const { title, tools, query, empty, detail, detailTitle, columns, compactRow } = props;
+  const { title, action, tools, query, empty, detail, detailTitle, columns, compactRow } = props;
   const { gutter } = useLayout();
   const [openId, open] = useSelection();
   return (
-    <Screen title={title} actions={<NotificationsButton />} width="full" scroll={false}>
+    <Screen
+      title={title}
+      actions={
+        <>
+          {action && <Button variant="quiet" {...action} />}
+          <NotificationsButton />
+        </>
+      }
+      width="full"
+      scroll={false}
+    >
       <SplitView
         detail={detail}
         detailTitle={detailTitle}

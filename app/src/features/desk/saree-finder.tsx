@@ -1,24 +1,48 @@
-import type { ListedSaree } from '@home-saree/domain/contract';
+import type { SareeLine } from '@home-saree/domain/contract';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { td } from '@home-saree/domain/text/desk';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { SareeRow, toLine } from '@/features/sarees';
 import { apiQuery } from '@/lib/queries';
 import { Button } from '@/ui/button';
+import { FieldMessage } from '@/ui/field-message';
 import { QueryView } from '@/ui/query-view';
+import { Row } from '@/ui/row';
 import { SearchField } from '@/ui/search-field';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { ScanButton, useTagLookUp } from './scan-button';
+
+interface PickRowProps {
+  line: SareeLine;
+  verb: string;
+  onPress: () => void;
+  disabled?: boolean;
+  children?: ReactNode;
+}
+
+/** A saree with its tag code and one thing to do with it. */
+export function PickRow({ line, verb, children, ...button }: PickRowProps) {
+  return (
+    <SareeRow
+      line={line}
+      detail={`${line.sku} · ${formatRupees(line.pricePaise)}`}
+      right={<Button variant="secondary" label={verb} aria-label={`${verb} ${line.name}`} {...button} />}
+    >
+      {children}
+    </SareeRow>
+  );
+}
 
 interface SareeFinderProps {
   verb: string;
-  onPick: (saree: ListedSaree) => void;
+  onPick: (saree: SareeLine & { stock: number }) => void;
   excludeIds?: string[];
   disabled?: boolean;
 }
 
-/** Finds a saree on sale by name or tag code. */
+/** Finds a saree on sale by name. A tag code, entered or scanned, picks its saree at once. */
 export function SareeFinder({ verb, onPick, excludeIds = [], disabled }: SareeFinderProps) {
   const [q, setQ] = useState('');
   const isSearching = q.trim() !== '';
@@ -28,29 +52,43 @@ export function SareeFinder({ verb, onPick, excludeIds = [], disabled }: SareeFi
     placeholderData: keepPreviousData,
   });
   const found = query.data?.items.filter((saree) => !excludeIds.includes(saree.id));
+  const tag = useTagLookUp(onPick);
+
+  function enter() {
+    if (!isSearching) return;
+    // Cleared at once, since a scanner may already be typing the next tag.
+    setQ('');
+    tag.mutate(q, { onError: () => setQ((typed) => typed || q) });
+  }
   return (
     <Stack gap="none">
-      <SearchField label={td('sarees.search')} value={q} onChangeText={setQ} />
-      {isSearching && (
+      <Row gap="xs">
+        <Stack grow>
+          <SearchField
+            label={td('sarees.search')}
+            value={q}
+            onChangeText={(typed) => (setQ(typed), tag.isError && tag.reset())}
+            onSubmitEditing={enter}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+          />
+        </Stack>
+        <ScanButton onScan={tag.mutate} disabled={disabled} />
+      </Row>
+      {!(isSearching && found?.length) && <FieldMessage error={tag.error?.message} />}
+      {isSearching && !(tag.isError && found?.length === 0) && (
         <QueryView
           query={{ ...query, data: found }}
           empty={<Text tone="muted">{td('sarees.noneOnSale')}</Text>}
         >
           {(sarees) =>
             sarees.map((saree) => (
-              <SareeRow
+              <PickRow
                 key={saree.id}
                 line={toLine(saree)}
-                detail={`${saree.sku} · ${formatRupees(saree.pricePaise)}`}
-                right={
-                  <Button
-                    variant="secondary"
-                    label={verb}
-                    aria-label={`${verb} ${saree.name}`}
-                    disabled={disabled}
-                    onPress={() => onPick(saree)}
-                  />
-                }
+                verb={verb}
+                disabled={disabled}
+                onPress={() => onPick({ ...toLine(saree), stock: saree.stock })}
               />
             ))
           }

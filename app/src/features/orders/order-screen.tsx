@@ -33,7 +33,7 @@ function Progress({ order }: { order: Order }) {
       <OrderTimeline order={order} />
       <Section title={t('orders.sarees')}>
         <OrderLines lines={order.lines} linked />
-        <OrderAmounts totals={order} />
+        <OrderAmounts totals={order} isDelivered={order.slot !== null} />
       </Section>
     </>
   );
@@ -42,7 +42,7 @@ function Progress({ order }: { order: Order }) {
 function Particulars({ order }: { order: Order }) {
   return (
     <>
-      <Section title={t('orders.delivery')}>
+      <Section title={t(order.slot ? 'orders.delivery' : 'orders.atCounter')}>
         {order.addressSnapshot && <AddressSummary address={order.addressSnapshot} />}
         <Facts
           rows={[

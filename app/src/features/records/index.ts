@@ -1,6 +1,6 @@
 export { MoneyHistory } from './money-history';
 export { OrderAmounts } from './order-amounts';
 export { OrderLines } from './order-lines';
-export { BookingBadge, OrderBadge } from './status-badges';
+export { BookingBadge, OrderBadge, ReturnedBadge } from './status-badges';
 export { bookingSteps, orderSteps } from './timeline-steps';
 export { BookingTimeline, OrderTimeline } from './timelines';

@@ -4,8 +4,15 @@ import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { t } from '@home-saree/domain/text';
 import { SareeRow } from '@/features/sarees';
 import { Stack } from '@/ui/stack';
+import { ReturnedBadge } from './status-badges';
 
-export function OrderLines({ lines, linked }: { lines: (SareeLine & { qty: number })[]; linked?: boolean }) {
+export function OrderLines({
+  lines,
+  linked,
+}: {
+  lines: (SareeLine & { qty: number; returnedQty?: number })[];
+  linked?: boolean;
+}) {
   return (
     <Stack gap="none">
       {lines.map((line) => (
@@ -18,7 +25,9 @@ export function OrderLines({ lines, linked }: { lines: (SareeLine & { qty: numbe
               : undefined
           }
           href={linked ? screenPaths.saree(line.sareeId) : undefined}
-        />
+        >
+          <ReturnedBadge count={line.returnedQty} />
+        </SareeRow>
       ))}
     </Stack>
   );

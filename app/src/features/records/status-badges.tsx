@@ -28,3 +28,7 @@ export function OrderBadge({ status }: { status: OrderStatus }) {
 export function BookingBadge({ status }: { status: BookingStatus }) {
   return <Badge label={t(`words.bookingStatus.${status}`)} tone={tones[status]} />;
 }
+
+export function ReturnedBadge({ count = 0 }: { count?: number }) {
+  return count > 0 && <Badge label={t('orders.returned', { count })} />;
+}

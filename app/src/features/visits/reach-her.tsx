@@ -1,9 +1,9 @@
 import type { AddressSnapshot } from '@home-saree/domain/contract';
 import { pointOf } from '@home-saree/domain/rules/eta';
-import { t } from '@home-saree/domain/text';
+import { addressLine, t } from '@home-saree/domain/text';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import { addressLine, AddressMap, AddressSummary } from '@/features/addresses';
+import { AddressMap, AddressSummary } from '@/features/addresses';
 import { callPhone, navigateTo } from '@/platform/links';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';

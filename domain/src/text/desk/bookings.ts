@@ -25,4 +25,10 @@ export const bookings = {
     refund: 'She asked: refund her {{deposit}}',
     forfeit: 'She asked under 6 hours ahead: keep the {{deposit}}',
   },
+  noShow: 'No-show',
+  noShowHelp: 'Nobody was home. The visit ends with nothing kept, and her deposit is not returned.',
+  forCaller: 'Book for a caller',
+  suggestions: 'These fit her brief',
+  rivalWants: 'Visit {{number}} wants it too, on {{slot}}',
+  rivalHas: 'In the suitcase of visit {{number}}, on {{slot}}',
 } as const;

@@ -1,6 +1,7 @@
 import { translator } from '../translator';
 import { bookings } from './bookings';
 import { categories } from './categories';
+import { counter } from './counter';
 import { offers } from './offers';
 import { orders } from './orders';
 import { records } from './records';
@@ -8,6 +9,21 @@ import { sarees } from './sarees';
 import { setUp } from './set-up';
 import { shell } from './shell';
 import { slots } from './slots';
+import { tags } from './tags';
+import { today } from './today';
 
 /** The desk's sentences are apart from the shop's, so that shoppers never download them. */
-export const td = translator({ bookings, categories, offers, orders, records, sarees, setUp, shell, slots });
+export const td = translator({
+  bookings,
+  categories,
+  counter,
+  offers,
+  orders,
+  records,
+  sarees,
+  setUp,
+  shell,
+  slots,
+  tags,
+  today,
+});

@@ -5,4 +5,7 @@ export const orders = {
   shipHelp: 'Both are optional. She sees them on her order, and can no longer cancel it.',
   deliver: 'Mark delivered',
   cancelRefund: 'She is refunded {{amount}}, and the sarees go back on sale.',
+  channels: { app: 'App', phone: 'Phone', counter: 'Counter', visit: 'Visit' },
+  channel: 'Sold by',
+  slip: { title: 'Packing slip', to: 'Deliver to', saree: 'Saree', qty: 'Pieces' },
 } as const;

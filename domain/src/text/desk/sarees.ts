@@ -1,4 +1,5 @@
 export const sarees = {
+  import: 'Import or export',
   search: 'Search by name or tag code',
   new: 'New saree',
   create: 'Add saree',
@@ -35,7 +36,6 @@ export const sarees = {
     title: 'Photos',
     none: 'JPEG, PNG or WebP. The first is shown in the catalogue.',
     add: 'Add photos',
-    sending: 'Sending…',
     nth: 'Photo {{number}}',
     makeFirst: 'Show photo {{number}} first',
     remove: 'Remove photo {{number}}',

@@ -1,6 +1,9 @@
 export const shell = {
   title: 'Operator Desk',
   sections: {
+    today: 'Today',
+    find: 'Find',
+    overview: 'Overview',
     visits: 'Visits',
     orders: 'Orders',
     sarees: 'Sarees',

@@ -4,6 +4,8 @@ export const notices = {
     title: 'Order {{number}} is confirmed',
     body: 'We received {{amount}}. It reaches you {{slot}}.',
   },
+  orderBought: { title: 'Thank you for order {{number}}', body: 'We received {{amount}} at the shop.' },
+  returned: { title: 'We have your return for {{number}}', body: 'We are refunding {{amount}}.' },
   orderPacked: { title: 'Order {{number}} is packed', body: 'It is wrapped and ready to leave the shop.' },
   orderShipped: { title: 'Order {{number}} is on its way', body: 'Expect it {{slot}}.' },
   orderDelivered: { title: 'Order {{number}} is delivered', body: 'We hope you love it.' },

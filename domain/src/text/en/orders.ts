@@ -1,4 +1,8 @@
 export const orders = {
+  atCounter: 'Bought at the shop',
+  discount: 'Discount',
+  returned_one: 'Returned',
+  returned_other: '{{count}} returned',
   title: 'Order',
   placed: 'Placed {{moment}}',
   sarees: 'Sarees',

@@ -1,6 +1,6 @@
 import type { BookingStatus } from '@home-saree/domain/rules/booking-status';
 import type { Instant } from '@home-saree/domain/rules/india-time';
-import type { OrderStatus } from '@home-saree/domain/rules/order-status';
+import type { Channel, OrderStatus } from '@home-saree/domain/rules/order-status';
 import type {
   OwnerType,
   PaymentMethod,
@@ -33,6 +33,8 @@ interface SoldAs {
   sku: string;
   name: string;
   pricePaise: number;
+  /** The line's share of any discount. */
+  discountPaise: Generated<number>;
 }
 
 export interface Tables {
@@ -49,6 +51,8 @@ export interface Tables {
     pushSessionId: string | null;
     createdAt: Instant;
   };
+  /** Each word of each name, in lower case, for finding people. */
+  name_words: { word: string; userId: string };
   sessions: { id: string; userId: string; expiresAt: Instant };
   sign_in_codes: {
     phone: string;
@@ -126,7 +130,7 @@ export interface Tables {
   };
   orders: RecordColumns & {
     status: OrderStatus;
-    channel: 'app' | 'phone' | 'counter';
+    channel: Channel;
     userId: string | null;
     addressSnapshot: Json | null;
     slotId: string | null;
@@ -134,7 +138,11 @@ export interface Tables {
     startsAt: Instant;
     subtotalPaise: number;
     deliveryPaise: number;
+    discountPaise: Generated<number>;
     totalPaise: number;
+    returnedPaise: Generated<number>;
+    /** The Indian day of the payment. Null while unpaid, and once cancelled. */
+    soldOn: string | null;
     paymentRef: string | null;
     courier: string | null;
     trackingNumber: string | null;
@@ -160,9 +168,16 @@ export interface Tables {
     balancePaise: Generated<number>;
     balancePaidPaise: Generated<number>;
     writtenOffPaise: Generated<number>;
+    /** The Indian day. */
+    finishedOn: string | null;
   };
   booking_wishes: { bookingId: string; sareeId: string; position: number };
-  booking_pieces: SoldAs & { bookingId: string; kept: Generated<Bit>; returned: Generated<Bit> };
+  booking_pieces: SoldAs & {
+    bookingId: string;
+    kept: Generated<Bit>; /** Its share of a balance that was written off. */
+    writtenOffPaise: Generated<number>;
+    returned: Generated<Bit>;
+  };
   history: {
     ownerId: string;
     seq: number;

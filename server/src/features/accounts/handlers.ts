@@ -4,7 +4,7 @@ import { wholeList } from '../../core/db/paged';
 import { bit } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import type { Caller, Handlers } from '../../core/http/handlers';
-import { toUser } from './users';
+import { setName, toUser } from './users';
 
 async function setPushToken(tx: Tx, caller: Caller, pushToken: string | null): Promise<void> {
   // A phone that changes hands must stop getting the last owner's pushes.
@@ -24,12 +24,15 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   'PATCH /me': ({ write, caller, body: { name, offersOptIn, pushToken } }) =>
     write(async (tx) => {
       if (pushToken !== undefined) await setPushToken(tx, caller, pushToken);
-      if (name !== undefined || offersOptIn !== undefined) {
+      if (name !== undefined) await setName(tx, caller.id, name);
+      if (offersOptIn !== undefined) {
         await tx
           .updateTable('users')
-          .set({ name, offersOptIn: offersOptIn === undefined ? undefined : bit(offersOptIn) })
+          .set({ offersOptIn: bit(offersOptIn) })
           .where('id', '=', caller.id)
           .execute();
+      }
+      if (name !== undefined || offersOptIn !== undefined) {
         tx.changed('me', { userIds: [caller.id] });
         tx.changed(caller.role === 'shopper' ? 'offers' : 'staff', { desk: true });
       }

@@ -8,7 +8,7 @@ import { serviceArea } from './service-areas';
 const nearbyPlaces = 12;
 
 /** The state decides the tax, so the PIN's own state wins over a typed one. */
-async function withState<Fields extends { pin?: string; state?: string }>(
+export async function withState<Fields extends { pin?: string; state?: string }>(
   geocoder: Geocoder,
   fields: Fields,
 ) {

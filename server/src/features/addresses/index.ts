@@ -1,2 +1,2 @@
 export { addAddress, addressesOf, snapshotAddress } from './address-book';
-export { addressHandlers } from './handlers';
+export { addressHandlers, withState } from './handlers';

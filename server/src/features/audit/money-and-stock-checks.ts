@@ -16,14 +16,18 @@ const applied = (ownerType: string, table: string) => sql`(
 const pieces = sql`from booking_pieces join bookings on bookings.id = "bookingId"`;
 const isUpcoming = sql`bookings.status in (${sql.join(upcomingStatuses)})`;
 const isFinished = sql`bookings.status in ('awaiting_balance', 'completed')`;
-const orderStands = sql`orders.status not in ('awaiting_payment', 'cancelled', 'refunded')`;
+// One that was wholly returned still stands: it was sold, and its place in the slot was used.
+const isCancelled = sql`(orders.status = 'cancelled' or orders."cancelReason" is not null)`;
+const orderStands = sql`orders.status <> 'awaiting_payment' and not ${isCancelled}`;
 const bookingStands = sql`bookings.status not in ('awaiting_deposit', 'cancelled')`;
-const keptPaise = sql`(select coalesce(sum("pricePaise"), 0) from booking_pieces where "bookingId" = bookings.id and kept = 1)`;
+const keptPaise = sql`(select coalesce(sum("pricePaise" - "discountPaise"), 0) from booking_pieces where "bookingId" = bookings.id and kept = 1)`;
+const refunded = (reason: string, table: string) => sql`(
+  select coalesce(sum("amountPaise"), 0) from refunds where "ownerId" = ${sql.ref(`${table}.id`)} and reason = ${reason})`;
 const duePaise = sql`("balancePaise" - "balancePaidPaise" - "writtenOffPaise")`;
 
 const moneyColumns = {
   sarees: ['pricePaise'],
-  orders: ['subtotalPaise', 'deliveryPaise', 'totalPaise'],
+  orders: ['subtotalPaise', 'deliveryPaise', 'discountPaise', 'totalPaise', 'returnedPaise'],
   bookings: ['depositPaise', 'balancePaise', 'balancePaidPaise', 'writtenOffPaise'],
   payments: ['amountPaise', 'refundingPaise'],
   refunds: ['amountPaise'],
@@ -59,7 +63,8 @@ export const moneyAndStockChecks: Checks = {
       (select count(*) from bookings where "slotId" = slots.id and ${bookingStands})`,
 
   'Totals and balances follow from their lines': sql`
-    select id from orders where "totalPaise" <> "subtotalPaise" + "deliveryPaise"
+    select id from orders where "totalPaise" <> "subtotalPaise" - "discountPaise" + "deliveryPaise"
+      or "discountPaise" <> (select coalesce(sum("discountPaise"), 0) from order_lines where "orderId" = orders.id)
       or "subtotalPaise" <> (select coalesce(sum("pricePaise" * qty), 0) from order_lines where "orderId" = orders.id)
     union select id from bookings
     where "balancePaise" <> case when ${keptPaise} > "depositPaise" then ${keptPaise} - "depositPaise" else 0 end`,
@@ -86,8 +91,15 @@ export const moneyAndStockChecks: Checks = {
       or ${applied('booking_balance', 'bookings')} <> "balancePaidPaise"
       or ${duePaise} < 0 or (${duePaise} > 0) <> (status = 'awaiting_balance')`,
 
+  'A return refunds what was paid for its pieces': sql`
+    select id from orders where "returnedPaise" <> ${refunded('returned', 'orders')}
+    union select "orderId" from order_lines where "returnedQty" not between 0 and qty
+    union select id from bookings where ${refunded('returned', 'bookings')} <> (
+      select coalesce(sum("pricePaise" - "discountPaise" - "writtenOffPaise"), 0) from booking_pieces
+      where "bookingId" = bookings.id and returned = 1)`,
+
   'A cancelled record refunds all that it took, unless it was cancelled late': sql`
     select "ownerId" as id from payments where applied = 1 and "refundingPaise" < "amountPaise" and "ownerId" in (
-      select id from orders where status in ('cancelled', 'refunded')
+      select id from orders where ${isCancelled}
       union all select id from bookings where status = 'cancelled' and "cancelReason" <> 'late_request')`,
 };

@@ -1,6 +1,6 @@
 import { bookingAllows } from '@home-saree/domain/rules/booking-status';
 import { reminderAt } from '@home-saree/domain/rules/cutoffs';
-import { formatRupees } from '@home-saree/domain/rules/money';
+import { formatRupees, netPaise, shareOut } from '@home-saree/domain/rules/money';
 import { whyNoPlace } from '@home-saree/domain/rules/slots';
 import type { Tx } from '../../core/db/transact';
 import { Refusal, refuseIf } from '../../core/refusal';
@@ -16,6 +16,7 @@ import {
   tellStylist,
 } from './booking-steps';
 import { expireIfLate } from './cancel-booking';
+import { piecesOf, updatePiece } from './pack-suitcase';
 import { duePaiseOf, type BookingRow, type Viewer } from './read-bookings';
 
 function billOf(tx: Tx, booking: BookingRow): Omit<Bill, 'duePaise' | 'accept'> {
@@ -26,6 +27,25 @@ function billOf(tx: Tx, booking: BookingRow): Omit<Bill, 'duePaise' | 'accept'> 
     changed: () => bookingChanged(tx, booking),
     tell: (notice, values) => tellShopper(tx, booking, notice, values),
   };
+}
+
+/** Takes the place in the slot, if there still is one. */
+async function confirm(
+  tx: Tx,
+  booking: BookingRow,
+  event: 'pay_deposit' | 'waive_deposit',
+): Promise<boolean> {
+  if (!(await takePlace(tx, booking.slotId))) return false;
+  await stepBooking(tx, booking, event, {
+    remindAt: reminderAt(booking.startsAt, tx.now),
+    depositPaise: event === 'waive_deposit' ? 0 : booking.depositPaise,
+  });
+  await tellShopper(tx, booking, 'visitConfirmed');
+  return true;
+}
+
+export async function waiveDeposit(tx: Tx, booking: BookingRow): Promise<void> {
+  if (!(await confirm(tx, booking, 'waive_deposit'))) throw new Refusal('slot_full');
 }
 
 export async function lockDepositBill(tx: Tx, id: string, viewer?: Viewer): Promise<Bill> {
@@ -41,10 +61,7 @@ export async function lockDepositBill(tx: Tx, id: string, viewer?: Viewer): Prom
     },
     async accept() {
       if (!isUnpaid || (await expireIfLate(tx, booking))) return 'not_due';
-      if (!(await takePlace(tx, booking.slotId))) return 'slot_full';
-      await stepBooking(tx, booking, 'pay_deposit', { remindAt: reminderAt(booking.startsAt, tx.now) });
-      await tellShopper(tx, booking, 'visitConfirmed');
-      return undefined;
+      return (await confirm(tx, booking, 'pay_deposit')) ? undefined : 'slot_full';
     },
   };
 }
@@ -80,6 +97,12 @@ export async function lockBalanceBill(tx: Tx, id: string, viewer?: Viewer): Prom
 }
 
 export async function writeOffBalance(tx: Tx, booking: BookingRow, reason: string): Promise<void> {
-  await stepBooking(tx, booking, 'write_off', { writtenOffPaise: duePaiseOf(booking) }, reason);
+  const writtenOffPaise = duePaiseOf(booking);
+  await stepBooking(tx, booking, 'write_off', { writtenOffPaise }, reason);
+  // Shared among the pieces, so that returning one refunds only what was paid for it.
+  const kept = (await piecesOf(tx, booking)).filter((piece) => piece.kept);
+  const shares = shareOut(writtenOffPaise, kept.map(netPaise));
+  for (const [index, piece] of kept.entries())
+    await updatePiece(tx, piece, { writtenOffPaise: shares[index] });
   await tellShopper(tx, booking, 'visitCompleted');
 }

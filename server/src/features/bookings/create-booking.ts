@@ -39,10 +39,8 @@ export async function createBooking(
   asked: NewBooking,
   by: 'shopper' | 'staff',
 ): Promise<BookingRow> {
-  if (by === 'shopper') {
-    await checkUnpaidLimit(tx, userId);
-    await checkNoDebt(tx, userId);
-  }
+  if (by === 'shopper') await checkUnpaidLimit(tx, userId);
+  await checkNoDebt(tx, userId);
   const address = await snapshotAddress(tx, userId, asked.addressId, 'visit');
   const slot = await chooseSlot(tx, { slotId: asked.slotId, kind: 'visit', by });
 

@@ -8,6 +8,7 @@ import { createBooking } from './create-booking';
 import { packSuitcase } from './pack-suitcase';
 import { bookingById, listBookings } from './read-bookings';
 import { moveBooking, rescheduleBooking } from './reschedule-booking';
+import { returnPieces } from './return-pieces';
 
 export const bookingHandlers: Handlers<typeof bookingRoutes> = {
   'GET /bookings': ({ shop, db, caller, query }) => listBookings(db, query, caller, shop.clock.now()),
@@ -34,11 +35,14 @@ export const bookingHandlers: Handlers<typeof bookingRoutes> = {
   'POST /bookings/:id/unassign': (call) => actOnBooking(call, unassignStylist),
 
   'POST /bookings/:id/pack': (call) =>
-    actOnBooking(call, (tx, booking) => packSuitcase(tx, booking, call.body.sareeIds)),
+    actOnBooking(call, (tx, booking) => packSuitcase(tx, booking, call.body)),
 
   'POST /bookings/:id/move': (call) =>
     actOnBooking(call, (tx, booking) => moveBooking(tx, booking, call.body.slotId, call.body.confirmClash)),
 
   'POST /bookings/:id/write-off': (call) =>
     actOnBooking(call, (tx, booking) => writeOffBalance(tx, booking, call.body.reason)),
+
+  'POST /bookings/:id/return': (call) =>
+    actOnBooking(call, (tx, booking) => returnPieces(tx, booking, call.body)),
 };

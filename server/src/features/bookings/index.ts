@@ -1,6 +1,6 @@
 export { actOnBooking } from './act-on-booking';
 export { assignStylist } from './assign-stylist';
-export { lockBalanceBill, lockDepositBill } from './booking-bills';
+export { lockBalanceBill, lockDepositBill, waiveDeposit } from './booking-bills';
 export {
   bookingCause,
   bookingChanged,
@@ -14,6 +14,6 @@ export { cancelBooking } from './cancel-booking';
 export { createBooking } from './create-booking';
 export { bookingHandlers } from './handlers';
 export { oneOfEach, packSuitcase, piecesOf } from './pack-suitcase';
-export { toBookings, visibleBookings, type BookingRow } from './read-bookings';
+export { bookingById, toBookings, visibleBookings, type BookingRow } from './read-bookings';
 export { rescheduleBooking } from './reschedule-booking';
 export { sweepBookings } from './sweep-bookings';

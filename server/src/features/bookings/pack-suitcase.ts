@@ -1,3 +1,6 @@
+import type { Packing } from '@home-saree/domain/contract';
+import { limits } from '@home-saree/domain/rules/limits';
+import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
 import { lockSarees, moveStock } from '../stock';
@@ -5,8 +8,29 @@ import { refreshWishers } from '../wishes';
 import { bookingCause, stepBooking, tellShopper } from './booking-steps';
 import type { BookingRow } from './read-bookings';
 
-export function piecesOf(tx: Tx, booking: BookingRow) {
-  return tx.selectFrom('booking_pieces').selectAll().where('bookingId', '=', booking.id).execute();
+export type Piece = Row<'booking_pieces'> & { qty: number };
+
+export async function piecesOf(tx: Tx, booking: BookingRow): Promise<Piece[]> {
+  const rows = await tx
+    .selectFrom('booking_pieces')
+    .selectAll()
+    .where('bookingId', '=', booking.id)
+    .orderBy('sareeId')
+    .execute();
+  return rows.map((row) => ({ ...row, qty: 1 }));
+}
+
+export async function updatePiece(
+  tx: Tx,
+  { bookingId, sareeId }: Piece,
+  changes: Partial<Row<'booking_pieces'>>,
+) {
+  await tx
+    .updateTable('booking_pieces')
+    .set(changes)
+    .where('bookingId', '=', bookingId)
+    .where('sareeId', '=', sareeId)
+    .execute();
 }
 
 export const oneOfEach = (sareeIds: string[]) => sareeIds.map((sareeId) => ({ sareeId, qty: 1 }));
@@ -39,8 +63,13 @@ async function fillSuitcase(tx: Tx, booking: BookingRow, sareeIds: string[]) {
   return { wasEmpty: packedIds.length === 0 };
 }
 
-export async function packSuitcase(tx: Tx, booking: BookingRow, sareeIds: string[]): Promise<void> {
+export async function packSuitcase(tx: Tx, booking: BookingRow, packing: Packing): Promise<void> {
   await stepBooking(tx, booking, 'pack');
+  const { add = [], remove = [] } = packing;
+  const start = packing.sareeIds ?? (await piecesOf(tx, booking)).map((piece) => piece.sareeId);
+  const sareeIds = [...new Set([...start, ...add])].filter((id) => !remove.includes(id));
+  if (sareeIds.length > limits.suitcasePieces)
+    throw new Refusal('suitcase_full', { limit: limits.suitcasePieces });
   const { wasEmpty } = await fillSuitcase(tx, booking, sareeIds);
   // Packing goes piece by piece, and she should hear of it once.
   if (wasEmpty && sareeIds.length > 0) await tellShopper(tx, booking, 'visitPacked');

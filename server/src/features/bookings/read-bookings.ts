@@ -98,6 +98,7 @@ export async function listBookings(
   now: Instant,
 ) {
   let bookings = visibleBookings(db, viewer);
+  if (query.userId) bookings = bookings.where('userId', '=', query.userId);
   if (query.status) bookings = bookings.where('status', '=', query.status);
   if (query.active !== undefined) {
     bookings = bookings.where('status', query.active ? 'in' : 'not in', activeBookingStatuses);

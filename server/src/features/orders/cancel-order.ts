@@ -3,7 +3,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import type { CancelReason } from '@home-saree/domain/rules/transitions';
 import type { Tx } from '../../core/db/transact';
 import type { Shop } from '../../core/shop';
-import { abandonAttempts, refundAll } from '../payments';
+import { abandonAttempts, refundHeld } from '../payments';
 import { expiredRecords } from '../records';
 import { freePlace } from '../slots';
 import { moveStock } from '../stock';
@@ -16,7 +16,7 @@ export async function cancelOrder(
   cancelReason: CancelReason,
   note?: string,
 ): Promise<void> {
-  await stepOrder(tx, order, 'cancel', { cancelReason, note });
+  await stepOrder(tx, order, 'cancel', { cancelReason, soldOn: null, note });
   await abandonAttempts(tx, order.id);
   if (order.status === 'awaiting_payment') {
     // When it sold out, she is told together with her refund.
@@ -24,7 +24,7 @@ export async function cancelOrder(
     return tellBuyer(tx, order, cancelReason === 'expired' ? 'orderExpired' : 'orderCancelled');
   }
 
-  const refundPaise = await refundAll(tx, order.id);
+  const refundPaise = await refundHeld(tx, order.id, 'cancelled');
   if (order.slotId) await freePlace(tx, order.slotId);
   const lines = await linesOf(tx, order);
   await moveStock(tx, lines, { from: 'sold', to: 'rack', ...orderCause(order) });

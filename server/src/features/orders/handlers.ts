@@ -1,17 +1,22 @@
 import type { orderRoutes } from '@home-saree/domain/contract';
 import type { Handlers } from '../../core/http/handlers';
+import { shopSettings } from '../shop';
 import { actOnOrder } from './act-on-order';
 import { cancelOrder } from './cancel-order';
 import { stepOrder, tellBuyer } from './order-steps';
+import { packingSlip } from './packing-slip';
 import { changeOrderSlot, placeOrder } from './place-order';
 import { listOrders, orderById } from './read-orders';
+import { returnLines } from './return-lines';
 
 export const orderHandlers: Handlers<typeof orderRoutes> = {
   'GET /orders': ({ db, caller, query }) => listOrders(db, query, caller),
   'GET /orders/:id': ({ db, caller, params }) => orderById(db, params.id, caller),
 
   'POST /orders': ({ write, caller, body }) =>
-    write(async (tx) => orderById(tx, (await placeOrder(tx, caller.id, body)).id, caller)),
+    write(async (tx) =>
+      orderById(tx, (await placeOrder(tx, { ...body, channel: 'app', userId: caller.id })).id, caller),
+    ),
 
   'POST /orders/:id/change-slot': (call) =>
     actOnOrder(call, (tx, order) => changeOrderSlot(tx, order, call.body.slotId)),
@@ -37,4 +42,10 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
     actOnOrder(call, async (tx, order) =>
       tellBuyer(tx, await stepOrder(tx, order, 'deliver'), 'orderDelivered'),
     ),
+
+  'POST /orders/:id/return': (call) => actOnOrder(call, (tx, order) => returnLines(tx, order, call.body)),
+
+  'GET /orders/:id/packing-slip': async ({ db, caller, params }) => ({
+    html: packingSlip(await orderById(db, params.id, caller), await shopSettings.read(db)),
+  }),
 };

@@ -1,3 +1,4 @@
+import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { orderAllows, whyOrderRefuses } from '@home-saree/domain/rules/order-status';
 import { whyNoPlace } from '@home-saree/domain/rules/slots';
@@ -20,6 +21,7 @@ import {
   type OrderRow,
 } from './order-steps';
 import type { Viewer } from './read-orders';
+import { closeIfRefunded } from './return-lines';
 
 /** Locks what the order needs, and says what is missing. */
 async function lockNeeds(tx: Tx, order: OrderRow) {
@@ -55,8 +57,15 @@ async function accept(tx: Tx, order: OrderRow, payment: Row<'payments'>): Return
   if (slot && !(await takePlace(tx, slot.id))) return 'slot_full';
 
   await moveStock(tx, lines, { from: 'rack', to: 'sold', ...orderCause(order) });
-  await stepOrder(tx, order, 'pay', { paymentRef: payment.providerRef });
-  await tellBuyer(tx, order, 'orderPaid', { amount: formatRupees(payment.amountPaise) });
+  const paid = await stepOrder(tx, order, 'pay', {
+    paymentRef: payment.providerRef,
+    soldOn: indiaDate(tx.now),
+  });
+  const isAtCounter = order.channel === 'counter';
+  if (isAtCounter) await stepOrder(tx, paid, 'hand_over');
+  await tellBuyer(tx, order, isAtCounter ? 'orderBought' : 'orderPaid', {
+    amount: formatRupees(payment.amountPaise),
+  });
   await tellWishersOfSale(
     tx,
     lines.map((line) => line.sareeId),
@@ -73,9 +82,7 @@ export async function lockOrderBill(tx: Tx, id: string, viewer?: Viewer): Promis
     subject: orderSubject(order),
     duePaise: () => duePaise(tx, order),
     accept: (payment) => accept(tx, order, payment),
-    async refundsSettled() {
-      if (orderAllows(order.status, 'refund')) await stepOrder(tx, order, 'refund');
-    },
+    refundsSettled: () => closeIfRefunded(tx, order),
     changed: () => orderChanged(tx, order),
     tell: (notice, values) => tellBuyer(tx, order, notice, values),
   };

@@ -16,7 +16,12 @@ export async function lockOrder(tx: Tx, id: string, viewer?: Viewer): Promise<Or
 }
 
 export function linesOf(tx: Tx, order: OrderRow) {
-  return tx.selectFrom('order_lines').select(['sareeId', 'qty']).where('orderId', '=', order.id).execute();
+  return tx
+    .selectFrom('order_lines')
+    .selectAll()
+    .where('orderId', '=', order.id)
+    .orderBy('position')
+    .execute();
 }
 
 export const orderSubject = ({ id }: OrderRow): Subject => ({

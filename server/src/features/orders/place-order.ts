@@ -1,6 +1,7 @@
 import type { NewOrder } from '@home-saree/domain/contract';
-import { formatRupees, orderTotals } from '@home-saree/domain/rules/money';
-import { whyOrderRefuses } from '@home-saree/domain/rules/order-status';
+import { limits } from '@home-saree/domain/rules/limits';
+import { formatRupees, noDelivery, orderTotals, shareOut } from '@home-saree/domain/rules/money';
+import { whyOrderRefuses, type Channel } from '@home-saree/domain/rules/order-status';
 import { nextNumber } from '../../core/db/counters';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
@@ -12,13 +13,27 @@ import { chooseSlot } from '../slots';
 import { orderChanged, stepOrder, type OrderRow } from './order-steps';
 import { priceLines } from './price-lines';
 
+interface Purchase extends Pick<NewOrder, 'lines' | 'expectedTotalPaise'> {
+  channel: Channel;
+  userId?: string;
+  addressId?: string;
+  slotId?: string;
+  discountPaise?: number;
+}
+
 /** An unpaid order holds neither stock nor a place in its slot. */
-export async function placeOrder(tx: Tx, userId: string, asked: NewOrder): Promise<OrderRow> {
-  await checkUnpaidLimit(tx, userId);
-  const address = await snapshotAddress(tx, userId, asked.addressId, 'delivery');
+export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
+  const { channel, userId, addressId, slotId, discountPaise = 0 } = asked;
+  const by = channel === 'app' ? 'shopper' : 'staff';
+  if (userId && by === 'shopper') await checkUnpaidLimit(tx, userId);
+  const address = userId && addressId && (await snapshotAddress(tx, userId, addressId, 'delivery'));
   const lines = await priceLines(tx, asked.lines);
-  const slot = await chooseSlot(tx, { slotId: asked.slotId, kind: 'delivery', by: 'shopper' });
-  const totals = orderTotals(lines, await shopSettings.read(tx));
+  const slot = slotId ? await chooseSlot(tx, { slotId, kind: 'delivery', by }) : undefined;
+
+  const totals = orderTotals(lines, slot ? await shopSettings.read(tx) : noDelivery, discountPaise);
+  // A gift is a write-off, not a sale.
+  const mostPaise = totals.subtotalPaise - limits.minPricePaise;
+  if (discountPaise > mostPaise) throw new Refusal('discount_too_large', { amount: formatRupees(mostPaise) });
   if (totals.totalPaise !== asked.expectedTotalPaise) {
     throw new Refusal('total_changed', { total: formatRupees(totals.totalPaise) });
   }
@@ -30,18 +45,22 @@ export async function placeOrder(tx: Tx, userId: string, asked: NewOrder): Promi
       id: newId(),
       number: await nextNumber(tx, 'record'),
       status: 'awaiting_payment',
-      channel: 'app',
+      channel,
       userId,
-      addressSnapshot: JSON.stringify(address),
-      slotId: slot.id,
-      startsAt: slot.startsAt,
+      addressSnapshot: address ? JSON.stringify(address) : null,
+      slotId: slot?.id,
+      startsAt: slot?.startsAt ?? tx.now,
       createdAt: tx.now,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  const discounts = shareOut(
+    discountPaise,
+    lines.map((line) => line.pricePaise * line.qty),
+  );
   await tx
     .insertInto('order_lines')
-    .values(lines.map((line) => ({ ...line, orderId: order.id })))
+    .values(lines.map((line, index) => ({ ...line, orderId: order.id, discountPaise: discounts[index] })))
     .execute();
   await appendHistory(tx, order.id, { event: 'create', status: order.status });
   orderChanged(tx, order);

@@ -2,17 +2,26 @@ import type { Db } from '../../core/db/database';
 import { found, Refusal } from '../../core/refusal';
 import { shortageOf, type Pieces } from '../stock';
 
+export function mergeLines(lines: Pieces[]): Pieces[] {
+  const quantities = new Map<string, number>();
+  for (const { sareeId, qty } of lines) quantities.set(sareeId, (quantities.get(sareeId) ?? 0) + qty);
+  return [...quantities].map(([sareeId, qty]) => ({ sareeId, qty }));
+}
+
 /** Merges repeated sarees, and prices each from the catalogue if it can be sold now. */
 export async function priceLines(db: Db, asked: Pieces[]) {
-  const quantities = new Map<string, number>();
-  for (const { sareeId, qty } of asked) quantities.set(sareeId, (quantities.get(sareeId) ?? 0) + qty);
+  const lines = mergeLines(asked);
   const sarees = await db
     .selectFrom('sarees')
     .select(['id', 'sku', 'name', 'pricePaise', 'stock', 'active'])
-    .where('id', 'in', [...quantities.keys()])
+    .where(
+      'id',
+      'in',
+      lines.map((line) => line.sareeId),
+    )
     .execute();
 
-  return [...quantities].map(([sareeId, qty], position) => {
+  return lines.map(({ sareeId, qty }, position) => {
     const saree = found(sarees.find(({ id }) => id === sareeId));
     if (!saree.active) throw new Refusal('saree_unavailable', { name: saree.name });
     if (saree.stock < qty) throw shortageOf(saree);

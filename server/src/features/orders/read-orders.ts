@@ -67,6 +67,7 @@ export async function orderById(db: Db, id: string, viewer: Viewer): Promise<Ord
 
 export async function listOrders(db: Db, query: Parsed<'GET /orders', 'query'>, viewer: Viewer) {
   let orders = visibleOrders(db, viewer);
+  if (query.userId) orders = orders.where('userId', '=', query.userId);
   if (query.status) orders = orders.where('status', '=', query.status);
   if (query.active !== undefined)
     orders = orders.where('status', query.active ? 'in' : 'not in', activeOrderStatuses);

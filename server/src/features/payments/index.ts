@@ -1,3 +1,3 @@
 export type { Bill } from './bill';
 export { moneyOf, paymentById, refundById, toPayment, toRefund } from './read-payments';
-export { abandonAttempts, oweRefund, refundAll } from './refunds';
+export { abandonAttempts, oweRefund, refundHeld } from './refunds';

@@ -1,4 +1,3 @@
-import { sumOf } from '@home-saree/domain/rules/money';
 import { isOnline, type RefundReason } from '@home-saree/domain/rules/payments';
 import { bit, type Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
@@ -31,18 +30,22 @@ export async function oweRefund(tx: Tx, payment: Row<'payments'>, amountPaise: n
   if (!byHand) await enqueue(tx, 'refund', { refundId: id });
 }
 
-/** Returns everything that a locked order or booking still holds, and gives the total. */
-export async function refundAll(tx: Tx, ownerId: string): Promise<number> {
+/** Gives back up to so much of what a locked order or booking holds, latest payment first. Answers how much. */
+export async function refundHeld(tx: Tx, ownerId: string, reason: RefundReason, upToPaise = Infinity) {
   const payments = await tx
     .selectFrom('payments')
     .selectAll()
     .where('ownerId', '=', ownerId)
     .where('applied', '=', 1)
-    .whereRef('refundingPaise', '<', 'amountPaise')
+    .orderBy('id', 'desc')
     .execute();
-  const heldPaise = (payment: Row<'payments'>) => payment.amountPaise - payment.refundingPaise;
-  for (const payment of payments) await oweRefund(tx, payment, heldPaise(payment), 'cancelled');
-  return sumOf(payments, heldPaise);
+  let refundedPaise = 0;
+  for (const payment of payments) {
+    const paise = Math.min(payment.amountPaise - payment.refundingPaise, upToPaise - refundedPaise);
+    if (paise > 0) await oweRefund(tx, payment, paise, reason);
+    refundedPaise += paise;
+  }
+  return refundedPaise;
 }
 
 /** A success may still come for one of these, and is then refunded. */

@@ -5,5 +5,6 @@ export {
   removePhoto,
   removePhotoJob,
   showPhotoFirst,
+  withFirstPhoto,
 } from './saree-photos';
 export { servePhotos } from './serve-photos';

@@ -34,6 +34,18 @@ export async function photosOf(db: Db, sareeIds: string[]): Promise<(sareeId: st
   return groupBy(rows, (row) => row.sareeId);
 }
 
+export async function withFirstPhoto<Line extends { sareeId: string }>(db: Db, lines: Line[]) {
+  const photos = await photosOf(
+    db,
+    lines.map((line) => line.sareeId),
+  );
+  return lines.map((line) => ({
+    ...line,
+    photo: photos(line.sareeId)[0] ?? null,
+    photoCount: photos(line.sareeId).length,
+  }));
+}
+
 export async function addPhoto(shop: Shop, sareeId: string, bytes: Buffer): Promise<void> {
   const { files, placeholder } = await encodePhoto(bytes);
   const id = newId();

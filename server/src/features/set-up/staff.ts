@@ -7,7 +7,7 @@ import { nextNumber } from '../../core/db/counters';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
-import { ensureUser, lockUser } from '../accounts';
+import { ensureUser, lockUser, setName } from '../accounts';
 
 /** A change of role must not strand a visit, her own purchases, or the shop itself. */
 async function checkRoleChange(tx: Tx, { id, name, role: from }: Row<'users'>, to: Role): Promise<void> {
@@ -40,13 +40,9 @@ async function setRole(tx: Tx, id: string, role: Role, name?: string): Promise<R
     await tx.deleteFrom('sessions').where('userId', '=', id).execute();
     tx.publish({ type: 'revoke', userId: id });
   }
+  if (name) await setName(tx, id, name);
   tx.changed('staff', { desk: true });
-  return tx
-    .updateTable('users')
-    .set({ role, name })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return tx.updateTable('users').set({ role }).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
 export async function saveStaffMember(tx: Tx, member: Parsed<'POST /staff', 'body'>): Promise<Row<'users'>> {

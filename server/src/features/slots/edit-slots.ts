@@ -13,7 +13,7 @@ function futureStart(tx: Tx, { date, start, end }: SlotTime): Instant {
   return startsAt;
 }
 
-async function refuseIfInUse(tx: Tx, slotId: string): Promise<void> {
+export async function isInUse(tx: Tx, slotId: string): Promise<boolean> {
   for (const table of ['orders', 'bookings'] as const) {
     const holder = await tx
       .selectFrom(table)
@@ -21,8 +21,9 @@ async function refuseIfInUse(tx: Tx, slotId: string): Promise<void> {
       .where('slotId', '=', slotId)
       .limit(1)
       .executeTakeFirst();
-    if (holder) throw new Refusal('slot_in_use');
+    if (holder) return true;
   }
+  return false;
 }
 
 export async function addSlot(tx: Tx, fields: NewSlot): Promise<Slot> {
@@ -41,7 +42,7 @@ export async function editSlot(
   const slot = { ...before, ...changes };
   if (slot.capacity < slot.booked) throw new Refusal('capacity_below_booked', { booked: slot.booked });
   if (slot.date !== before.date || slot.start !== before.start || slot.end !== before.end) {
-    await refuseIfInUse(tx, id);
+    if (await isInUse(tx, id)) throw new Refusal('slot_in_use');
     slot.startsAt = futureStart(tx, slot);
   }
   await tx
@@ -55,7 +56,7 @@ export async function editSlot(
 
 export async function removeSlot(tx: Tx, id: string): Promise<void> {
   await lockSlot(tx, id);
-  await refuseIfInUse(tx, id);
+  if (await isInUse(tx, id)) throw new Refusal('slot_in_use');
   await tx.deleteFrom('slots').where('id', '=', id).execute();
   tx.changed('slots', 'everyone');
 }

@@ -5,6 +5,7 @@ import { paged } from '../../core/db/paged';
 import { done, type Handlers } from '../../core/http/handlers';
 import { addSlot, editSlot, removeSlot } from './edit-slots';
 import { toSlot } from './places';
+import { savePattern, slotPattern } from './weekly-pattern';
 
 export const slotHandlers: Handlers<typeof slotRoutes> = {
   async 'GET /slots'({ shop, db, caller, query }) {
@@ -22,6 +23,11 @@ export const slotHandlers: Handlers<typeof slotRoutes> = {
     const page = await paged(slots, { by: { startsAt: 'string', id: 'string' }, direction: 'asc' }, query);
     return { ...page, items: page.items.map(toSlot) };
   },
+
+  'GET /slots/pattern': ({ db }) => slotPattern.read(db),
+  'POST /slots/pattern': async ({ write, body }) => ({
+    stillBooked: await write((tx) => savePattern(tx, body)),
+  }),
 
   'POST /slots': ({ write, body }) => write((tx) => addSlot(tx, body)),
   'PATCH /slots/:id': ({ write, params, body }) => write((tx) => editSlot(tx, params.id, body)),

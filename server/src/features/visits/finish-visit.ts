@@ -1,3 +1,4 @@
+import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { balancePaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
@@ -14,7 +15,12 @@ import { moveStock } from '../stock';
 import { refreshWishers, tellWishersOfSale } from '../wishes';
 
 /** Kept sarees are sold from this moment, and the others go back on sale. A no-show keeps nothing. */
-export async function finishVisit(tx: Tx, booking: BookingRow, keptSareeIds: string[]): Promise<void> {
+export async function finishVisit(
+  tx: Tx,
+  booking: BookingRow,
+  keptSareeIds: string[],
+  note?: string,
+): Promise<void> {
   checkStep(tx, booking, 'finish');
   const pieces = await piecesOf(tx, booking);
   const keptIds = [...new Set(keptSareeIds)];
@@ -37,10 +43,17 @@ export async function finishVisit(tx: Tx, booking: BookingRow, keptSareeIds: str
     sumOf(kept, (piece) => piece.pricePaise),
     booking.depositPaise,
   );
-  await stepBooking(tx, booking, 'finish', {
-    status: balance > 0 ? 'awaiting_balance' : 'completed',
-    balancePaise: balance,
-  });
+  await stepBooking(
+    tx,
+    booking,
+    'finish',
+    {
+      status: balance > 0 ? 'awaiting_balance' : 'completed',
+      balancePaise: balance,
+      finishedOn: indiaDate(tx.now),
+    },
+    note,
+  );
   await tellShopper(tx, booking, balance > 0 ? 'balanceDue' : 'visitCompleted', {
     amount: formatRupees(balance),
   });

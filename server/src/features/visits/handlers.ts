@@ -6,7 +6,7 @@ import type { Handlers } from '../../core/http/handlers';
 import { actOnBooking, toBookings, visibleBookings } from '../bookings';
 import { recordOrdering } from '../records';
 import { finishVisit } from './finish-visit';
-import { arrive, recallTrip, reportPosition, startTrip } from './trip';
+import { arrive, markNoShow, recallTrip, reportPosition, startTrip } from './trip';
 
 export const visitHandlers: Handlers<typeof visitRoutes> = {
   async 'GET /visits'({ shop, db, caller, query }) {
@@ -26,6 +26,7 @@ export const visitHandlers: Handlers<typeof visitRoutes> = {
   'POST /bookings/:id/recall': (call) =>
     actOnBooking(call, (tx, booking) => recallTrip(tx, booking, call.body.reason)),
   'POST /bookings/:id/arrive': (call) => actOnBooking(call, arrive),
+  'POST /bookings/:id/no-show': (call) => actOnBooking(call, markNoShow),
   'POST /bookings/:id/finish': (call) =>
     actOnBooking(call, (tx, booking) => finishVisit(tx, booking, call.body.keptSareeIds)),
 };

@@ -1,6 +1,7 @@
 import { whyTripCannotStart } from '@home-saree/domain/rules/booking-status';
 import { positionEverySeconds, type Point } from '@home-saree/domain/rules/eta';
 import { secondsBetween } from '@home-saree/domain/rules/india-time';
+import { td } from '@home-saree/domain/text/desk';
 import type { Tx } from '../../core/db/transact';
 import { Refusal, refuseIf } from '../../core/refusal';
 import { lockUser } from '../accounts';
@@ -12,6 +13,7 @@ import {
   tellStylist,
   type BookingRow,
 } from '../bookings';
+import { finishVisit } from './finish-visit';
 
 const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
 
@@ -58,4 +60,10 @@ export async function recallTrip(tx: Tx, booking: BookingRow, reason: string): P
 export async function arrive(tx: Tx, booking: BookingRow): Promise<void> {
   await stepBooking(tx, booking, 'arrive', noPosition);
   await tellShopper(tx, booking, 'arrived');
+}
+
+export async function markNoShow(tx: Tx, booking: BookingRow): Promise<void> {
+  const atDoor =
+    booking.status === 'on_the_way' ? await stepBooking(tx, booking, 'arrive', noPosition) : booking;
+  await finishVisit(tx, atDoor, [], td('bookings.noShow'));
 }

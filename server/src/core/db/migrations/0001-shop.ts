@@ -8,11 +8,16 @@ insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('off
   ('staff', 0), ('settings', 0);
 
 create table users (
-  id text primary key, phone text not null unique, name text not null, role text not null,
+  id text primary key, phone text ${byteOrder} not null unique, name text not null, role text not null,
   "offersOptIn" bigint not null default 0, "pushToken" text, "pushSessionId" text, "createdAt" text not null
 );
 create unique index users_push_token on users ("pushToken") where "pushToken" is not null;
 create index users_role on users (role, "offersOptIn", id);
+
+create table name_words (
+  word text ${byteOrder} not null, "userId" text not null references users (id), primary key (word, "userId")
+);
+create index name_words_user on name_words ("userId", word);
 
 create table sessions (id text primary key, "userId" text not null references users (id), "expiresAt" text not null);
 create index sessions_user on sessions ("userId");
@@ -84,16 +89,20 @@ create table orders (
   id text primary key, number bigint not null unique, status text not null, channel text not null,
   "userId" text references users (id), "addressSnapshot" text, "slotId" text references slots (id),
   "startsAt" text not null, "subtotalPaise" bigint not null, "deliveryPaise" bigint not null,
-  "totalPaise" bigint not null, "paymentRef" text, courier text, "trackingNumber" text, "cancelReason" text,
+  "discountPaise" bigint not null default 0, "totalPaise" bigint not null,
+  "returnedPaise" bigint not null default 0, "soldOn" text,
+  "paymentRef" text, courier text, "trackingNumber" text, "cancelReason" text,
   "createdAt" text not null
 );
 create index orders_user on orders ("userId", id);
 create index orders_status on orders (status, id);
+create index orders_sold on orders ("soldOn") where "soldOn" is not null;
 create index orders_slot on orders ("slotId");
 create table order_lines (
   "orderId" text not null references orders (id), "sareeId" text not null references sarees (id),
   position bigint not null, sku text not null, name text not null, "pricePaise" bigint not null,
-  qty bigint not null, "returnedQty" bigint not null default 0, primary key ("orderId", "sareeId")
+  qty bigint not null, "discountPaise" bigint not null default 0, "returnedQty" bigint not null default 0,
+  primary key ("orderId", "sareeId")
 );
 
 create table bookings (
@@ -104,10 +113,12 @@ create table bookings (
   "stylistId" text references users (id), "stylistLat" double precision, "stylistLng" double precision,
   "positionAt" text, "depositPaise" bigint not null, "balancePaise" bigint not null default 0,
   "balancePaidPaise" bigint not null default 0, "writtenOffPaise" bigint not null default 0, "cancelReason" text,
-  "createdAt" text not null
+  "finishedOn" text, "createdAt" text not null
 );
 create index bookings_user on bookings ("userId", id);
 create index bookings_status on bookings (status, "startsAt");
+create index bookings_start on bookings ("startsAt");
+create index bookings_finished on bookings ("finishedOn") where "finishedOn" is not null;
 create index bookings_slot on bookings ("slotId");
 create index bookings_stylist on bookings ("stylistId", "startsAt");
 create index bookings_reminder on bookings ("remindAt") where "remindAt" is not null;
@@ -119,6 +130,7 @@ create index booking_wishes_saree on booking_wishes ("sareeId");
 create table booking_pieces (
   "bookingId" text not null references bookings (id), "sareeId" text not null references sarees (id),
   sku text not null, name text not null, "pricePaise" bigint not null, kept bigint not null default 0,
+  "discountPaise" bigint not null default 0, "writtenOffPaise" bigint not null default 0,
   returned bigint not null default 0, primary key ("bookingId", "sareeId")
 );
 create index booking_pieces_saree on booking_pieces ("sareeId");
@@ -136,6 +148,7 @@ create table payments (
   check ("refundingPaise" between 0 and "amountPaise")
 );
 create index payments_owner on payments ("ownerId");
+create index payments_mismatch on payments (id) where "mismatchPaise" is not null;
 create index payments_check on payments ("checkAt") where "checkAt" is not null;
 create table refunds (
   id text primary key, "paymentId" text not null references payments (id), "ownerId" text not null,

@@ -1,0 +1,1 @@
+export { DeskTodayScreen } from './today-screen';

@@ -1,0 +1,2 @@
+export { BriefFields } from './brief-fields';
+export type { Draft } from './draft';

@@ -1,0 +1,43 @@
+import type { counterRoutes } from '@home-saree/domain/contract';
+import type { Handlers } from '../../core/http/handlers';
+import { addAddress, withState } from '../addresses';
+import { bookingById, createBooking, waiveDeposit } from '../bookings';
+import { takePayment } from '../checkout';
+import { orderById, placeOrder } from '../orders';
+import { find } from './find';
+import { ensureShopper, lockShopper, shopperById, unlockSignIn } from './shoppers';
+
+export const counterHandlers: Handlers<typeof counterRoutes> = {
+  'GET /desk/find': ({ shop, db, caller, query }) => find(db, query.q, caller, shop.clock.now()),
+  'GET /desk/shoppers/:id': ({ shop, db, params }) => shopperById(db, params.id, shop.clock.now()),
+  'POST /desk/shoppers': ({ write, body }) =>
+    write(async (tx) => shopperById(tx, await ensureShopper(tx, body), tx.now)),
+
+  async 'POST /desk/shoppers/:id/addresses'({ shop, write, params, body }) {
+    const fields = await withState(shop.geocoder, body);
+    return write(async (tx) => addAddress(tx, (await lockShopper(tx, params.id)).id, fields));
+  },
+
+  'POST /desk/shoppers/:id/unlock': ({ write, params }) =>
+    write(async (tx) => {
+      await unlockSignIn(tx, params.id);
+      return shopperById(tx, params.id, tx.now);
+    }),
+
+  'POST /desk/sales': ({ write, caller, body: { method, reference, ...sale } }) =>
+    write(async (tx) => {
+      if (sale.userId) await lockShopper(tx, sale.userId);
+      const { id } = await placeOrder(tx, sale);
+      await takePayment(tx, { ownerType: 'order', ownerId: id, method, reference });
+      return orderById(tx, id, caller);
+    }),
+
+  'POST /desk/bookings': ({ write, caller, body: { userId, method, reference, ...asked } }) =>
+    write(async (tx) => {
+      await lockShopper(tx, userId);
+      const booking = await createBooking(tx, userId, asked, 'staff');
+      if (method === 'waived') await waiveDeposit(tx, booking);
+      else await takePayment(tx, { ownerType: 'booking_deposit', ownerId: booking.id, method, reference });
+      return bookingById(tx, booking.id, caller, tx.now);
+    }),
+};
