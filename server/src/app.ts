@@ -17,13 +17,16 @@ import { bookingHandlers, sweepBookings } from './features/bookings';
 import { catalogHandlers } from './features/catalog';
 import { checkoutHandlers, pollPayments, refundJob } from './features/checkout';
 import { counterHandlers } from './features/counter';
+import { custodyHandlers } from './features/custody';
 import { deskHandlers } from './features/desk';
 import { notificationHandlers, pushJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
+import { servePages } from './features/pages';
 import { removePhotoJob, servePhotos } from './features/photos';
 import { setUpHandlers } from './features/set-up';
 import { shopHandlers } from './features/shop';
+import { shortlistHandlers } from './features/shortlist';
 import { extendPattern, slotHandlers } from './features/slots';
 import { stockHandlers } from './features/stock';
 import { tagHandlers } from './features/tags';
@@ -46,12 +49,14 @@ const handlers = [
   catalogHandlers,
   checkoutHandlers,
   counterHandlers,
+  custodyHandlers,
   deskHandlers,
   notificationHandlers,
   offerHandlers,
   orderHandlers,
   setUpHandlers,
   shopHandlers,
+  shortlistHandlers,
   slotHandlers,
   stockHandlers,
   tagHandlers,
@@ -83,6 +88,7 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   const serve = routeServer(app, shop, authenticate);
   handlers.forEach(serve);
   servePhotos(app, shop.images);
+  await servePages(app, shop);
   if (webDir) await serveWebApp(app, webDir);
 
   const runners = jobRunners(shop);

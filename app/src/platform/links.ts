@@ -25,3 +25,7 @@ export function navigateTo(place: Point | string): void {
 export function showInMaps(place: Point): void {
   openMaps('search/?api=1&query', place);
 }
+
+export function openLink(url: string): void {
+  open(url, t('platform.cannotOpenLink'));
+}

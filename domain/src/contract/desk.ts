@@ -7,6 +7,8 @@ import { SlotTime } from './slots';
 
 /** Most pressing first. */
 export const concerns = [
+  'lost_piece',
+  'refused_step',
   'overdue',
   'unassigned',
   'unpacked',
@@ -94,6 +96,8 @@ export const deskRoutes = {
       rivals: v.array(
         v.object({ sareeId: v.string(), number: v.number(), slot: SlotTime, isPacked: v.boolean() }),
       ),
+      /** What her family voted for, best liked first. */
+      favourites: v.array(v.object({ ...SareeLine.entries, stock: v.number(), voters: v.array(v.string()) })),
       suggestions: v.array(SareeLine),
     }),
   },

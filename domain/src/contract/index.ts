@@ -4,6 +4,7 @@ import { addressRoutes } from './addresses';
 import { bookingRoutes, visitRoutes } from './bookings';
 import { catalogRoutes } from './catalog';
 import { counterRoutes } from './counter';
+import { custodyRoutes } from './custody';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
 import { notificationRoutes } from './notifications';
@@ -12,6 +13,7 @@ import { orderRoutes } from './orders';
 import { paymentRoutes } from './payments';
 import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
+import { shortlistRoutes } from './shortlist';
 import { slotRoutes } from './slots';
 import { stockRoutes } from './stock';
 import { tagRoutes } from './tags';
@@ -21,6 +23,7 @@ export * from './addresses';
 export * from './bookings';
 export * from './catalog';
 export * from './counter';
+export * from './custody';
 export * from './demo';
 export * from './desk';
 export { Download } from './fields';
@@ -33,6 +36,7 @@ export type * from './refusals';
 export type * from './route-table';
 export * from './set-up';
 export * from './shop';
+export * from './shortlist';
 export * from './slots';
 export * from './stock';
 export * from './tags';
@@ -44,6 +48,7 @@ export const routes = {
   ...bookingRoutes,
   ...catalogRoutes,
   ...counterRoutes,
+  ...custodyRoutes,
   ...demoRoutes,
   ...deskRoutes,
   ...notificationRoutes,
@@ -52,6 +57,7 @@ export const routes = {
   ...paymentRoutes,
   ...setUpRoutes,
   ...shopRoutes,
+  ...shortlistRoutes,
   ...slotRoutes,
   ...stockRoutes,
   ...tagRoutes,

@@ -14,6 +14,8 @@ export type Topic =
   | 'orders'
   | 'bookings'
   | 'notifications'
+  | 'shortlist'
+  | 'desk'
   | 'offers';
 
 export type Push = Pick<Notification, 'kind' | 'title' | 'body' | 'path'> & { notificationId: string };

@@ -40,6 +40,7 @@ const ShopChanges = v.partial(
     deliveryFeePaise: whole(0, limits.maxPricePaise),
     freeDeliveryFromPaise: whole(0, limits.maxPricePaise),
     depositPaise: PricePaise,
+    discountCapPaise: whole(0, limits.maxPricePaise),
   }),
 );
 

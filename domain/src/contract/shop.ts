@@ -13,6 +13,8 @@ export const ShopSettings = v.object({
   deliveryFeePaise: v.number(),
   freeDeliveryFromPaise: v.number(),
   depositPaise: v.number(),
+  /** Shoppers are always told 0. */
+  discountCapPaise: v.number(),
 });
 export type ShopSettings = v.InferOutput<typeof ShopSettings>;
 

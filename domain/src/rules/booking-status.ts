@@ -34,6 +34,7 @@ export const bookingTransitions = {
   change_slot: { from: ['awaiting_deposit'] },
   pay_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
   waive_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
+  wish: { from: beforeTrip },
   pack: { from: beforeTrip },
   assign: { from: beforeTrip, to: ['assigned'] },
   unassign: { from: ['assigned'], to: ['confirmed'] },
@@ -45,6 +46,8 @@ export const bookingTransitions = {
   arrive: { from: ['on_the_way'], to: ['in_progress'] },
   finish: { from: ['in_progress'], to: ['awaiting_balance', 'completed'] },
   pay_balance: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
+  take_back: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
+  discount: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
   write_off: { from: ['awaiting_balance'], to: ['completed'] },
   return: { from: ['completed'] },
 } as const satisfies Transitions<BookingStatus>;

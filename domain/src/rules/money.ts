@@ -2,12 +2,15 @@ export interface Charges {
   deliveryFeePaise: number;
   freeDeliveryFromPaise: number;
   depositPaise: number;
+  /** The most that a stylist may take off one visit's bill. */
+  discountCapPaise: number;
 }
 
 export const defaultCharges: Charges = {
   deliveryFeePaise: 99_00,
   freeDeliveryFromPaise: 5_000_00,
   depositPaise: 499_00,
+  discountCapPaise: 0,
 };
 
 /** The charges of a counter sale. */

@@ -23,5 +23,12 @@ export const refundStates = ['pending', 'succeeded', 'failed'] as const;
 export type RefundState = (typeof refundStates)[number];
 
 /** `not_due` is money that arrived late or twice. */
-export const refundReasons = ['cancelled', 'out_of_stock', 'slot_full', 'not_due', 'returned'] as const;
+export const refundReasons = [
+  'cancelled',
+  'out_of_stock',
+  'slot_full',
+  'not_due',
+  'taken_back',
+  'returned',
+] as const;
 export type RefundReason = (typeof refundReasons)[number];

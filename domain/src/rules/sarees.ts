@@ -28,6 +28,10 @@ export type SareeSort = (typeof sareeSorts)[number];
 export const stockPlaces = ['supplier', 'rack', 'suitcase', 'sold', 'written_off'] as const;
 export type StockPlace = (typeof stockPlaces)[number];
 
+/** What the desk finds of a piece when a stylist's day is closed. */
+export const pieceFates = ['back', 'damaged', 'missing'] as const;
+export type PieceFate = (typeof pieceFates)[number];
+
 export const photoWidths = { thumb: 160, grid: 400, page: 900, zoom: 1800 } as const;
 export type PhotoSize = keyof typeof photoWidths;
 

@@ -14,6 +14,13 @@ export const screenPaths = {
   catalog: (categoryId?: string | null) => (categoryId ? `/catalog?category=${categoryId}` : '/catalog'),
 };
 
+/** The server's own pages, which open with no app and no account. */
+export const pagePaths = {
+  saree: (id: string) => `/p/${id}`,
+  shortlist: (token: string) => `/s/${token}`,
+  bill: (token: string) => `/b/${token}`,
+};
+
 export const deskPaths = {
   order: (id: string) => `/desk/orders?open=${id}`,
   booking: (id: string) => `/desk/visits?open=${id}`,

@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
 import { addressesQuery } from '@/features/addresses';
 import { OffersSwitch } from '@/features/notifications';
 import { ShopActions } from '@/features/shell';
@@ -42,6 +43,7 @@ export function AccountScreen() {
     <Stack gap="lg">
       <Stack gap="none">
         {isShopper && <AddressesRow />}
+        {isShopper && <ListRow icon={Users} title={t('shortlist.title')} href="/shortlist" />}
         <ListRow icon={Bell} title={t('notifications.title')} href="/notifications" />
         {shop && (
           <ListRow

@@ -2,12 +2,14 @@ import { t } from '@home-saree/domain/text';
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
+import { useUnsentSteps } from '@/features/step-queue';
 import { signOut } from '@/lib/session';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { ListRow } from '@/ui/list-row';
 
 export function SignOutRow({ warning }: { warning: string }) {
   const [asking, setAsking] = useState(false);
+  const count = useUnsentSteps().length;
   const leave = useMutation({ mutationFn: signOut });
   return (
     <>
@@ -16,7 +18,7 @@ export function SignOutRow({ warning }: { warning: string }) {
         open={asking}
         onClose={() => setAsking(false)}
         title={t('account.signOutTitle')}
-        message={warning}
+        message={count > 0 ? t('account.signOutUnsent', { count }) : warning}
         confirmLabel={t('account.signOut')}
         cancelLabel={t('account.staySignedIn')}
         busy={leave.isPending}

@@ -2,6 +2,7 @@ import type { Booking } from '@home-saree/domain/contract';
 import { t } from '@home-saree/domain/text';
 import { ReturnedBadge } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
+import { ShareButtons } from '@/features/sharing';
 import { AmountRows } from '@/ui/amount-rows';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -11,7 +12,7 @@ export const isFinished = ({ status }: Booking) => status === 'awaiting_balance'
 
 /** What she kept, and how that comes to what is due. */
 export function BookingBill({ booking }: { booking: Booking }) {
-  const { keptPaise, balancePaise, duePaise, writtenOffPaise } = booking;
+  const { keptPaise, discountPaise, balancePaise, duePaise, writtenOffPaise } = booking;
   const kept = booking.pieces.filter((piece) => piece.kept);
   if (kept.length === 0) return <Text tone="muted">{t('bookings.bill.nothingKept')}</Text>;
   return (
@@ -26,7 +27,8 @@ export function BookingBill({ booking }: { booking: Booking }) {
       <AmountRows
         rows={[
           { label: t('bookings.bill.kept'), paise: keptPaise },
-          { label: t('bookings.bill.deposit'), paise: balancePaise - keptPaise },
+          { label: t('orders.discount'), paise: -discountPaise },
+          { label: t('bookings.bill.deposit'), paise: balancePaise - keptPaise + discountPaise },
           { label: t('bookings.bill.paid'), paise: duePaise + writtenOffPaise - balancePaise },
           { label: t('bookings.bill.waived'), paise: -writtenOffPaise },
         ].filter((row) => row.paise !== 0)}
@@ -34,4 +36,8 @@ export function BookingBill({ booking }: { booking: Booking }) {
       />
     </Section>
   );
+}
+
+export function ShareBill({ booking: { payPath, number } }: { booking: Booking }) {
+  return payPath && <ShareButtons message={t('bookings.bill.askToPay', { number })} path={payPath} />;
 }

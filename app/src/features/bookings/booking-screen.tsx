@@ -10,7 +10,7 @@ import { Facts } from '@/ui/facts';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { BookingBill, isFinished } from './booking-bill';
+import { BookingBill, isFinished, ShareBill } from './booking-bill';
 import { BookingBrief } from './booking-brief';
 import { BookingHeadline } from './booking-headline';
 import { ChangeBooking } from './change-booking';
@@ -32,6 +32,11 @@ function Story({ booking }: { booking: Booking }) {
       {isAhead && status !== 'in_progress' && <ChangeBooking booking={booking} />}
       {isAhead && <SuitcaseContents booking={booking} />}
       {isFinished(booking) && <BookingBill booking={booking} />}
+      {booking.payPath && (
+        <Section title={t('bookings.bill.share')} detail={t('bookings.bill.shareHelp')}>
+          <ShareBill booking={booking} />
+        </Section>
+      )}
       <MoneyHistory payments={booking.payments} refunds={booking.refunds} />
       <BookingBrief booking={booking} />
     </>

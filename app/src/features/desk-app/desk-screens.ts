@@ -10,3 +10,4 @@ export { BookCallerScreen, FindScreen, SaleScreen } from '@/features/desk-counte
 export { OverviewScreen } from '@/features/desk-overview';
 export { PhotosScreen } from '@/features/desk-photos';
 export { DeskTodayScreen } from '@/features/desk-today';
+export { ClosingScreen } from '@/features/desk-custody';

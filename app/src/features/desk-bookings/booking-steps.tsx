@@ -9,7 +9,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ReturnDialog, StepButton, StepDialog } from '@/features/desk';
 import { SlotPicker } from '@/features/slots';
-import { RecordPayment } from '@/features/visits';
+import { ChangeBill, RecordPayment } from '@/features/visits';
 import { useNow } from '@/lib/clock';
 import { apiList } from '@/lib/queries';
 import { Button } from '@/ui/button';
@@ -150,6 +150,7 @@ export function BookingSteps({ booking }: { booking: Booking }) {
       {allows('return') && <ReturnDialog record={booking} />}
       {allows('pay_balance') && <RecordPayment visit={booking} method="cash" />}
       {allows('pay_balance') && <RecordPayment visit={booking} method="external" />}
+      {allows('discount') && <ChangeBill visit={booking} />}
       {allows('write_off') && (
         <StepDialog
           variant="quiet"

@@ -16,6 +16,7 @@ import {
   useRecordFilter,
   useSelection,
 } from '@/features/desk';
+import { RecordWarnings } from '@/features/desk-custody';
 import { BookingBadge } from '@/features/records';
 import { apiPages, apiQuery } from '@/lib/queries';
 import type { Column } from '@/ui/data-table';
@@ -61,6 +62,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
           { label: t('words.role.stylist'), value: booking.stylistName },
         ]}
       />
+      <RecordWarnings id={booking.id} />
       <BookingSteps booking={booking} />
       {stylist && booking.addressSnapshot && (
         <AddressMap address={booking.addressSnapshot} stylist={stylist} />

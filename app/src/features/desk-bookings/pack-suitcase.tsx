@@ -5,6 +5,8 @@ import { formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import { PickRow, SareeFinder, useOfflineReason } from '@/features/desk';
+import { StillOut } from '@/features/desk-custody';
+import { votesLine } from '@/features/sarees';
 import { apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { Badge } from '@/ui/badge';
@@ -24,14 +26,39 @@ export function PackSuitcase({ booking }: { booking: Booking }) {
   const change = (body: { add: string[] } | { remove: string[] }) => pack.mutate({ params: { id }, body });
   const add = ({ sareeId }: SareeLine) => change({ add: [sareeId] });
 
-  const rivalsFor = ({ sareeId }: SareeLine) =>
-    advice?.rivals
-      .filter((rival) => rival.sareeId === sareeId)
-      .map(({ number, slot, isPacked }) => (
-        <Text key={number} variant="small" tone="warning">
-          {td(isPacked ? 'bookings.rivalHas' : 'bookings.rivalWants', { number, slot: formatSlot(slot) })}
-        </Text>
-      ));
+  const favourites = advice?.favourites ?? [];
+  const isElsewhere = ({ sareeId }: SareeLine) =>
+    ![...packedSareeIds, ...preferredSareeIds].includes(sareeId);
+  const offered = [
+    { title: td('custody.votes'), lines: favourites.filter((line) => isElsewhere(line) && line.stock > 0) },
+    {
+      title: td('bookings.suggestions'),
+      lines:
+        advice?.suggestions.filter((line) => !favourites.some(({ sareeId }) => sareeId === line.sareeId)) ??
+        [],
+    },
+  ];
+
+  function notesOn({ sareeId }: SareeLine) {
+    const voters = favourites.find((line) => line.sareeId === sareeId)?.voters;
+    return (
+      <>
+        {voters && (
+          <Text variant="label" tone="primary">
+            {votesLine(voters)}
+          </Text>
+        )}
+        <StillOut sareeId={sareeId} />
+        {advice?.rivals
+          .filter((rival) => rival.sareeId === sareeId)
+          .map(({ number, slot, isPacked }) => (
+            <Text key={number} variant="small" tone="warning">
+              {td(isPacked ? 'bookings.rivalHas' : 'bookings.rivalWants', { number, slot: formatSlot(slot) })}
+            </Text>
+          ))}
+      </>
+    );
+  }
 
   return (
     <Section title={t('bookings.suitcase.title')}>
@@ -60,7 +87,7 @@ export function PackSuitcase({ booking }: { booking: Booking }) {
             onPress={() => change({ remove: [piece.sareeId] })}
           >
             {preferredSareeIds.includes(piece.sareeId) && <Badge label={t('bookings.staffWish.packed')} />}
-            {rivalsFor(piece)}
+            {notesOn(piece)}
           </PickRow>
         ))}
         {wishes
@@ -74,26 +101,30 @@ export function PackSuitcase({ booking }: { booking: Booking }) {
               onPress={() => add(wish)}
             >
               <Badge label={t(`bookings.staffWish.${wish.state}`)} />
-              {rivalsFor(wish)}
+              {notesOn(wish)}
             </PickRow>
           ))}
       </Stack>
-      {!isFull && advice && advice.suggestions.length > 0 && (
-        <Stack gap="none" role="group" aria-label={td('bookings.suggestions')}>
-          <Text variant="eyebrow" tone="muted">
-            {td('bookings.suggestions')}
-          </Text>
-          {advice.suggestions.map((line) => (
-            <PickRow
-              key={line.sareeId}
-              line={line}
-              verb={td('bookings.pack')}
-              disabled={isBusy}
-              onPress={() => add(line)}
-            />
-          ))}
-        </Stack>
-      )}
+      {offered
+        .filter(({ lines }) => !isFull && lines.length > 0)
+        .map(({ title, lines }) => (
+          <Stack key={title} gap="none" role="group" aria-label={title}>
+            <Text variant="eyebrow" tone="muted">
+              {title}
+            </Text>
+            {lines.map((line) => (
+              <PickRow
+                key={line.sareeId}
+                line={line}
+                verb={td('bookings.pack')}
+                disabled={isBusy}
+                onPress={() => add(line)}
+              >
+                {notesOn(line)}
+              </PickRow>
+            ))}
+          </Stack>
+        ))}
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import type { Dispatch, SetStateAction } from 'react';
 import { SareeFinder } from '@/features/desk';
+import { StillOut } from '@/features/desk-custody';
 import { SareeRow } from '@/features/sarees';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -52,6 +53,7 @@ export function SaleLines({
               />
             }
           >
+            <StillOut sareeId={line.sareeId} />
             {line.stock === 0 && (
               <Text variant="small" tone="danger">
                 {td('counter.notOnRack')}

@@ -6,6 +6,7 @@ import { td } from '@home-saree/domain/text/desk';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { MoneyAndLog, ReturnDialog, ShopperSection, StepButton, StepDialog } from '@/features/desk';
+import { RecordWarnings, StillOut } from '@/features/desk-custody';
 import { OrderAmounts, OrderBadge, ReturnedBadge } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
 import { api } from '@/lib/api';
@@ -81,6 +82,7 @@ export function OrderDetail({ order }: { order: Order }) {
       <Row>
         <OrderBadge status={order.status} />
       </Row>
+      <RecordWarnings id={order.id} />
       <Steps order={order} />
       <Section title={t('orders.sarees')}>
         {order.lines.map((line) => (
@@ -90,6 +92,7 @@ export function OrderDetail({ order }: { order: Order }) {
             detail={`${line.sku} · ${t('orders.qtyAtPrice', { qty: line.qty, price: formatRupees(line.pricePaise) })}`}
           >
             <ReturnedBadge count={line.returnedQty} />
+            {orderAllows(order.status, 'ship') && <StillOut sareeId={line.sareeId} />}
           </SareeRow>
         ))}
         <OrderAmounts totals={order} isDelivered={order.slot !== null} />

@@ -9,6 +9,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { CompactRow, DeskPage, NewButton, useSelection } from '@/features/desk';
+import { Whereabouts } from '@/features/desk-custody';
 import { api } from '@/lib/api';
 import { photoProps } from '@/lib/photo-url';
 import { apiPages, apiQuery } from '@/lib/queries';
@@ -59,6 +60,7 @@ function SareeEditor({ saree }: { saree: Saree }) {
         disabled={change.isPending}
         onChange={(active) => change.mutate({ params: { id: saree.id }, body: { active } })}
       />
+      <Whereabouts sareeId={saree.id} />
       <SareePhotos saree={saree} />
       <SareeForm saree={saree} />
       <Button variant="secondary" icon={Printer} label={td('tags.labels.one')} {...label} />

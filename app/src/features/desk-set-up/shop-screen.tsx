@@ -32,6 +32,7 @@ const schema = object({
   deliveryFeePaise: rupees(0),
   freeDeliveryFromPaise: rupees(0),
   depositPaise: rupees(limits.minPricePaise),
+  discountCapPaise: rupees(0),
 });
 
 type Typed = Record<keyof ShopSettings, string>;
@@ -42,6 +43,7 @@ const typed = ({ name, phone, address, state, ...shop }: ShopSettings): Typed =>
   deliveryFeePaise: typedRupees(shop.deliveryFeePaise),
   freeDeliveryFromPaise: typedRupees(shop.freeDeliveryFromPaise),
   depositPaise: typedRupees(shop.depositPaise),
+  discountCapPaise: typedRupees(shop.discountCapPaise),
 });
 
 function ShopForm({ shop }: { shop: ShopSettings }) {
@@ -67,9 +69,11 @@ function ShopForm({ shop }: { shop: ShopSettings }) {
       <FormField {...field('state')} />
       <FormField {...field('gstin')} autoCapitalize="characters" hint={td('setUp.shop.gstinHint')} />
       <Section title={td('setUp.shop.charges')} detail={td('setUp.shop.chargesHelp')} gap="lg">
-        {(['deliveryFeePaise', 'freeDeliveryFromPaise', 'depositPaise'] as const).map((name) => (
-          <FormField key={name} {...field(name)} prefix="₹" inputMode="decimal" />
-        ))}
+        {(['deliveryFeePaise', 'freeDeliveryFromPaise', 'depositPaise', 'discountCapPaise'] as const).map(
+          (name) => (
+            <FormField key={name} {...field(name)} prefix="₹" inputMode="decimal" />
+          ),
+        )}
       </Section>
       <Button
         label={td('shell.save')}

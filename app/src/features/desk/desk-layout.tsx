@@ -8,6 +8,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Moon from 'lucide-react-native/icons/moon';
 import Package from 'lucide-react-native/icons/package';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
@@ -31,6 +32,7 @@ const sections = [
   { name: 'find', path: '/desk/find', icon: Search },
   { name: 'visits', path: '/desk/visits', icon: Briefcase },
   { name: 'orders', path: '/desk/orders', icon: Package },
+  { name: 'closing', path: '/desk/closing', icon: Moon },
   { name: 'sarees', path: '/desk/sarees', icon: Tag },
   { name: 'categories', path: '/desk/categories', icon: Layers },
   { name: 'slots', path: '/desk/slots', icon: CalendarDays },

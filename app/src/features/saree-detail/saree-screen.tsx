@@ -3,6 +3,7 @@ import { t } from '@home-saree/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { AddToCart } from '@/features/cart';
+import { ShareSaree } from '@/features/sharing';
 import { ShopActions } from '@/features/shell';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
@@ -22,7 +23,12 @@ export function SareeScreen() {
       // Another saree starts at the top, on its first photo.
       key={id}
       back
-      actions={<ShopActions />}
+      actions={
+        <>
+          {saree && !isWithdrawn && <ShareSaree saree={saree} />}
+          <ShopActions />
+        </>
+      }
       width="wide"
       padded={false}
       onRefresh={query.refetch}

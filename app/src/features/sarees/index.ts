@@ -2,7 +2,7 @@ export { cachedSarees } from './cached-sarees';
 export { SareeCard } from './saree-card';
 export { SareeGrid } from './saree-grid';
 export { SareeRow } from './saree-row';
-export { stockWords } from './stock-words';
+export { stockWords, votesLine } from './stock-words';
 export { Tiles } from './tiles';
 export { toLine } from './to-line';
 export { useGrid } from './use-grid';

@@ -10,3 +10,6 @@ export function stockWords({ active, stock }: ListedSaree): { label: string; ton
   if (stock <= fewUpTo) return { label: t('catalog.stock.few', { count: stock }), tone: 'warning' };
   return { label: t('catalog.stock.plenty'), tone: 'success' };
 }
+
+export const votesLine = (voters: string[]) =>
+  `${t('pages.shortlist.votes', { count: voters.length })}: ${voters.join(', ')}`;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoStrip } from '@/features/demo';
 import { PushListener } from '@/features/notifications';
+import { StepSender } from '@/features/step-queue';
 import { useUser } from '@/lib/session-state';
 import { makeStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/use-layout';
@@ -43,6 +44,7 @@ export function AppFrame() {
             </StackLayout>
           </SafeAreaInsetsContext>
           {user && <PushListener />}
+          {user && user.role !== 'shopper' && <StepSender />}
         </View>
       )}
     </View>

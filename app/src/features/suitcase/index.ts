@@ -1,2 +1,2 @@
 export { BriefFields } from './brief-fields';
-export type { Draft } from './draft';
+export { draftAtom, type Draft } from './draft';

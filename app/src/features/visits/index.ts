@@ -1,1 +1,2 @@
+export { ChangeBill } from './change-bill';
 export { RecordPayment } from './record-payment';

@@ -6,12 +6,10 @@ import { t } from '@home-saree/domain/text';
 import { Redirect } from 'expo-router';
 import { useAtom } from 'jotai';
 import { useState } from 'react';
-import { bookingTitle, useBooking } from '@/features/bookings';
-import { useOnline } from '@/lib/connection';
+import { bookingTitle, isFinished } from '@/features/bookings';
 import { deviceAtom } from '@/lib/device-state';
 import { photoProps } from '@/lib/photo-url';
 import { toggled } from '@/lib/toggled';
-import { useAction } from '@/lib/use-action';
 import { AmountRows } from '@/ui/amount-rows';
 import { Button } from '@/ui/button';
 import { ChoiceRow } from '@/ui/choice-row';
@@ -21,16 +19,16 @@ import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { useLayout } from '@/ui/use-layout';
+import { useTakeStep, useVisit } from './use-visits';
 
 /** The ticks outlast a phone call that closes the app. */
 const ticksAtom = deviceAtom('kept-ticks', { visitId: '', sareeIds: [] as string[] });
 
 function FinishBar({ visit, keptSareeIds }: { visit: Booking; keptSareeIds: string[] }) {
-  const offline = useOnline() ? undefined : t('words.offline');
   // With large text the sum would leave no room for the sarees.
   const { cramped } = useLayout();
   const [asking, setAsking] = useState(false);
-  const finish = useAction('POST /bookings/:id/finish', { onError: () => undefined });
+  const finish = useTakeStep();
   const kept = visit.pieces.filter((piece) => keptSareeIds.includes(piece.sareeId));
   const keptPaise = sumOf(kept, (piece) => piece.pricePaise);
   const balance = balancePaise(keptPaise, visit.depositPaise);
@@ -44,12 +42,7 @@ function FinishBar({ visit, keptSareeIds }: { visit: Booking; keptSareeIds: stri
         rows={kept.length > 0 && !cramped ? credit : []}
         total={{ label: t('bookings.bill.due'), paise: balance }}
       />
-      <Button
-        size="big"
-        label={t('visits.picker.finish')}
-        disabledReason={offline}
-        onPress={() => setAsking(true)}
-      />
+      <Button size="big" label={t('visits.picker.finish')} onPress={() => setAsking(true)} />
       <ConfirmDialog
         open={asking}
         onClose={() => setAsking(false)}
@@ -65,18 +58,24 @@ function FinishBar({ visit, keptSareeIds }: { visit: Booking; keptSareeIds: stri
         confirmLabel={t(balance > 0 ? 'visits.picker.send' : 'visits.picker.close')}
         busy={finish.isPending}
         error={finish.error?.message}
-        disabledReason={offline}
-        onConfirm={() => finish.mutate({ params: { id: visit.id }, body: { keptSareeIds } })}
+        onConfirm={() =>
+          finish.mutate({
+            kind: 'finish',
+            bookingId: visit.id,
+            keptSareeIds: kept.map(({ sareeId }) => sareeId),
+          })
+        }
       />
     </>
   );
 }
 
 export function KeptSareesScreen() {
-  const query = useBooking();
+  const query = useVisit();
   const visit = query.data;
   const [ticks, setTicks] = useAtom(ticksAtom);
-  if (visit && !bookingAllows(visit.status, 'finish') && !query.isFetching)
+  // A copy from before she arrived may still be on its way to being replaced.
+  if (visit && !bookingAllows(visit.status, 'finish') && (isFinished(visit) || !query.isFetching))
     return <Redirect href={screenPaths.visit(visit.id)} />;
 
   const keptIds = ticks.visitId === visit?.id ? ticks.sareeIds : [];

@@ -1,9 +1,12 @@
 import type { Booking } from '@home-saree/domain/contract';
 import { whyTripCannotStart } from '@home-saree/domain/rules/booking-status';
 import { changeCutoff } from '@home-saree/domain/rules/cutoffs';
+import { formatRupees } from '@home-saree/domain/rules/money';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { formatMoment, t } from '@home-saree/domain/text';
 import { useAtomValue } from 'jotai';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useUnsentSteps } from '@/features/step-queue';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
@@ -11,6 +14,7 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { RecordPayment } from './record-payment';
 import { positionMissingAtom, useRunningTripId } from './use-trip';
+import { useTakeStep } from './use-visits';
 
 function StartTrip({ visit, offline }: { visit: Booking; offline?: string }) {
   const start = useAction('POST /bookings/:id/start-trip');
@@ -31,34 +35,33 @@ function StartTrip({ visit, offline }: { visit: Booking; offline?: string }) {
   );
 }
 
-function Arrived({ visit, offline }: { visit: Booking; offline?: string }) {
-  const arrive = useAction('POST /bookings/:id/arrive');
+function Arrived({ visit }: { visit: Booking }) {
+  const arrive = useTakeStep();
   return (
     <>
       {useAtomValue(positionMissingAtom) && <Notice tone="warning" message={t('visits.noPosition')} />}
+      {arrive.error && <Notice tone="danger" message={arrive.error.message} />}
       <Button
         size="big"
         label={t('visits.arrived')}
         busy={arrive.isPending}
-        disabledReason={offline}
-        onPress={() => arrive.mutate({ params: { id: visit.id } })}
+        onPress={() => arrive.mutate({ kind: 'arrive', bookingId: visit.id })}
       />
     </>
   );
 }
 
-/** The one big button. */
-export function NextStep({ visit }: { visit: Booking }) {
+function BigButton({ visit }: { visit: Booking }) {
   const offline = useOnline() ? undefined : t('words.offline');
   switch (visit.status) {
     case 'assigned':
       return <StartTrip visit={visit} offline={offline} />;
     case 'on_the_way':
-      return <Arrived visit={visit} offline={offline} />;
+      return <Arrived visit={visit} />;
     case 'in_progress':
       return <Button size="big" label={t('visits.finish')} href={screenPaths.finishVisit(visit.id)} />;
     case 'awaiting_balance':
-      return <RecordPayment visit={visit} method="cash" size="big" />;
+      return <RecordPayment visit={visit} method="cash" atDoor />;
     case 'completed':
       return (
         <Notice
@@ -69,4 +72,24 @@ export function NextStep({ visit }: { visit: Booking }) {
     default:
       return <Notice message={t(`words.bookingStatus.${visit.status}`)} />;
   }
+}
+
+/** The one big button, and what has yet to reach the shop. */
+export function NextStep({ visit }: { visit: Booking }) {
+  const unsent = useUnsentSteps().filter((step) => step.bookingId === visit.id);
+  const steps = unsent.map((step) =>
+    t(`visits.queue.${step.kind}`, { amount: 'amountPaise' in step ? formatRupees(step.amountPaise) : '' }),
+  );
+  return (
+    <>
+      {steps.length > 0 && (
+        <Notice
+          tone="warning"
+          icon={CloudOff}
+          message={t('visits.queue.notSent', { steps: steps.join(', ') })}
+        />
+      )}
+      <BigButton visit={visit} />
+    </>
+  );
 }

@@ -1,26 +1,32 @@
 import type { Booking } from '@home-saree/domain/contract';
-import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
+import { cashBarPaise, formatRupees, parseRupees, sumOf } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
+import { useUnsentSteps } from '@/features/step-queue';
 import { useOnline } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Field } from '@/ui/field';
+import { useTakeStep } from './use-visits';
 
 interface RecordPaymentProps {
   visit: Booking;
   method: 'cash' | 'external';
-  size?: 'big';
+  /** On the stylist's own screen, cash is queued, so that it needs no signal. */
+  atDoor?: boolean;
 }
 
 /** Money that staff took against a balance. */
-export function RecordPayment({ visit: { id, duePaise }, method, size }: RecordPaymentProps) {
+export function RecordPayment({ visit, method, atDoor }: RecordPaymentProps) {
+  const { id, duePaise } = visit;
   const online = useOnline();
   const [typed, setTyped] = useState<string>();
   const [reference, setReference] = useState('');
   const close = () => setTyped(undefined);
-  const record = useAction('POST /payments', {
+  const step = useTakeStep(close);
+  const unsent = useUnsentSteps();
+  const direct = useAction('POST /payments', {
     alsoRefetch: ['bookings'],
     onSuccess: close,
     onError: () => undefined,
@@ -28,7 +34,17 @@ export function RecordPayment({ visit: { id, duePaise }, method, size }: RecordP
 
   const due = formatRupees(duePaise);
   const amountPaise = parseRupees(typed ?? '') ?? 0;
-  const problem = amountPaise > duePaise ? t('refusals.more_than_due', { due }) : undefined;
+  const record = atDoor ? step : direct;
+  const cashPaise =
+    sumOf(visit.payments, (payment) => (payment.method === 'cash' ? payment.amountPaise : 0)) +
+    sumOf(unsent, (each) => (each.kind === 'cash' && each.bookingId === id ? each.amountPaise : 0));
+  const isBarred = method === 'cash' && cashPaise + amountPaise >= cashBarPaise;
+  const problem =
+    amountPaise > duePaise
+      ? t('refusals.more_than_due', { due })
+      : isBarred
+        ? t('refusals.cash_limit')
+        : undefined;
   const body = {
     ownerType: 'booking_balance',
     ownerId: id,
@@ -39,10 +55,10 @@ export function RecordPayment({ visit: { id, duePaise }, method, size }: RecordP
   return (
     <>
       <Button
-        size={size}
+        size={atDoor ? 'big' : undefined}
         variant="secondary"
         label={t(`visits.record.${method}`)}
-        disabledReason={online ? undefined : t('words.offline')}
+        disabledReason={online || atDoor ? undefined : t('words.offline')}
         onPress={() => setTyped(due.slice(1))}
       />
       <ConfirmDialog
@@ -54,7 +70,11 @@ export function RecordPayment({ visit: { id, duePaise }, method, size }: RecordP
         disabledReason={problem ?? (amountPaise > 0 ? undefined : t('visits.record.needAmount'))}
         busy={record.isPending}
         error={record.error?.message}
-        onConfirm={() => record.mutate({ body })}
+        onConfirm={() =>
+          atDoor
+            ? step.mutate({ kind: 'cash', bookingId: id, amountPaise, dueBeforePaise: duePaise })
+            : direct.mutate({ body })
+        }
       >
         <Field
           label={t('visits.record.amount')}

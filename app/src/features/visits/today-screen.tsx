@@ -2,7 +2,6 @@ import type { Booking } from '@home-saree/domain/contract';
 import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { homePaths } from '@home-saree/domain/rules/screen-paths';
 import { formatDay, t } from '@home-saree/domain/text';
-import { useQuery } from '@tanstack/react-query';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -14,7 +13,7 @@ import { IconButton } from '@/ui/icon-button';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { visitsQuery } from './use-trip';
+import { useVisits } from './use-visits';
 import { VisitCard } from './visit-card';
 
 const groups = ['now', 'overdue', 'today', 'upcoming', 'unpaid', 'done'] as const;
@@ -29,7 +28,7 @@ function groupOf({ status, slot }: Booking, today: string): (typeof groups)[numb
 
 export function TodayScreen() {
   const today = indiaDate(useNow());
-  const query = useQuery(visitsQuery);
+  const query = useVisits();
   const isOperator = useUser()?.role === 'operator';
   return (
     <Screen

@@ -1,18 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { atom, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
-import { apiList } from '@/lib/queries';
 import { watchForeground } from '@/platform/network';
 import { startTripTracking, stopTripTracking } from '@/platform/trip-tracking';
-
-export const visitsQuery = apiList('GET /visits');
+import { useVisits } from './use-visits';
 
 /** True while a trip is running and the phone gives no position. */
 export const positionMissingAtom = atom(false);
 
 /** Undefined until her visits are known, and null when she is not on the way to one. */
 export function useRunningTripId(): string | null | undefined {
-  const { data } = useQuery(visitsQuery);
+  const { data } = useVisits();
   return data && (data.find((visit) => visit.status === 'on_the_way')?.id ?? null);
 }
 

@@ -1,22 +1,17 @@
-import { formatSlot, t } from '@home-saree/domain/text';
-import {
-  BookingBill,
-  BookingBrief,
-  bookingTitle,
-  isFinished,
-  SuitcaseContents,
-  useBooking,
-} from '@/features/bookings';
+import { formatSlot } from '@home-saree/domain/text';
+import { BookingBill, BookingBrief, bookingTitle, isFinished, SuitcaseContents } from '@/features/bookings';
 import { BookingBadge, MoneyHistory } from '@/features/records';
-import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { ChangeBill } from './change-bill';
 import { NextStep } from './next-step';
 import { ReachHer } from './reach-her';
+import { StillDue } from './still-due';
+import { useVisit } from './use-visits';
 
 export function VisitScreen() {
-  const query = useBooking();
+  const query = useVisit();
   return (
     <Screen
       title={bookingTitle(query.data)}
@@ -31,10 +26,13 @@ export function VisitScreen() {
             <Row>
               <BookingBadge status={visit.status} />
             </Row>
-            {visit.status === 'awaiting_balance' && (
-              <Notice tone="warning" message={t('visits.requestSent')} />
-            )}
+            {visit.status === 'awaiting_balance' && <StillDue visit={visit} />}
             {isFinished(visit) && <BookingBill booking={visit} />}
+            {visit.payPath && (
+              <Row wrap gap="sm">
+                <ChangeBill visit={visit} />
+              </Row>
+            )}
             {visit.addressSnapshot && (
               <ReachHer address={visit.addressSnapshot} withMap={!isFinished(visit)} />
             )}

@@ -1,7 +1,9 @@
 import type { ListedSaree } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
 import { t } from '@home-saree/domain/text';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
 import { Panel } from '@/ui/panel';
 import { SuitcaseMeter } from '@/ui/suitcase-meter';
 import { Text } from '@/ui/text';
@@ -23,6 +25,7 @@ export function WishedSuitcase({ wishes, children }: { wishes: ListedSaree[]; ch
         {t('catalog.wishes.notReserved')}
       </Text>
       {children}
+      <Button variant="secondary" icon={Users} label={t('shortlist.ask')} href="/shortlist" />
     </Panel>
   );
 }

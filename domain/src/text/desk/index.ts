@@ -2,6 +2,7 @@ import { translator } from '../translator';
 import { bookings } from './bookings';
 import { categories } from './categories';
 import { counter } from './counter';
+import { custody } from './custody';
 import { offers } from './offers';
 import { orders } from './orders';
 import { records } from './records';
@@ -17,6 +18,7 @@ export const td = translator({
   bookings,
   categories,
   counter,
+  custody,
   offers,
   orders,
   records,

@@ -43,6 +43,9 @@ export const records = {
     arrive: 'Arrived',
     finish: 'Finished',
     pay_balance: 'Paid toward the balance',
+    wish: 'Wishes changed',
+    take_back: 'Piece taken back',
+    discount: 'Discount given',
     write_off: 'Balance written off',
   },
 } as const;

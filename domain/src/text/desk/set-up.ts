@@ -14,6 +14,7 @@ export const setUp = {
     deliveryFeePaise: 'Delivery fee',
     freeDeliveryFromPaise: 'Free delivery from',
     depositPaise: 'Visit deposit',
+    discountCapPaise: 'Most that a stylist may take off one visit',
   },
   staff: {
     new: 'Add staff',

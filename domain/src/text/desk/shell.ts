@@ -3,6 +3,7 @@ export const shell = {
   sections: {
     today: 'Today',
     find: 'Find',
+    closing: 'Close the day',
     overview: 'Overview',
     visits: 'Visits',
     orders: 'Orders',

@@ -8,6 +8,8 @@ export const today = {
   allClear: 'Nothing is waiting for you.',
   more: 'and {{count}} more after these',
   concerns: {
+    lost_piece: 'Waiting for a lost piece',
+    refused_step: 'Steps refused after a lost signal',
     overdue: 'Overdue visits',
     unassigned: 'Visits with no stylist',
     unpacked: 'Suitcases to pack',

@@ -52,6 +52,9 @@ export const bookings = {
     paid: 'Paid since',
     waived: 'Waived by the shop',
     due: 'Balance',
+    share: 'Is someone else paying a part?',
+    shareHelp: 'Send them this link. It needs no app, and shows only what is due.',
+    askToPay: 'You can pay toward saree visit {{number}} here:',
     nothingKept: 'No saree was kept, so there is nothing more to pay. The deposit is not returned.',
   },
   cancel: {

@@ -9,9 +9,11 @@ import { demo } from './demo';
 import { notices } from './notices';
 import { notifications } from './notifications';
 import { orders } from './orders';
+import { pages } from './pages';
 import { platform } from './platform';
 import { refusals } from './refusals';
 import { shell } from './shell';
+import { shortlist } from './shortlist';
 import { ui } from './ui';
 import { visits } from './visits';
 import { words } from './words';
@@ -28,9 +30,11 @@ export const en = {
   notices,
   notifications,
   orders,
+  pages,
   platform,
   refusals,
   shell,
+  shortlist,
   ui,
   visits,
   words,

@@ -57,6 +57,11 @@ export const notices = {
   },
   arrived: { title: '{{stylist}} has arrived', body: 'Take your time, and keep only what you love.' },
   balanceDue: { title: '{{amount}} to pay for visit {{number}}', body: 'Your deposit is already counted.' },
+  billChanged: { title: 'Your bill for visit {{number}} has changed', body: '{{due}} is now due.' },
+  billRefunding: {
+    title: 'Your bill for visit {{number}} has changed',
+    body: 'We are refunding {{amount}}.',
+  },
   balancePartPaid: { title: 'We received {{amount}}', body: '{{due}} is still due for visit {{number}}.' },
   visitCompleted: { title: 'Visit {{number}} is complete', body: 'There is nothing more to pay. Thank you.' },
 

@@ -49,6 +49,7 @@ export const orders = {
       out_of_stock: 'Sold out',
       slot_full: 'The slot filled',
       not_due: 'No longer due',
+      taken_back: 'A saree was taken back',
       returned: 'Returned',
     },
   },

@@ -10,4 +10,9 @@ export const platform = {
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',
   cannotOpenMaps: 'Maps did not open on this device.',
   dismiss: 'Dismiss',
+  share: 'Share',
+  whatsApp: 'Send on WhatsApp',
+  copied: 'The link is copied.',
+  cannotCopy: 'The link could not be copied.',
+  cannotOpenLink: 'That did not open on this device.',
 } as const;

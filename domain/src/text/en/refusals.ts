@@ -68,6 +68,11 @@ export const refusals = {
   not_in_suitcase: 'Only sarees packed in this suitcase can be kept.',
   not_returnable: 'Only what she bought can be returned, and each piece only once.',
   discount_too_large: 'The discount can be at most {{amount}}.',
+  discount_cap: 'You can take up to {{amount}} more off this visit. Ask the desk for more than that.',
+  not_kept: 'That saree is not among those kept.',
+  cash_changed: 'Her recorded cash is now {{amount}}. Check it again.',
+  cash_differs: 'The count is not what she recorded. Say why in the note.',
+  voter_limit: 'This shortlist has all the votes that it can take. Tell her your choice yourself.',
 
   nothing_due: 'There is nothing to pay on this now.',
   pay_in_full: 'This must be paid in full: {{due}}.',

@@ -24,6 +24,28 @@ export const visits = {
   noPosition:
     'Your location is off, so she sees no arrival time. Allow it in the phone’s settings, or call her.',
   requestSent: 'She has the payment request in her app. Keep the sarees until this says Paid.',
+  cashOnly: 'Until Finish reaches the shop, only cash can be taken. Keep the sarees until this says Paid.',
+  payQr: 'Anyone can scan this with the camera to pay all or a part',
+  queue: {
+    notSent: 'Not sent yet: {{steps}}. It is saved, and goes by itself when there is signal.',
+    arrive: 'Arrived',
+    finish: 'Finish',
+    cash: '{{amount}} in cash',
+    refused:
+      'The shop did not accept a step that you took without signal. The desk has it, so please call them.',
+  },
+  discount: {
+    action: 'Give a discount',
+    reason: 'Reason',
+    need: 'Type an amount up to {{most}}, and a reason.',
+    confirm: 'Take {{amount}} off',
+  },
+  takeBack: {
+    action: 'Take a piece back',
+    help: 'It goes back on sale and comes off her bill. Anything paid beyond the new bill is refunded.',
+    need: 'Choose the saree.',
+    confirm: 'Take it back',
+  },
   handOver: 'Paid: hand over',
   nothingKept: 'Finished, with nothing kept',
   picker: {

@@ -9,7 +9,7 @@ import type {
   RefundState,
 } from '@home-saree/domain/rules/payments';
 import type { Role } from '@home-saree/domain/rules/roles';
-import type { Fabric, Occasion, StockPlace } from '@home-saree/domain/rules/sarees';
+import type { Fabric, Occasion, PieceFate, StockPlace } from '@home-saree/domain/rules/sarees';
 import type { SlotKind } from '@home-saree/domain/rules/slots';
 import type { CancelReason } from '@home-saree/domain/rules/transitions';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
@@ -170,6 +170,10 @@ export interface Tables {
     writtenOffPaise: Generated<number>;
     /** The Indian day. */
     finishedOn: string | null;
+    /** Who took the suitcase out. It stays set after a recall, until the desk has the suitcase in hand again. */
+    carrierId: string | null;
+    /** Opens the page on which anyone can pay toward the balance. */
+    payToken: string | null;
   };
   booking_wishes: { bookingId: string; sareeId: string; position: number };
   booking_pieces: SoldAs & {
@@ -178,6 +182,45 @@ export interface Tables {
     writtenOffPaise: Generated<number>;
     returned: Generated<Bit>;
   };
+  closings: {
+    id: string;
+    stylistId: string;
+    recordedPaise: number;
+    countedPaise: number;
+    note: string | null;
+    actorId: string | null;
+    at: Instant;
+  };
+  /** A piece that left in a suitcase and was not kept. It is on sale, but not in the shop until it is back. */
+  pieces_out: {
+    id: string;
+    sareeId: string;
+    bookingId: string;
+    stylistId: string;
+    state: 'out' | PieceFate;
+    /** The order or visit that is waiting for it, if it was lost after being sold or packed again. */
+    ownerId: string | null;
+    closingId: string | null;
+    at: Instant;
+  };
+  refused_steps: {
+    id: string;
+    ownerId: string;
+    stylistId: string;
+    kind: 'arrive' | 'finish' | 'cash';
+    keptSareeIds: Json;
+    amountPaise: number | null;
+    problem: string;
+    takenAt: Instant;
+    settledBy: string | null;
+    note: string | null;
+  };
+  /** The token is null once the link is withdrawn. */
+  shortlists: { userId: string; token: string | null; hidePrices: Bit };
+  shortlist_items: { userId: string; sareeId: string; position: number };
+  /** The id is the secret in the voter's cookie, and `network` a keyed hash of her IP address. */
+  voters: { id: string; userId: string; name: string; network: string };
+  votes: { voterId: string; sareeId: string };
   history: {
     ownerId: string;
     seq: number;
@@ -203,6 +246,8 @@ export interface Tables {
     mismatchPaise: number | null;
     /** When to ask the provider for a result next. */
     checkAt: Instant | null;
+    /** The closing at which a stylist handed this cash in. */
+    closingId: string | null;
     actorId: string | null;
     createdAt: Instant;
   };

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/db/database';
 import type { ImageStore } from '../../core/ports';
 import { photoFileNames } from '../photos';
+import { custodyChecks } from './custody-checks';
 import { moneyAndStockChecks } from './money-and-stock-checks';
 import { recordChecks } from './record-checks';
 
@@ -15,7 +16,11 @@ export async function auditShop(database: Database, images: ImageStore): Promise
   const findings: Finding[] = [{ check: 'The database is sound', ids: await database.integrityProblems() }];
 
   const photos = await database.snapshot(async (db) => {
-    for (const [check, query] of Object.entries({ ...moneyAndStockChecks, ...recordChecks })) {
+    for (const [check, query] of Object.entries({
+      ...moneyAndStockChecks,
+      ...recordChecks,
+      ...custodyChecks,
+    })) {
       const rows = await db
         .selectFrom(sql<{ id: string }>`(${query})`.as('offenders'))
         .select('id')

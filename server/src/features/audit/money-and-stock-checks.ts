@@ -88,7 +88,7 @@ export const moneyAndStockChecks: Checks = {
     union select id from bookings
     where (${bookingStands} and ${applied('booking_deposit', 'bookings')} <> "depositPaise")
       or (status = 'awaiting_deposit' and ${applied('booking_deposit', 'bookings')} > 0)
-      or ${applied('booking_balance', 'bookings')} <> "balancePaidPaise"
+      or ${applied('booking_balance', 'bookings')} - ${refunded('taken_back', 'bookings')} <> "balancePaidPaise"
       or ${duePaise} < 0 or (${duePaise} > 0) <> (status = 'awaiting_balance')`,
 
   'A return refunds what was paid for its pieces': sql`

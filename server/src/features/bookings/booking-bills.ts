@@ -16,7 +16,7 @@ import {
   tellStylist,
 } from './booking-steps';
 import { expireIfLate } from './cancel-booking';
-import { piecesOf, updatePiece } from './pack-suitcase';
+import { keptPiecesOf, updatePiece } from './pack-suitcase';
 import { duePaiseOf, type BookingRow, type Viewer } from './read-bookings';
 
 function billOf(tx: Tx, booking: BookingRow): Omit<Bill, 'duePaise' | 'accept'> {
@@ -100,7 +100,7 @@ export async function writeOffBalance(tx: Tx, booking: BookingRow, reason: strin
   const writtenOffPaise = duePaiseOf(booking);
   await stepBooking(tx, booking, 'write_off', { writtenOffPaise }, reason);
   // Shared among the pieces, so that returning one refunds only what was paid for it.
-  const kept = (await piecesOf(tx, booking)).filter((piece) => piece.kept);
+  const kept = await keptPiecesOf(tx, booking);
   const shares = shareOut(writtenOffPaise, kept.map(netPaise));
   for (const [index, piece] of kept.entries())
     await updatePiece(tx, piece, { writtenOffPaise: shares[index] });

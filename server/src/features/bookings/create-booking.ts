@@ -8,7 +8,7 @@ import { snapshotAddress } from '../addresses';
 import { appendHistory, checkUnpaidLimit } from '../records';
 import { shopSettings } from '../shop';
 import { chooseSlot } from '../slots';
-import { bookingChanged } from './booking-steps';
+import { bookingChanged, stepBooking } from './booking-steps';
 import type { BookingRow } from './read-bookings';
 
 async function checkNoDebt(tx: Tx, userId: string): Promise<void> {
@@ -30,6 +30,12 @@ async function addWishes(tx: Tx, bookingId: string, preferredSareeIds: string[])
     .insertInto('booking_wishes')
     .values(ids.map((sareeId, position) => ({ bookingId, sareeId, position })))
     .execute();
+}
+
+export async function changeWishes(tx: Tx, booking: BookingRow, sareeIds: string[]): Promise<void> {
+  await stepBooking(tx, booking, 'wish');
+  await tx.deleteFrom('booking_wishes').where('bookingId', '=', booking.id).execute();
+  await addWishes(tx, booking.id, sareeIds);
 }
 
 /** An unpaid booking holds no place in its slot, and its wishes reserve nothing. */

@@ -4,7 +4,7 @@ import { actOnBooking } from './act-on-booking';
 import { assignStylist, unassignStylist } from './assign-stylist';
 import { writeOffBalance } from './booking-bills';
 import { cancelAsOperator, cancelAsShopper } from './cancel-booking';
-import { createBooking } from './create-booking';
+import { changeWishes, createBooking } from './create-booking';
 import { packSuitcase } from './pack-suitcase';
 import { bookingById, listBookings } from './read-bookings';
 import { moveBooking, rescheduleBooking } from './reschedule-booking';
@@ -21,6 +21,9 @@ export const bookingHandlers: Handlers<typeof bookingRoutes> = {
 
   'POST /bookings/:id/reschedule': (call) =>
     actOnBooking(call, (tx, booking) => rescheduleBooking(tx, booking, call.body.slotId)),
+
+  'POST /bookings/:id/wishes': (call) =>
+    actOnBooking(call, (tx, booking) => changeWishes(tx, booking, call.body.sareeIds)),
 
   'POST /bookings/:id/cancel': (call) =>
     actOnBooking(call, (tx, booking) =>

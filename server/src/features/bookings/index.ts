@@ -13,7 +13,7 @@ export {
 export { cancelBooking } from './cancel-booking';
 export { createBooking } from './create-booking';
 export { bookingHandlers } from './handlers';
-export { oneOfEach, packSuitcase, piecesOf } from './pack-suitcase';
-export { bookingById, toBookings, visibleBookings, type BookingRow } from './read-bookings';
+export { keptPiecesOf, oneOfEach, packSuitcase, piecesOf, updatePiece } from './pack-suitcase';
+export { bookingById, duePaiseOf, toBookings, visibleBookings, type BookingRow } from './read-bookings';
 export { rescheduleBooking } from './reschedule-booking';
 export { sweepBookings } from './sweep-bookings';

@@ -3,7 +3,7 @@ import { limits } from '@home-saree/domain/rules/limits';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
-import { lockSarees, moveStock } from '../stock';
+import { lockSarees, markOut, moveStock } from '../stock';
 import { refreshWishers } from '../wishes';
 import { bookingCause, stepBooking, tellShopper } from './booking-steps';
 import type { BookingRow } from './read-bookings';
@@ -18,6 +18,10 @@ export async function piecesOf(tx: Tx, booking: BookingRow): Promise<Piece[]> {
     .orderBy('sareeId')
     .execute();
   return rows.map((row) => ({ ...row, qty: 1 }));
+}
+
+export async function keptPiecesOf(tx: Tx, booking: BookingRow): Promise<Piece[]> {
+  return (await piecesOf(tx, booking)).filter((piece) => piece.kept);
 }
 
 export async function updatePiece(
@@ -60,11 +64,12 @@ async function fillSuitcase(tx: Tx, booking: BookingRow, sareeIds: string[]) {
   await moveStock(tx, oneOfEach(added), { from: 'rack', to: 'suitcase', ...bookingCause(booking) });
   await moveStock(tx, oneOfEach(removed), { from: 'suitcase', to: 'rack', ...bookingCause(booking) });
   await refreshWishers(tx, [...added, ...removed]);
-  return { wasEmpty: packedIds.length === 0 };
+  return { wasEmpty: packedIds.length === 0, removed };
 }
 
 export async function packSuitcase(tx: Tx, booking: BookingRow, packing: Packing): Promise<void> {
-  await stepBooking(tx, booking, 'pack');
+  // Whoever packs a recalled suitcase has it in hand.
+  await stepBooking(tx, booking, 'pack', { carrierId: null });
   const { add = [], remove = [] } = packing;
   const start = packing.sareeIds ?? (await piecesOf(tx, booking)).map((piece) => piece.sareeId);
   const sareeIds = [...new Set([...start, ...add])].filter((id) => !remove.includes(id));
@@ -76,5 +81,8 @@ export async function packSuitcase(tx: Tx, booking: BookingRow, packing: Packing
 }
 
 export async function unpackSuitcase(tx: Tx, booking: BookingRow): Promise<void> {
-  await fillSuitcase(tx, booking, []);
+  const { removed } = await fillSuitcase(tx, booking, []);
+  if (!booking.carrierId) return;
+  await markOut(tx, booking, removed);
+  await tx.updateTable('bookings').set({ carrierId: null }).where('id', '=', booking.id).execute();
 }

@@ -8,6 +8,7 @@ import { destinationOf, etaMin, isStale, pointOf } from '@home-saree/domain/rule
 import type { Instant } from '@home-saree/domain/rules/india-time';
 import { sumOf } from '@home-saree/domain/rules/money';
 import { firstName } from '@home-saree/domain/rules/roles';
+import { pagePaths } from '@home-saree/domain/rules/screen-paths';
 import { placesLeft } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
 import { paged } from '../../core/db/paged';
@@ -78,7 +79,9 @@ export async function toBookings(
       packedSareeIds: pieces.map((piece) => piece.sareeId),
       keptSareeIds: kept.map((piece) => piece.sareeId),
       keptPaise: sumOf(kept, (piece) => piece.pricePaise),
+      discountPaise: sumOf(kept, (piece) => piece.discountPaise),
       duePaise: duePaiseOf(row),
+      payPath: row.payToken && row.status === 'awaiting_balance' ? pagePaths.bill(row.payToken) : null,
       stylistName: stylist ? firstName(stylist.name) : null,
       etaMin: etaOf(row, addressSnapshot, now),
     };

@@ -35,6 +35,8 @@ function queries(now: Instant): Record<Concern, Fragment> {
     and (date < ${today} or "end" <= ${inIndia(now).format('HH:mm')}))`;
   const beforeTrip = sql`status in ('confirmed', 'assigned')`;
   return {
+    lost_piece: owners('pieces_out', sql`item."ownerId" is not null`, noAmount),
+    refused_step: owners('refused_steps', sql`"settledBy" is null`),
     overdue: sql`${records('bookings', sql`${beforeTrip} and "startsAt" < ${now}`)}
       union all ${records('bookings', sql`status in ('on_the_way', 'in_progress') and ${hasEnded}`)}`,
     unassigned: records('bookings', sql`status = 'confirmed' and ${isSoon}`),

@@ -1,6 +1,7 @@
 import type { deskRoutes } from '@home-saree/domain/contract';
 import type { Handlers } from '../../core/http/handlers';
 import { bookingById } from '../bookings';
+import { favouritesOf } from '../shortlist';
 import { needsAttention } from './attention';
 import { boardOf } from './board';
 import { doneSteps } from './checklist';
@@ -16,6 +17,10 @@ export const deskHandlers: Handlers<typeof deskRoutes> = {
   async 'GET /desk/packing/:id'({ shop, db, caller, params }) {
     const booking = await bookingById(db, params.id, caller, shop.clock.now());
     const rivals = await rivalsOf(db, booking);
-    return { rivals, suggestions: await suggestionsFor(db, booking) };
+    return {
+      rivals,
+      favourites: await favouritesOf(db, booking.userId),
+      suggestions: await suggestionsFor(db, booking),
+    };
   },
 };

@@ -7,6 +7,7 @@ import type { Tx } from '../../core/db/transact';
 import { found, refuseIf } from '../../core/refusal';
 import { notify, type Notice, type NoticeValues, type Subject } from '../notifications';
 import { appendHistory, slotTime } from '../records';
+import { accountForAbsent } from '../stock';
 import { visibleOrders, type Viewer } from './read-orders';
 
 export type OrderRow = Row<'orders'>;
@@ -57,6 +58,13 @@ export async function stepOrder(
     .returningAll()
     .executeTakeFirstOrThrow();
   await appendHistory(tx, order.id, { event, status, note });
+  if (event === 'ship' || event === 'hand_over') {
+    await accountForAbsent(
+      tx,
+      (await linesOf(tx, order)).map((line) => line.sareeId),
+      'back',
+    );
+  }
   orderChanged(tx, order);
   return next;
 }

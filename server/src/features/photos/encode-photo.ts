@@ -71,3 +71,8 @@ export function encodePhoto(
     return { files: { thumb, grid: gridFile, page, zoom }, placeholder: `#${average.toString('hex', 0, 3)}` };
   });
 }
+
+export async function asJpeg(bytes: Buffer): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  return sharp(bytes).jpeg().toBuffer();
+}

@@ -7,4 +7,4 @@ export {
   showPhotoFirst,
   withFirstPhoto,
 } from './saree-photos';
-export { servePhotos } from './serve-photos';
+export { previewPath, servePhotos } from './serve-photos';

@@ -8,5 +8,9 @@ export const shopHandlers: Handlers<typeof shopRoutes> = {
     demo: shop.config.demo !== undefined,
     now: shop.clock.now(),
   }),
-  'GET /shop': async ({ shop, db }) => ({ ...(await shopSettings.read(db)), mapTiles: shop.config.mapTiles }),
+  'GET /shop': async ({ shop, db, caller }) => ({
+    ...(await shopSettings.read(db)),
+    ...(caller.role === 'shopper' && { discountCapPaise: 0 }),
+    mapTiles: shop.config.mapTiles,
+  }),
 };

@@ -4,6 +4,7 @@ import { newestFirst, paged } from '../../core/db/paged';
 import type { Handlers } from '../../core/http/handlers';
 import { found, Refusal } from '../../core/refusal';
 import { lockSarees, moveStock } from './move-stock';
+import { accountForAbsent } from './pieces-out';
 
 export const stockHandlers: Handlers<typeof stockRoutes> = {
   'POST /sarees/:id/stock': ({ write, params, body: { delta, reason } }) =>
@@ -17,7 +18,8 @@ export const stockHandlers: Handlers<typeof stockRoutes> = {
           ? ({ from: 'supplier', to: 'rack' } as const)
           : ({ from: 'rack', to: 'written_off' } as const);
       await moveStock(tx, [{ sareeId: saree.id, qty: Math.abs(delta) }], { ...places, reason });
-      return { stock };
+      await accountForAbsent(tx, [saree.id], 'missing');
+      return { stock: found((await lockSarees(tx, [saree.id]))[0]).stock };
     }),
 
   'GET /sarees/:id/stock': ({ db, params, query }) =>

@@ -1,2 +1,3 @@
 export { stockHandlers } from './handlers';
 export { lockSarees, moveStock, shortageOf, type LockedSaree, type Pieces } from './move-stock';
+export { accountForAbsent, isAbsent, markOut, piecesInShop, updatePiecesOut } from './pieces-out';

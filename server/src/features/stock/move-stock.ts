@@ -1,7 +1,9 @@
 import type { StockPlace } from '@home-saree/domain/rules/sarees';
+import { td } from '@home-saree/domain/text/desk';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
+import { updatePiecesOut } from './pieces-out';
 
 export interface Pieces {
   sareeId: string;
@@ -69,4 +71,24 @@ export async function moveStock(
     .insertInto('stock_moves')
     .values(pieces.map(({ sareeId, qty }) => ({ ...move, id: newId(), sareeId, qty })))
     .execute();
+  if (to === 'rack') await makeGoodLosses(tx, pieces);
+}
+
+/** A piece that was lost after it had been promised to someone is written off as soon as there is stock for that. */
+async function makeGoodLosses(tx: Tx, arrived: Pieces[]): Promise<void> {
+  const lost = await tx
+    .selectFrom('pieces_out')
+    .select(['id', 'sareeId', 'state'])
+    .where('ownerId', 'is not', null)
+    .execute();
+  for (const { sareeId, qty } of arrived) {
+    for (const { id, state } of lost.filter((piece) => piece.sareeId === sareeId).slice(0, qty)) {
+      await updatePiecesOut(tx, [id], { ownerId: null });
+      await moveStock(tx, [{ sareeId, qty: 1 }], {
+        from: 'rack',
+        to: 'written_off',
+        reason: td(`custody.fates.${state}`),
+      });
+    }
+  }
 }

@@ -1,6 +1,7 @@
 import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { balancePaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
 import type { Tx } from '../../core/db/transact';
+import { newSecret } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
 import {
   bookingCause,
@@ -11,7 +12,7 @@ import {
   tellShopper,
   type BookingRow,
 } from '../bookings';
-import { moveStock } from '../stock';
+import { markOut, moveStock } from '../stock';
 import { refreshWishers, tellWishersOfSale } from '../wishes';
 
 /** Kept sarees are sold from this moment, and the others go back on sale. A no-show keeps nothing. */
@@ -37,6 +38,7 @@ export async function finishVisit(
       .execute();
   }
   await moveStock(tx, oneOfEach(otherIds), { from: 'suitcase', to: 'rack', ...bookingCause(booking) });
+  await markOut(tx, booking, otherIds);
   await moveStock(tx, oneOfEach(keptIds), { from: 'suitcase', to: 'sold', ...bookingCause(booking) });
 
   const balance = balancePaise(
@@ -50,6 +52,7 @@ export async function finishVisit(
     {
       status: balance > 0 ? 'awaiting_balance' : 'completed',
       balancePaise: balance,
+      payToken: balance > 0 ? newSecret() : null,
       finishedOn: indiaDate(tx.now),
     },
     note,

@@ -6,6 +6,7 @@ import type { Handlers } from '../../core/http/handlers';
 import { actOnBooking, toBookings, visibleBookings } from '../bookings';
 import { recordOrdering } from '../records';
 import { finishVisit } from './finish-visit';
+import { giveDiscount, takeBack } from './rebill';
 import { arrive, markNoShow, recallTrip, reportPosition, startTrip } from './trip';
 
 export const visitHandlers: Handlers<typeof visitRoutes> = {
@@ -29,4 +30,8 @@ export const visitHandlers: Handlers<typeof visitRoutes> = {
   'POST /bookings/:id/no-show': (call) => actOnBooking(call, markNoShow),
   'POST /bookings/:id/finish': (call) =>
     actOnBooking(call, (tx, booking) => finishVisit(tx, booking, call.body.keptSareeIds)),
+  'POST /bookings/:id/take-back': (call) =>
+    actOnBooking(call, (tx, booking) => takeBack(tx, booking, call.body.sareeId)),
+  'POST /bookings/:id/discount': (call) =>
+    actOnBooking(call, (tx, booking) => giveDiscount(tx, booking, call.caller.role, call.body)),
 };

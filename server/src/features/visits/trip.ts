@@ -13,6 +13,7 @@ import {
   tellStylist,
   type BookingRow,
 } from '../bookings';
+import { accountForAbsent } from '../stock';
 import { finishVisit } from './finish-visit';
 
 const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
@@ -32,9 +33,16 @@ export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
     .where('stylistId', '=', stylistId)
     .where('status', '=', 'on_the_way')
     .executeTakeFirst();
-  const packedCount = (await piecesOf(tx, booking)).length;
-  refuseIf(whyTripCannotStart(booking, { packedCount, isOnAnotherTrip: otherTrip !== undefined }, tx.now));
-  await stepBooking(tx, booking, 'start_trip');
+  const sareeIds = (await piecesOf(tx, booking)).map((piece) => piece.sareeId);
+  refuseIf(
+    whyTripCannotStart(
+      booking,
+      { packedCount: sareeIds.length, isOnAnotherTrip: otherTrip !== undefined },
+      tx.now,
+    ),
+  );
+  await stepBooking(tx, booking, 'start_trip', { carrierId: stylistId });
+  await accountForAbsent(tx, sareeIds, 'back');
   await tellShopper(tx, booking, 'tripStarted');
 }
 

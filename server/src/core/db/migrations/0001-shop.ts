@@ -105,6 +105,8 @@ create table order_lines (
   primary key ("orderId", "sareeId")
 );
 
+create index order_lines_saree on order_lines ("sareeId");
+
 create table bookings (
   id text primary key, number bigint not null unique, status text not null,
   "userId" text not null references users (id), "addressSnapshot" text not null,
@@ -113,10 +115,11 @@ create table bookings (
   "stylistId" text references users (id), "stylistLat" double precision, "stylistLng" double precision,
   "positionAt" text, "depositPaise" bigint not null, "balancePaise" bigint not null default 0,
   "balancePaidPaise" bigint not null default 0, "writtenOffPaise" bigint not null default 0, "cancelReason" text,
-  "finishedOn" text, "createdAt" text not null
+  "finishedOn" text, "carrierId" text references users (id), "payToken" text, "createdAt" text not null
 );
 create index bookings_user on bookings ("userId", id);
 create index bookings_status on bookings (status, "startsAt");
+create unique index bookings_pay_token on bookings ("payToken") where "payToken" is not null;
 create index bookings_start on bookings ("startsAt");
 create index bookings_finished on bookings ("finishedOn") where "finishedOn" is not null;
 create index bookings_slot on bookings ("slotId");
@@ -135,6 +138,44 @@ create table booking_pieces (
 );
 create index booking_pieces_saree on booking_pieces ("sareeId");
 
+create table closings (
+  id text primary key, "stylistId" text not null references users (id), "recordedPaise" bigint not null,
+  "countedPaise" bigint not null, note text, "actorId" text references users (id), at text not null
+);
+create table pieces_out (
+  id text primary key, "sareeId" text not null references sarees (id),
+  "bookingId" text not null references bookings (id), "stylistId" text not null references users (id),
+  state text not null, "ownerId" text, "closingId" text references closings (id), at text not null
+);
+create index pieces_out_saree on pieces_out ("sareeId", state);
+create index pieces_out_state on pieces_out (state, "stylistId");
+create index pieces_out_owner on pieces_out ("ownerId") where "ownerId" is not null;
+create index pieces_out_closing on pieces_out ("closingId") where "closingId" is not null;
+create table refused_steps (
+  id text primary key, "ownerId" text not null references bookings (id),
+  "stylistId" text not null references users (id), kind text not null, "keptSareeIds" text not null,
+  "amountPaise" bigint, problem text not null, "takenAt" text not null, "settledBy" text references users (id),
+  note text
+);
+create index refused_steps_open on refused_steps ("ownerId") where "settledBy" is null;
+
+create table shortlists (
+  "userId" text primary key references users (id), token text unique, "hidePrices" bigint not null
+);
+create table shortlist_items (
+  "userId" text not null references shortlists ("userId"), "sareeId" text not null references sarees (id),
+  position bigint not null, primary key ("userId", "sareeId")
+);
+create table voters (
+  id text primary key, "userId" text not null references shortlists ("userId"), name text not null,
+  network text not null
+);
+create index voters_shortlist on voters ("userId");
+create table votes (
+  "voterId" text not null references voters (id) on delete cascade, "sareeId" text not null references sarees (id),
+  primary key ("voterId", "sareeId")
+);
+
 create table history (
   "ownerId" text not null, seq bigint not null, event text not null, status text not null,
   "actorId" text references users (id), note text, at text not null, primary key ("ownerId", seq)
@@ -145,9 +186,10 @@ create table payments (
   "amountPaise" bigint not null check ("amountPaise" > 0), method text not null, "providerRef" text not null,
   checkout text, state text not null, applied bigint not null default 0, "refundingPaise" bigint not null default 0,
   "mismatchPaise" bigint, "checkAt" text, "actorId" text references users (id), "createdAt" text not null,
-  check ("refundingPaise" between 0 and "amountPaise")
+  "closingId" text references closings (id), check ("refundingPaise" between 0 and "amountPaise")
 );
 create index payments_owner on payments ("ownerId");
+create index payments_cash on payments ("closingId") where method = 'cash' and "ownerType" = 'booking_balance';
 create index payments_mismatch on payments (id) where "mismatchPaise" is not null;
 create index payments_check on payments ("checkAt") where "checkAt" is not null;
 create table refunds (

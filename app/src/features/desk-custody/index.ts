@@ -1,0 +1,2 @@
+export { ClosingScreen } from './closing-screen';
+export { RecordWarnings, StillOut, Whereabouts } from './warnings';

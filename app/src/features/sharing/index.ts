@@ -1,0 +1,1 @@
+export { ShareButtons, ShareSaree } from './share-buttons';

@@ -1,0 +1,1 @@
+export { custodyHandlers } from './handlers';

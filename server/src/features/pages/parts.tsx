@@ -1,0 +1,61 @@
+import type { Photo } from '@home-saree/domain/contract';
+import { photoPath, photoWidths, type PhotoSize } from '@home-saree/domain/rules/sarees';
+import type { FastifyReply } from 'fastify';
+import { sendPage, type WebPage } from '../../core/pages/web-page';
+import type { Shop } from '../../core/shop';
+import { previewPath } from '../photos';
+import { shopSettings } from '../shop';
+
+export function Picture({
+  photo,
+  size = 'grid',
+  alt = '',
+  isFirst,
+}: {
+  photo: Photo | null | undefined;
+  size?: PhotoSize;
+  alt?: string;
+  isFirst?: boolean;
+}) {
+  if (!photo) return <div class="blank" />;
+  return (
+    <img
+      src={photoPath(photo.id, size)}
+      alt={alt}
+      width={photoWidths[size]}
+      loading={isFirst ? undefined : 'lazy'}
+      style={{ background: photo.placeholder }}
+    />
+  );
+}
+
+interface ShopPage extends Omit<WebPage, 'preview'> {
+  preview?: { description: string; photo?: Photo | null };
+  isNarrow?: boolean;
+}
+
+/** A page under the shop's name. */
+export async function sendShopPage(
+  { db, config }: Shop,
+  reply: FastifyReply,
+  { body, preview, isNarrow, ...page }: ShopPage,
+) {
+  const { name } = await shopSettings.read(db);
+  const origin = config.publicUrl ?? `${reply.request.protocol}://${reply.request.host}`;
+  return sendPage(reply, {
+    ...page,
+    title: page.title === name ? name : `${page.title} · ${name}`,
+    preview: preview && {
+      description: preview.description,
+      image: preview.photo ? origin + previewPath(preview.photo.id) : undefined,
+    },
+    body: (
+      <>
+        <header>
+          <a href="/">{name}</a>
+        </header>
+        <main class={isNarrow ? 'narrow' : undefined}>{body}</main>
+      </>
+    ),
+  });
+}

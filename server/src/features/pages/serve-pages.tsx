@@ -1,0 +1,53 @@
+import cookie from '@fastify/cookie';
+import formBody from '@fastify/formbody';
+import { t } from '@home-saree/domain/text';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../../core/refusal';
+import type { Shop } from '../../core/shop';
+import { serveBillPage } from './bill-page';
+import { sendShopPage } from './parts';
+import { serveSareePage } from './saree-page';
+import { serveShortlistPage } from './shortlist-page';
+
+const formsPerMinute = 60;
+
+/** The pages that open with no app and no account. None runs a script. */
+export async function servePages(app: FastifyInstance, shop: Shop): Promise<void> {
+  await app.register(async (pages) => {
+    await pages.register(formBody, { bodyLimit: 8 * 1024 });
+    await pages.register(cookie);
+
+    const counters = {
+      read: pages.createRateLimit({ max: shop.config.requestsPerMinute, timeWindow: '1 minute' }),
+      form: pages.createRateLimit({ max: formsPerMinute, timeWindow: '1 minute' }),
+    };
+    pages.addHook('onRequest', async (request) => {
+      const usage = await counters[request.method === 'POST' ? 'form' : 'read'](request);
+      if (!usage.isAllowed && usage.isExceeded) throw new Refusal('too_many_requests');
+      // No id has a NUL, and PostgreSQL would fail on one.
+      if (request.url.includes('%00')) throw new Refusal('not_found');
+    });
+
+    pages.setErrorHandler((error, _request, reply) => {
+      if (!(error instanceof Refusal)) throw error;
+      const [title, help] =
+        error.code === 'not_found'
+          ? [t('pages.gone'), t('pages.goneHelp')]
+          : [t('pages.trouble'), error.message];
+      return sendShopPage(shop, reply.code(error.status), {
+        title,
+        isSecret: true,
+        isNarrow: true,
+        body: (
+          <>
+            <h1>{title}</h1>
+            <p>{help}</p>
+            <a href="/">{t('pages.toCollection')}</a>
+          </>
+        ),
+      });
+    });
+
+    for (const serve of [serveBillPage, serveSareePage, serveShortlistPage]) serve(pages, shop);
+  });
+}
