@@ -27,21 +27,25 @@ async function whenStale(name, inputs, make) {
 }
 
 export function bundleServer() {
-  return whenStale('server', ['server/src', 'domain/src'], async () => {
-    rmSync(join(buildDir, 'chunks'), { recursive: true, force: true });
-    await build({
-      entryPoints: { cli: 'server/src/cli/main.ts' },
-      outdir: buildDir,
-      chunkNames: 'chunks/[name]-[hash]',
-      bundle: true,
-      splitting: true,
-      format: 'esm',
-      platform: 'node',
-      target: 'node20',
-      external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
-      logLevel: 'warning',
-    });
-  });
+  return whenStale(
+    'server',
+    ['server/src', 'server/tsconfig.json', 'domain/src', 'package.json'],
+    async () => {
+      rmSync(join(buildDir, 'chunks'), { recursive: true, force: true });
+      await build({
+        entryPoints: { cli: 'server/src/cli/main.ts' },
+        outdir: buildDir,
+        chunkNames: 'chunks/[name]-[hash]',
+        bundle: true,
+        splitting: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+        external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
+        logLevel: 'warning',
+      });
+    },
+  );
 }
 
 /** Done once here, so that the server only has to pick the file. */

@@ -6,7 +6,7 @@ import './install.js';
 const { buildDir, bundleServer, bundleWebApp } = await import('./bundle.js');
 
 await bundleServer();
-if (process.argv[2] === 'demo' && !process.argv.includes('--help')) await bundleWebApp();
+if (['demo', 'serve'].includes(process.argv[2]) && !process.argv.includes('--help')) await bundleWebApp();
 
 // Paths on the command line are relative to where npm was called.
 process.chdir(process.env.INIT_CWD ?? '.');

@@ -1,14 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { flushToDisk } from '../core/flush-to-disk';
 import type { ImageStore } from '../core/ports';
 
 export function diskImages(dir: string): ImageStore {
   return {
     async put(name, bytes) {
       await mkdir(dir, { recursive: true });
-      // On disk before the row that refers to it commits.
-      await writeFile(join(dir, name), bytes, { flush: true });
+      // Whole before it has its name, so that no backup takes half of it, and on disk before its row commits.
+      const unfinished = join(dir, `.${randomUUID()}`);
+      await writeFile(unfinished, bytes, { flush: true });
+      await rename(unfinished, join(dir, name));
+      await flushToDisk(dir);
     },
     read: (name) =>
       readFile(join(dir, name)).catch((error: NodeJS.ErrnoException) => {
@@ -17,5 +22,6 @@ export function diskImages(dir: string): ImageStore {
       }),
     has: async (name) => existsSync(join(dir, name)),
     remove: (name) => rm(join(dir, name), { force: true }),
+    names: async () => (existsSync(dir) ? await readdir(dir) : []).filter((name) => !name.startsWith('.')),
   };
 }

@@ -1,8 +1,11 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError } from 'commander';
 import { fileURLToPath } from 'node:url';
+import { version } from '../../../package.json';
 import { CommandError } from './command-error';
 import type { DemoOptions } from './demo';
+import type { InitOptions } from './init';
+import type { ServeOptions } from './serve';
 
 // The build puts the web app beside this file.
 const webDir = fileURLToPath(new URL('web', import.meta.url));
@@ -13,7 +16,9 @@ function portNumber(typed: string): number {
   return Number(typed);
 }
 
-const program = new Command('home-saree').description('A saree shop that comes to the shopper’s home.');
+const program = new Command('home-saree')
+  .description('A saree shop that comes to the shopper’s home.')
+  .version(version);
 const command = (name: string, description: string) =>
   program.command(name).description(description).option('--data <dir>', 'the shop’s data folder', 'data');
 
@@ -22,6 +27,37 @@ command('demo', 'serve the demo, in which no money moves and no SMS is sent')
   .option('--empty', 'start with only the accounts, the service areas and the shop’s details')
   .option('--lan', 'let phones on this network reach it')
   .action(async (options: DemoOptions) => (await import('./demo')).demo(options, webDir));
+
+command('init', 'make a live shop’s data folder, its secret and its first operator')
+  .requiredOption('--phone <number>', 'the operator’s mobile number, with which she signs in')
+  .option('--name <name>', 'the operator’s name', 'Owner')
+  .action(async (options: InitOptions) => (await import('./init')).init(options));
+
+command('serve', 'serve a live shop')
+  .option('--port <number>', 'the port to listen on, or 0 for any free one', portNumber, 4000)
+  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .action(async (options: ServeOptions) => (await import('./serve')).serve(options, webDir));
+
+command('doctor', 'check the settings, the database, the photos, the disk and the backups').action(
+  async (options: { data: string }) => (await import('./doctor')).doctor(options),
+);
+
+command('backup', 'write the database and the photos to one file, while the shop goes on selling')
+  .argument('<file>', 'a new file, such as shop.tar.gz')
+  .action(async (file: string, options: { data: string }) =>
+    (await import('./backup')).backup(file, options),
+  );
+
+command('restore', 'bring a shop back from a backup')
+  .argument('<file>', 'the backup')
+  .option('--replace', 'put it in the place of the shop that is there, whose database is kept aside')
+  .action(async (file: string, options: { data: string }) =>
+    (await import('./restore')).restore(file, options),
+  );
+
+command('move', 'move a stopped shop’s database to DATABASE_URL and its photos to S3_BUCKET_URL').action(
+  async (options: { data: string }) => (await import('./move')).move(options),
+);
 
 command('audit', 'check that the money, stock and slots add up').action(async (options: { data: string }) =>
   (await import('./audit')).audit(options),

@@ -8,6 +8,10 @@ import type { Clock, Geocoder, ImageStore, PaymentProvider, PushSender, SmsSende
 export interface Config {
   /** Signs tokens and keys the hashes of sign-in codes. */
   secret: string;
+  /** The shop's origin, such as https://shop.example. Only the demo can lack it. */
+  publicUrl?: string;
+  /** Addresses and ranges whose X-Forwarded-For is believed. The demo has none. */
+  trustedProxies?: string[];
   requestsPerMinute: number;
   codeSends: { perPhoneHour: number; perPhoneDay: number; perIpHour: number; perDay: number };
   mapTiles: MapTiles | null;

@@ -13,6 +13,8 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
+const pagesPerTurn = 200;
+
 class WritingDriver extends SqliteDriver {
   // A command may be writing to the same file, and a plain `begin` would fail instead of waiting for it.
   override async beginTransaction(connection: DatabaseConnection) {
@@ -34,7 +36,7 @@ class Adapter extends SqliteAdapter {
   }
 }
 
-function connect(file: string, Driver: typeof SqliteDriver): Kysely<Tables> {
+function connect(file: string, Driver: typeof SqliteDriver) {
   const connection = new Sqlite(file, { timeout: 10_000 });
   connection.pragma('journal_mode = WAL');
   // The default under WAL can lose the last commits in a power cut.
@@ -46,7 +48,7 @@ function connect(file: string, Driver: typeof SqliteDriver): Kysely<Tables> {
     memoMethod: (text) => connection.prepare(text),
   });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() };
-  return new Kysely({
+  const db = new Kysely<Tables>({
     dialect: {
       createDriver: () => new Driver({ database }),
       createQueryCompiler: () => new Compiler(),
@@ -54,16 +56,50 @@ function connect(file: string, Driver: typeof SqliteDriver): Kysely<Tables> {
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
+  // Kysely closes only a connection that it has used.
+  return { db, close: () => db.destroy().then(database.close) };
+}
+
+async function copyFile(from: string, to: string, stop?: AbortSignal): Promise<void> {
+  const source = new Sqlite(from, { readonly: true });
+  try {
+    // Outside a transaction, the copy would start over each time that the shop wrote.
+    source.exec('begin; select count(*) from sqlite_schema');
+    await source.backup(to, {
+      progress() {
+        stop?.throwIfAborted();
+        return pagesPerTurn;
+      },
+    });
+  } finally {
+    source.close();
+  }
+}
+
+/** Under WAL, every open connection holds a lock that stands in the way of an exclusive one. */
+export function isSqliteInUse(file: string): boolean {
+  const connection = new Sqlite(file, { timeout: 0 });
+  try {
+    connection.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    return false;
+  } catch (error) {
+    // A damaged file, which is what a restore is for, fails with another code.
+    return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+  } finally {
+    connection.close();
+  }
 }
 
 export function openSqlite(file: string): Database {
-  const writes = connect(file, WritingDriver);
+  const { db: writes, close: closeWrites } = connect(file, WritingDriver);
   // Reads have a connection of their own, so they never wait for a transaction.
-  const reads = connect(file, SqliteDriver);
+  const { db: reads, close: closeReads } = connect(file, SqliteDriver);
   return {
     reads,
     writes,
     snapshot: (read) => reads.transaction().execute(read),
+    unlessBusy: (_name, work) => work(),
+    copyTo: (copy, stop) => copyFile(file, copy, stop),
     async integrityProblems() {
       const damage = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(reads);
       const orphans = await sql<{ table: string; rowid: number }>`pragma foreign_key_check`.execute(reads);
@@ -73,8 +109,8 @@ export function openSqlite(file: string): Database {
       ];
     },
     async close() {
-      await reads.destroy();
-      await writes.destroy();
+      await closeReads();
+      await closeWrites();
     },
   };
 }

@@ -37,6 +37,8 @@ export function transactor(database: Database, clock: Clock, live: LiveHub, onJo
       });
       const outcome = await work(tx);
       hasJobs = tx.hasJobs;
+      // Part of the commit, so that other servers hear of it even if this one dies a moment later.
+      if (broadcasts.length > 0) await database.peers?.tell(JSON.stringify(broadcasts), transaction);
       return outcome;
     });
     live.publish(broadcasts);

@@ -5,6 +5,9 @@ import Fastify, { LogController, type FastifyError, type FastifyReply, type Fast
 import { randomBytes } from 'node:crypto';
 import type { Clock } from '../ports';
 import { Refusal } from '../refusal';
+import type { Config } from '../shop';
+import { loggerOptions, logRequests } from './logging';
+import { addSecurityHeaders } from './security-headers';
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -18,18 +21,18 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 }
 
 /** Fastify with the shop's limits, in which every reply has the shop's time and every error one shape. */
-export async function createServer(clock: Clock, logLevel: string) {
+export async function createServer(clock: Clock, config: Config, logLevel: string) {
   function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
     const refusal = asRefusal(error, request);
     void reply.code(refusal.status).header('x-shop-time', clock.now()).send(refusal.body);
   }
 
   const app = Fastify({
-    logger: { level: logLevel, stream: process.stderr },
-    // URLs can hold a shopper's position.
+    logger: loggerOptions(logLevel),
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomBytes(4).toString('hex'),
     bodyLimit: limits.jsonBytes,
+    trustProxy: config.trustedProxies ?? false,
     forceCloseConnections: 'idle',
     frameworkErrors: answerError,
   });
@@ -37,8 +40,15 @@ export async function createServer(clock: Clock, logLevel: string) {
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
-  app.addHook('onSend', (_request, reply, payload, next) => {
-    reply.header('x-shop-time', clock.now()).header('x-content-type-options', 'nosniff');
+  addSecurityHeaders(app, config);
+  logRequests(app);
+
+  let isStopping = false;
+  app.addHook('preClose', async () => void (isStopping = true));
+  app.addHook('onSend', (request, reply, payload, next) => {
+    reply.header('x-shop-time', clock.now()).header('x-request-id', request.id);
+    // Otherwise a connection that was busy when the stop began would hold it up for over a minute.
+    if (isStopping) reply.header('connection', 'close');
     next(null, payload);
   });
 

@@ -9,6 +9,7 @@ import { signedOutCode } from './hub';
 const maxInboundBytes = 4 * 1024;
 const helloWithinMs = 5_000;
 const pingEveryMs = 25_000;
+const goodbyeWithinMs = 1_000;
 
 const Hello = v.pipe(v.string(), v.parseJson(), v.object({ token: v.string() }));
 
@@ -24,9 +25,21 @@ function dropWhenSilent(socket: WebSocket, hasExpired: () => boolean): void {
   socket.once('close', () => clearInterval(timer));
 }
 
+/** Each app then connects again, proves its session and refetches. */
+export function closeSockets(app: FastifyInstance): void {
+  for (const socket of app.websocketServer.clients) {
+    socket.close(1012);
+    // A phone that has lost its signal never answers, and would hold up a stop.
+    setTimeout(() => socket.terminate(), goodbyeWithinMs).unref();
+  }
+}
+
 /** The token comes in the first message, since a URL would put it in proxies' logs. */
 export async function serveLive(app: FastifyInstance, shop: Shop, authenticate: Authenticate): Promise<void> {
-  await app.register(websocket, { options: { maxPayload: maxInboundBytes } });
+  await app.register(websocket, {
+    options: { maxPayload: maxInboundBytes },
+    preClose: async () => closeSockets(app),
+  });
 
   async function admit(socket: WebSocket, message: string) {
     const hello = v.safeParse(Hello, message);

@@ -19,16 +19,22 @@ async function leaseJobs(shop: Shop): Promise<Row<'outbox'>[]> {
     .execute();
   if (due.length === 0) return [];
   const ids = due.map((job) => job.id);
-  // Guarded, so that of two processes only one gets each job.
-  const leased = await shop.transact((tx) =>
-    tx
-      .updateTable('outbox')
-      .set((eb) => ({ runAt: after(tx.now, leaseSeconds, 'second'), attempts: eb('attempts', '+', 1) }))
+  const leased = await shop.transact((tx) => {
+    // Of two processes only one gets each job, and neither waits for the other.
+    const stillDue = tx
+      .selectFrom('outbox')
+      .select('id')
       .where('id', 'in', ids)
       .where('runAt', '<=', tx.now)
+      .forUpdate()
+      .skipLocked();
+    return tx
+      .updateTable('outbox')
+      .set((eb) => ({ runAt: after(tx.now, leaseSeconds, 'second'), attempts: eb('attempts', '+', 1) }))
+      .where('id', 'in', stillDue)
       .returningAll()
-      .execute(),
-  );
+      .execute();
+  });
   return leased.sort((a, b) => a.id.localeCompare(b.id));
 }
 
