@@ -1,13 +1,12 @@
 import {
   anyUpiAppPrefix,
-  linkForUpiApp,
   upiApps,
-  type UpiAppId,
+  type PayerDevice,
   type UpiChoices,
 } from '@home-saree/domain/rules/upi-apps';
 import { Linking, Platform } from 'react-native';
 
-export type { UpiAppId, UpiChoices };
+export const payerDevice = (): PayerDevice => (Platform.OS === 'ios' ? 'ios' : 'android');
 
 const canOpen = (link: string) => Linking.canOpenURL(link).catch(() => false);
 
@@ -20,10 +19,8 @@ export async function upiChoices(): Promise<UpiChoices> {
 }
 
 /** Says whether the app opened. Only the server knows whether she paid. */
-export async function openUpiApp(appId: UpiAppId | 'other', upiLink: string): Promise<boolean> {
-  const link = linkForUpiApp(appId, upiLink);
-  if (!link) return false;
-  return Linking.openURL(link).then(
+export function openUpiApp(upiLink: string): Promise<boolean> {
+  return Linking.openURL(upiLink).then(
     () => true,
     () => false,
   );

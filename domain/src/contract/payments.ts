@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ownerTypes, paymentMethods, paymentStates, refundReasons, refundStates } from '../rules/payments';
 import { roles } from '../rules/roles';
+import { payerDevices, upiTargets } from '../rules/upi-apps';
 import { Id, MaybeText, Name, Reason, whole } from './fields';
 import type { RouteTable } from './route-table';
 
@@ -31,7 +32,15 @@ export const Refund = v.object({
 export type Refund = v.InferOutput<typeof Refund>;
 
 /** How the payer goes on. When `simulated`, no money moves and she reports the result herself. */
-const Checkout = v.object({ upiLink: MaybeText, simulated: v.boolean() });
+const Checkout = v.object({
+  /** Opens the UPI app that she chose. */
+  upiLink: MaybeText,
+  /** The gateway's QR code, as a data URI. */
+  upiQr: MaybeText,
+  /** A page to pay on, which needs no sign-in. */
+  pageUrl: MaybeText,
+  simulated: v.boolean(),
+});
 export type Checkout = v.InferOutput<typeof Checkout>;
 
 /** `checkout` is null once the payment is no longer pending. */
@@ -46,8 +55,19 @@ const NewPayment = v.object({
   amountPaise: v.optional(whole(1, Number.MAX_SAFE_INTEGER)),
   /** Needed for `external`. */
   reference: v.optional(Name),
+  /** Without it, a live shop answers with a page to pay on, whatever the method. */
+  device: v.optional(v.picklist(payerDevices)),
+  /** Without it, UPI is paid by QR code. */
+  upiApp: v.optional(v.picklist(upiTargets)),
 });
 export type NewPayment = v.InferOutput<typeof NewPayment>;
+
+/** What the gateway and a payer's browser call. They are not JSON routes, and need no token. */
+export const gatewayPaths = {
+  webhook: '/payments/webhook',
+  checkout: (paymentId: string) => `/payments/${paymentId}/checkout`,
+  return: (paymentId: string) => `/payments/${paymentId}/return`,
+};
 
 export const paymentRoutes = {
   /** Shoppers pay by UPI or card. Staff record cash against a balance, and operators `external` too. */

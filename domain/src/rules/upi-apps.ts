@@ -16,6 +16,9 @@ export const upiApps = [
 
 export type UpiAppId = (typeof upiApps)[number]['id'];
 
+export const upiTargets = [...upiApps.map(({ id }) => id), 'other'] as const;
+export type UpiTarget = (typeof upiTargets)[number];
+
 export type UpiChoices = {
   /** `installed`: found on this phone. `fixed`: a phone's browser, which cannot look. `qr`: a desktop. */
   mode: 'installed' | 'fixed' | 'qr';
@@ -24,10 +27,16 @@ export type UpiChoices = {
   other: boolean;
 };
 
-/** Aims a `upi://pay?…` link at one app, or gives null for any other link. */
-export function linkForUpiApp(appId: UpiAppId | 'other', upiLink: string): string | null {
-  if (!upiLink.startsWith(`${anyUpiAppPrefix}?`)) return null;
-  const prefix = upiApps.find((app) => app.id === appId)?.prefix ?? anyUpiAppPrefix;
+/** The gateway has to be told where she pays, since UPI's rules differ between them. */
+export const payerDevices = ['android', 'ios', 'android_web', 'ios_web', 'desktop'] as const;
+export type PayerDevice = (typeof payerDevices)[number];
+
+export const isPhoneApp = (device?: PayerDevice) => device === 'android' || device === 'ios';
+
+/** Aims a `upi://pay?…` link at one app. Any other link is left as it is. */
+export function linkForUpiApp(target: UpiTarget | undefined, upiLink: string): string {
+  const app = upiApps.find(({ id }) => id === target);
+  if (!app || !upiLink.startsWith(`${anyUpiAppPrefix}?`)) return upiLink;
   // The gateway may have signed the query, so it is carried over byte for byte.
-  return prefix + upiLink.slice(anyUpiAppPrefix.length);
+  return app.prefix + upiLink.slice(anyUpiAppPrefix.length);
 }

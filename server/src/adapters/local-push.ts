@@ -1,7 +1,7 @@
 import type { LiveHub } from '../core/live/hub';
 import type { PushSender } from '../core/ports';
 
-const isValid = (token: string) => /^(local:|ExponentPushToken\[)/.test(token);
+const isValid = (token: string) => /^(local:|Expo(nent)?PushToken\[)/.test(token);
 
 /** Delivers over the socket, and the app shows it as a local notification. */
 export function localPush(live: LiveHub): PushSender {
@@ -12,7 +12,9 @@ export function localPush(live: LiveHub): PushSender {
           .filter(({ token }) => isValid(token))
           .map(({ userId, push }) => ({ type: 'push', userId, push })),
       );
-      return { invalidTokens: messages.map(({ token }) => token).filter((token) => !isValid(token)) };
+      const invalidTokens = messages.map(({ token }) => token).filter((token) => !isValid(token));
+      return { invalidTokens, tickets: [], problems: [] };
     },
+    receipts: async () => ({ invalidTokens: [], tickets: [], problems: [] }),
   };
 }

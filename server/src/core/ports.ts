@@ -2,6 +2,8 @@ import type { Checkout, Place, Push } from '@home-saree/domain/contract';
 import type { Point } from '@home-saree/domain/rules/eta';
 import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { OnlineMethod } from '@home-saree/domain/rules/payments';
+import type { PayerDevice, UpiTarget } from '@home-saree/domain/rules/upi-apps';
+import type { IncomingHttpHeaders } from 'node:http';
 
 export interface Clock {
   now(): Instant;
@@ -13,6 +15,23 @@ export interface SmsSender {
 
 export type PaymentResult = { outcome: 'success'; amountPaise: number } | { outcome: 'failure' };
 
+export interface Payer {
+  phone: string;
+  /** Without it, she pays on the provider's own page whatever the method. */
+  device?: PayerDevice;
+  /** Without it, UPI is paid by QR code. */
+  upiApp?: UpiTarget;
+}
+
+/** What the shop's page needs to hand a browser over to the provider's. */
+export interface HostedCheckout {
+  scriptUrl: string;
+  /** Where that script may load from and talk to, as Content-Security-Policy sources. */
+  sources: string[];
+  /** The source of a browser function that takes the session and resolves to `{ error? }`. */
+  launcher: string;
+}
+
 /** `paymentId` and `refundId` are idempotency keys: a repeated call must not charge or refund again. */
 export interface PaymentProvider {
   start(payment: {
@@ -21,18 +40,42 @@ export interface PaymentProvider {
     reference: string;
     amountPaise: number;
     method: OnlineMethod;
-  }): Promise<Checkout & { providerRef: string }>;
+    payer: Payer;
+  }): Promise<{ providerRef: string; checkout: Checkout; session?: string }>;
   /** Undefined while the provider has no result. */
   check(paymentId: string): Promise<PaymentResult | undefined>;
+  /** Stops new tries at paying. One that is under way can still succeed. */
+  close(paymentId: string): Promise<void>;
   /** After `pending` or a throw, it is called again later. */
   refund(
     paymentId: string,
     refund: { refundId: string; amountPaise: number },
   ): Promise<'pending' | 'succeeded' | 'failed'>;
+  /** What a webhook is about, or undefined if the provider did not sign it. */
+  readWebhook(
+    body: Buffer,
+    headers: IncomingHttpHeaders,
+  ): { paymentId?: string; refundId?: string } | undefined;
+  hosted?: HostedCheckout;
+}
+
+export interface PushTicket {
+  id: string;
+  token: string;
+}
+
+export interface PushReport {
+  invalidTokens: string[];
+  /** Pushes whose fate is not known yet. */
+  tickets: PushTicket[];
+  /** For the log, so they hold no tokens. */
+  problems: string[];
 }
 
 export interface PushSender {
-  send(messages: { userId: string; token: string; push: Push }[]): Promise<{ invalidTokens: string[] }>;
+  /** It reports failures and does not throw, or pushes that did go would be sent again. */
+  send(messages: { userId: string; token: string; push: Push }[]): Promise<PushReport>;
+  receipts(tickets: PushTicket[]): Promise<PushReport>;
 }
 
 export interface Geocoder {

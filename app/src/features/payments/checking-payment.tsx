@@ -1,5 +1,4 @@
 import type { Payment } from '@home-saree/domain/contract';
-import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
@@ -8,12 +7,11 @@ import { useEffect } from 'react';
 import { apiQuery } from '@/lib/queries';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { QrCode } from '@/ui/qr-code';
-import { Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { DemoPaySheet } from './demo-pay-sheet';
+import { openCheckout } from './open-checkout';
 import { PayFrame } from './pay-frame';
 import { checkingAtom } from './resume-payment';
+import { UpiQr } from './upi-qr';
 import type { Payable } from './use-payable';
 import { useWaysToPay } from './use-ways-to-pay';
 
@@ -35,23 +33,16 @@ export function CheckingPayment({ payable, payment, onSettled, onAnotherWay }: C
   // Each call has the server ask the provider, so a lost result heals while she waits.
   const { data } = useQuery({
     ...apiQuery('GET /payments/:id', { params: { id: payment.id } }),
-    refetchInterval: 3_000,
+    refetchInterval: 5_000,
   });
   const isSettled = data !== undefined && data.state !== 'pending';
   useEffect(() => {
     if (isSettled) onSettled();
   }, [isSettled, onSettled]);
 
-  const amount = formatRupees(payment.amountPaise);
+  const checkout = data?.checkout;
   const hasUpiApp = useWaysToPay().ways.some((way) => way.app);
-  const qr = data?.checkout?.upiLink && !hasUpiApp && (
-    <Stack align="center" gap="sm">
-      <QrCode text={data.checkout.upiLink} label={t('checkout.pay.qrLabel', { amount })} />
-      <Text variant="small" tone="muted" align="center">
-        {t('checkout.pay.scan', { amount })}
-      </Text>
-    </Stack>
-  );
+  const qr = checkout && !hasUpiApp && <UpiQr checkout={checkout} amountPaise={payment.amountPaise} />;
 
   return (
     <PayFrame
@@ -59,7 +50,15 @@ export function CheckingPayment({ payable, payment, onSettled, onAnotherWay }: C
       footer={<Button label={t('checkout.pay.anotherWay')} variant="quiet" onPress={onAnotherWay} />}
     >
       <Notice icon={Hourglass} title={t('checkout.pay.checking')} message={t('checkout.pay.checkingHelp')} />
-      {data?.checkout?.simulated ? <DemoPaySheet payment={payment}>{qr}</DemoPaySheet> : qr}
+      {checkout?.simulated ? <DemoPaySheet payment={payment}>{qr}</DemoPaySheet> : qr}
+      {/* She may have left before paying, and a browser may open an app only straight after a tap. */}
+      {checkout && !checkout.simulated && !checkout.upiQr && (
+        <Button
+          label={t(checkout.pageUrl ? 'checkout.pay.openPage' : 'checkout.pay.openApp')}
+          variant="secondary"
+          onPress={() => void openCheckout(checkout)}
+        />
+      )}
     </PayFrame>
   );
 }

@@ -7,8 +7,7 @@ import { useState } from 'react';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
-import { toast } from '@/platform/toast';
-import { openUpiApp } from '@/platform/upi-apps';
+import { payerDevice } from '@/platform/upi-apps';
 import { Button } from '@/ui/button';
 import { ChoiceRow } from '@/ui/choice-row';
 import { Icon } from '@/ui/icon';
@@ -16,9 +15,10 @@ import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { openCheckout } from './open-checkout';
 import { PayFrame } from './pay-frame';
 import { topicOfOwner, type Payable } from './use-payable';
-import { useWaysToPay } from './use-ways-to-pay';
+import { useWaysToPay, type WayToPay } from './use-ways-to-pay';
 
 function Terms({ payable: { owner, record } }: { payable: Payable }) {
   const count = Math.min(30, Math.ceil(secondsBetween(useNow(), expiresAt(record.createdAt)) / 60));
@@ -32,20 +32,22 @@ function Terms({ payable: { owner, record } }: { payable: Payable }) {
 
 export function ChooseWay({ payable }: { payable: Payable }) {
   const online = useOnline();
-  const { ways, areInstalled } = useWaysToPay();
+  const { ways: allWays, areInstalled } = useWaysToPay();
   const [chosenName, setChosenName] = useState<string>();
   const isLarge = payable.amountPaise > upiLimitPaise;
-  const way = ways.find(({ name }) => name === chosenName) ?? (isLarge ? ways.at(-1) : ways[0]);
+  const ways = allWays.filter(({ method }) => !isLarge || method !== 'upi');
+  const way = ways.find(({ name }) => name === chosenName) ?? ways[0];
 
   const start = useAction('POST /payments', {
     alsoRefetch: [topicOfOwner(payable.owner)],
     onError: () => undefined,
-    async onSuccess({ checkout }) {
+    onSuccess({ checkout }) {
       // A browser cannot tell whether the app exists, so it does not leave the page for a pretend payment.
-      if (!way?.app || !checkout?.upiLink || (checkout.simulated && !areInstalled)) return;
-      if (!(await openUpiApp(way.app, checkout.upiLink))) toast.error(t('checkout.pay.appNotOpened'));
+      if (checkout && (!checkout.simulated || (way?.app && areInstalled))) void openCheckout(checkout);
     },
   });
+  const pay = ({ method, app }: WayToPay) =>
+    start.mutate({ body: { ...payable.owner, method, device: payerDevice(), upiApp: app } });
 
   const hasFailed = payable.attempt?.state === 'refused';
   const amount = formatRupees(payable.amountPaise);
@@ -57,7 +59,7 @@ export function ChooseWay({ payable }: { payable: Payable }) {
           label={t(hasFailed ? 'checkout.pay.retry' : 'checkout.pay.action', { amount })}
           busy={start.isPending || !way}
           disabledReason={online ? undefined : t('words.offline')}
-          onPress={() => way && start.mutate({ body: { ...payable.owner, method: way.method } })}
+          onPress={() => way && pay(way)}
         />
       }
     >

@@ -4,6 +4,7 @@ import { t } from '@home-saree/domain/text';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback, useState } from 'react';
+import { closePaymentPage } from '@/platform/payment-page';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -15,6 +16,7 @@ import { usePayable, type Owner, type Payable } from './use-payable';
 function GoToConfirmation({ ownerType, ownerId }: Owner) {
   useFocusEffect(
     useCallback(() => {
+      closePaymentPage();
       // Back from the confirmation must not lead into checkout again.
       if (router.canDismiss()) router.dismissAll();
       router.replace('/activity');

@@ -1,10 +1,11 @@
 import type { OnlineMethod } from '@home-saree/domain/rules/payments';
+import type { UpiChoices, UpiTarget } from '@home-saree/domain/rules/upi-apps';
 import { t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { upiChoices, type UpiAppId, type UpiChoices } from '@/platform/upi-apps';
+import { upiChoices } from '@/platform/upi-apps';
 import type { IconComponent } from '@/ui/icon';
 
 export interface WayToPay {
@@ -12,7 +13,7 @@ export interface WayToPay {
   detail?: string;
   icon: IconComponent;
   method: OnlineMethod;
-  app?: UpiAppId | 'other';
+  app?: UpiTarget;
 }
 
 function waysOf({ apps, other }: UpiChoices): WayToPay[] {

@@ -1,32 +1,36 @@
-import type { Checkout, PaymentAttempt, paymentRoutes } from '@home-saree/domain/contract';
+import type { PaymentAttempt, paymentRoutes } from '@home-saree/domain/contract';
+import { screenPaths } from '@home-saree/domain/rules/screen-paths';
+import { isPhoneApp } from '@home-saree/domain/rules/upi-apps';
 import type { Row } from '../../core/db/tables';
 import type { Handlers } from '../../core/http/handlers';
 import { paymentById, refundById, toPayment, toRefund } from '../payments';
-import { applyResult } from './apply-result';
-import { lockPayment, visiblePayment } from './bills';
-import { openPayment, startAtProvider } from './open-payment';
-import { askProvider } from './poll-payments';
+import { visiblePayment } from './bills';
+import { openPayment } from './open-payment';
+import { refreshPayment } from './poll-payments';
 import { payRefundByHand, retryRefund } from './settle-refund';
+import { startAtProvider, startedOf } from './start-at-provider';
 
 function toAttempt(row: Row<'payments'>): PaymentAttempt {
-  const checkout = row.state === 'pending' && row.checkout ? (JSON.parse(row.checkout) as Checkout) : null;
-  return { ...toPayment(row), checkout };
+  return { ...toPayment(row), checkout: (row.state === 'pending' && startedOf(row)?.checkout) || null };
 }
 
 export const checkoutHandlers: Handlers<typeof paymentRoutes> = {
   async 'POST /payments'({ shop, db, write, caller, body }) {
     const id = await write((tx) => openPayment(tx, body, caller));
-    return toAttempt(await startAtProvider(shop, await paymentById(db, id)));
+    const { ownerType, ownerId, device, upiApp } = body;
+    const { phone } = await db
+      .selectFrom('users')
+      .select('phone')
+      .where('id', '=', caller.id)
+      .executeTakeFirstOrThrow();
+    const returnTo = (isPhoneApp(device) ? 'homesaree:/' : '/app') + screenPaths.pay(ownerType, ownerId);
+    return toAttempt(await startAtProvider(shop, id, { phone, device, upiApp }, returnTo));
   },
 
   async 'GET /payments/:id'({ shop, db, caller, params: { id } }) {
     const seen = await visiblePayment(db, id, caller);
-    const result = seen.state === 'pending' ? await askProvider(shop, id) : undefined;
-    if (!result) return toAttempt(seen);
-    await shop.transact(async (tx) => {
-      const { bill, payment } = await lockPayment(tx, id);
-      await applyResult(tx, bill, payment, result);
-    });
+    if (seen.state !== 'pending') return toAttempt(seen);
+    await refreshPayment(shop, id);
     return toAttempt(await paymentById(db, id));
   },
 

@@ -1,6 +1,8 @@
 export { applyResult } from './apply-result';
 export { lockPayment } from './bills';
 export { checkoutHandlers } from './handlers';
-export { takePayment } from './open-payment';
+export { openOnlinePayment, takePayment } from './open-payment';
 export { pollPayments } from './poll-payments';
+export { serveGateway } from './serve-gateway';
 export { refundJob } from './settle-refund';
+export { startAtProvider, startedOf } from './start-at-provider';

@@ -8,10 +8,9 @@ import type { Tx } from '../../core/db/transact';
 import type { Caller } from '../../core/http/handlers';
 import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
-import type { Shop } from '../../core/shop';
 import type { Bill } from '../payments';
 import { applyResult } from './apply-result';
-import { lockBill, lockPayment } from './bills';
+import { lockBill } from './bills';
 
 const firstCheckSeconds = 15;
 const methodsOf = { shopper: ['upi', 'card'], stylist: ['cash'], operator: ['cash', 'external'] };
@@ -69,38 +68,17 @@ export async function takePayment(tx: Tx, asked: NewPayment, caller?: Caller): P
   return payment.id;
 }
 
-/** Each attempt is a payment of its own. Gives its id. */
+/** Each attempt is a payment of its own. Without a caller, whoever calls has checked the right to pay. */
+export async function openOnlinePayment(tx: Tx, asked: NewPayment, caller?: Caller): Promise<string> {
+  const bill = await lockBill(tx, asked, caller);
+  return (await insertPayment(tx, bill, { ...asked, reference: undefined })).id;
+}
+
+/** Gives the payment's id. */
 export async function openPayment(tx: Tx, asked: NewPayment, caller: Caller): Promise<string> {
   if (!methodsOf[caller.role].includes(asked.method)) throw new Refusal('forbidden');
-  if (isOnline(asked.method)) {
-    return (await insertPayment(tx, await lockBill(tx, asked, caller), { ...asked, reference: undefined }))
-      .id;
-  }
+  if (isOnline(asked.method)) return openOnlinePayment(tx, asked, caller);
   if (caller.role === 'stylist' && asked.ownerType !== 'booking_balance')
     throw new Refusal('cash_only_for_balance');
   return takePayment(tx, asked, caller);
-}
-
-/** The call to the provider, which follows the commit. It is safe to repeat after a lost reply. */
-export async function startAtProvider(shop: Shop, payment: Row<'payments'>): Promise<Row<'payments'>> {
-  const { id, method, amountPaise } = payment;
-  if (payment.state !== 'pending' || payment.checkout || !isOnline(method)) return payment;
-  const { providerRef, ...checkout } = await shop.payments
-    .start({ paymentId: id, reference: payment.ownerId, amountPaise, method })
-    .catch(async (error: unknown) => {
-      shop.log.error(error);
-      await shop.transact(async (tx) => {
-        const locked = await lockPayment(tx, id);
-        await applyResult(tx, locked.bill, locked.payment, { outcome: 'failure' });
-      });
-      throw new Refusal('provider_unavailable');
-    });
-  return shop.transact((tx) =>
-    tx
-      .updateTable('payments')
-      .set({ providerRef, checkout: JSON.stringify(checkout) })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
 }

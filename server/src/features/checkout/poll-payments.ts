@@ -1,13 +1,20 @@
 import { expiresAt, hasExpired } from '@home-saree/domain/rules/cutoffs';
 import { after, secondsBetween, type Instant } from '@home-saree/domain/rules/india-time';
+import pLimit from 'p-limit';
 import type { Row } from '../../core/db/tables';
+import type { Tx } from '../../core/db/transact';
 import type { PaymentResult } from '../../core/ports';
+import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
+import type { Bill } from '../payments';
 import { applyResult } from './apply-result';
 import { lockPayment } from './bills';
+import { startedOf, type Started } from './start-at-provider';
 
 // A refused payment can still succeed, so it is watched for a day as well.
 const watchedSeconds = 24 * 60 * 60;
+// Expiry waits for the polls, so a slow provider must not be asked one payment at a time.
+const pollsAtOnce = 8;
 
 /** The wait grows with the payment's age. */
 function nextCheck({ createdAt }: Row<'payments'>, now: Instant): Instant | null {
@@ -17,10 +24,62 @@ function nextCheck({ createdAt }: Row<'payments'>, now: Instant): Instant | null
   return hasExpired(createdAt, now) || next < expiresAt(createdAt) ? next : expiresAt(createdAt);
 }
 
-export function askProvider(shop: Shop, paymentId: string): Promise<PaymentResult | undefined> {
+function askProvider(shop: Shop, paymentId: string): Promise<PaymentResult | undefined | 'no_answer'> {
   return shop.payments.check(paymentId).catch((error: unknown) => {
     shop.log.warn({ err: error, paymentId }, 'The provider did not answer about a payment');
-    return undefined;
+    return 'no_answer';
+  });
+}
+
+/** Applies whatever the provider now knows of a payment, and says whether it answered. */
+export async function refreshPayment(shop: Shop, id: string): Promise<boolean> {
+  const answer = await askProvider(shop, id);
+  if (answer === 'no_answer') return false;
+  if (answer) {
+    await shop.transact(async (tx) => {
+      const { bill, payment } = await lockPayment(tx, id);
+      await applyResult(tx, bill, payment, answer);
+    });
+  }
+  return true;
+}
+
+/** Withdraws the checkout of a payment whose money would only be refunded, and says whether it did. */
+async function withdrawIfUnwanted(tx: Tx, bill: Bill, payment: Row<'payments'>): Promise<boolean> {
+  const started = startedOf(payment);
+  if (!started?.checkout) return false;
+  const duePaise = await bill.duePaise().catch((error: unknown) => {
+    if (error instanceof Refusal) return 0;
+    throw error;
+  });
+  if (duePaise >= payment.amountPaise && !hasExpired(payment.createdAt, tx.now)) return false;
+  await tx
+    .updateTable('payments')
+    .set({ checkout: JSON.stringify({ returnTo: started.returnTo } satisfies Started) })
+    .where('id', '=', payment.id)
+    .execute();
+  return true;
+}
+
+async function poll(shop: Shop, id: string): Promise<void> {
+  const answer = await askProvider(shop, id);
+  const isWithdrawn = await shop.transact(async (tx) => {
+    const { bill, payment } = await lockPayment(tx, id);
+    if (!payment.checkAt) return false;
+    await tx
+      .updateTable('payments')
+      .set({ checkAt: nextCheck(payment, tx.now) })
+      .where('id', '=', id)
+      .execute();
+    const known = answer === 'no_answer' ? undefined : answer;
+    const result = known ?? (hasExpired(payment.createdAt, tx.now) ? { outcome: 'failure' } : undefined);
+    if (result) await applyResult(tx, bill, payment, result);
+    return result?.outcome !== 'success' && withdrawIfUnwanted(tx, bill, payment);
+  });
+  if (!isWithdrawn) return;
+  // Not retried: the provider lets it lapse by itself, and money that still comes is refunded.
+  await shop.payments.close(id).catch((error: unknown) => {
+    shop.log.warn({ err: error, paymentId: id }, 'The provider did not close a payment');
   });
 }
 
@@ -30,19 +89,7 @@ export async function pollPayments(shop: Shop): Promise<void> {
     .selectFrom('payments')
     .select('id')
     .where('checkAt', '<=', shop.clock.now())
+    .orderBy('id')
     .execute();
-  for (const { id } of due) {
-    const answer = await askProvider(shop, id);
-    await shop.transact(async (tx) => {
-      const { bill, payment } = await lockPayment(tx, id);
-      if (!payment.checkAt) return;
-      await tx
-        .updateTable('payments')
-        .set({ checkAt: nextCheck(payment, tx.now) })
-        .where('id', '=', id)
-        .execute();
-      const result = answer ?? (hasExpired(payment.createdAt, tx.now) ? { outcome: 'failure' } : undefined);
-      if (result) await applyResult(tx, bill, payment, result);
-    });
-  }
+  await pLimit(pollsAtOnce).map(due, ({ id }) => poll(shop, id));
 }

@@ -1,0 +1,28 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import * as v from 'valibot';
+import type { PaymentProvider } from '../../core/ports';
+
+const Event = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    data: v.object({
+      order: v.optional(v.object({ order_id: v.string() })),
+      refund: v.optional(v.object({ order_id: v.string(), refund_id: v.string() })),
+    }),
+  }),
+);
+
+export function webhookReader(clientSecret: string): PaymentProvider['readWebhook'] {
+  return (body, { 'x-webhook-timestamp': timestamp = '', 'x-webhook-signature': signature = '' }) => {
+    const expected = createHmac('sha256', clientSecret).update(String(timestamp)).update(body).digest();
+    const given = Buffer.from(String(signature), 'base64');
+    if (given.length !== expected.length || !timingSafeEqual(given, expected)) return undefined;
+
+    const event = v.safeParse(Event, body.toString());
+    // Settlements, disputes and the dashboard's test are signed too, and are about nothing of ours.
+    if (!event.success) return {};
+    const { order, refund } = event.output.data;
+    return { paymentId: (refund ?? order)?.order_id, refundId: refund?.refund_id };
+  };
+}
