@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import supertest from 'supertest';
 import { expect, onTestFinished } from 'vitest';
 import WebSocket from 'ws';
@@ -21,6 +18,7 @@ import { openSqlite } from '../../src/core/db/sqlite';
 import { createLiveHub } from '../../src/core/live/hub';
 import { addDemo, demoClock, demoPhones } from '../../src/demo';
 import { auditShop } from '../../src/features/audit';
+import { freshFolder, freshPostgresUrl } from './places';
 
 /** 9 am in India. The clock stands still until a test moves it. */
 const startOfTime = Date.parse('2027-01-11T03:30:00Z');
@@ -28,22 +26,14 @@ const geocoder = localGeocoder();
 
 /** SQLite, or with TEST_DATABASE_URL a PostgreSQL database of this test's own. */
 async function freshDatabase(dir) {
-  if (!process.env.TEST_DATABASE_URL) return openSqlite(join(dir, 'shop.sqlite'));
-  const name = `shop_${randomUUID().replaceAll('-', '')}`;
-  const admin = openPostgres(process.env.TEST_DATABASE_URL);
-  await sql`create database ${sql.id(name)}`.execute(admin.writes);
-  const database = openPostgres(process.env.TEST_DATABASE_URL.replace(/\/\w+(\?|$)/, `/${name}$1`));
-  async function close() {
-    await database.close();
-    await sql`drop database ${sql.id(name)} with (force)`.execute(admin.writes);
-    await admin.close();
-  }
-  return { ...database, close };
+  return process.env.TEST_DATABASE_URL
+    ? openPostgres(await freshPostgresUrl())
+    : openSqlite(join(dir, 'shop.sqlite'));
 }
 
 /** The demo, in this process. Every test ends with an audit, unless it breaks the data on purpose. */
 export async function testShop({ payments = {}, env = {}, seeding = 'empty', audited = true } = {}) {
-  const dir = mkdtempSync(join(tmpdir(), 'home-saree-'));
+  const dir = freshFolder();
   const database = await freshDatabase(dir);
   await migrate(database);
   const images = diskImages(join(dir, 'photos'));
@@ -76,7 +66,6 @@ export async function testShop({ payments = {}, env = {}, seeding = 'empty', aud
     await server.app.close();
     const findings = await audit();
     await database.close();
-    rmSync(dir, { recursive: true });
     if (audited) expect(findings).toEqual([]);
   });
 
@@ -95,17 +84,7 @@ export async function testShop({ payments = {}, env = {}, seeding = 'empty', aud
     await server.catchUp();
   }
 
-  async function listen(token) {
-    const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
-    const events = [];
-    socket.on('message', (message) => events.push(JSON.parse(message)));
-    const closed = once(socket, 'close').then(([code]) => code);
-    await once(socket, 'open');
-    socket.send(JSON.stringify({ token }));
-    await Promise.race([once(socket, 'message'), closed]);
-    return { socket, events, closed };
-  }
-
+  const listen = (token) => listenAt(url, token);
   const stockOf = async ({ id }) => (await (await kit.operator()).get(`/sarees/${id}`)).stock;
   const bookedIn = async (id) =>
     (await (await kit.operator()).get('/slots')).items.find((slot) => slot.id === id).booked;
@@ -116,6 +95,17 @@ export async function testShop({ payments = {}, env = {}, seeding = 'empty', aud
     ...{ http, database, images, audit, wait, listen, smsLog, refundCalls, stockOf, bookedIn, titlesFor },
     catchUp: server.catchUp,
   };
+}
+
+export async function listenAt(url, token) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
+  const events = [];
+  socket.on('message', (message) => events.push(JSON.parse(message)));
+  const closed = once(socket, 'close').then(([code]) => code);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ token }));
+  await Promise.race([once(socket, 'message'), closed]);
+  return { socket, events, closed };
 }
 
 /** The code of a refusal, or the status if the request was not refused. */

@@ -65,6 +65,7 @@ export async function writeArchive(file: string, shop: BackedUp, stop?: AbortSig
   const abort = () => failure.abort(stop?.reason);
   stop?.addEventListener('abort', abort);
   try {
+    stop?.throwIfAborted();
     const { signal } = failure;
     const pack = new Pack({ cwd: workDir, portable: true, strict: true });
     // gzip is here for its checksum as much as for size: photos do not shrink.

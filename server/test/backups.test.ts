@@ -1,0 +1,184 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { create } from 'tar';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { startShop } from '../../test-kit/start-shop.js';
+import { writeArchive } from '../src/cli/backups/archive';
+import { backUpDaily, dailyBackups } from '../src/cli/backups/backup-folder';
+import { inspectDataFolder, isUpToDate, openDataFolder } from '../src/cli/data-folder';
+import { migrations } from '../src/core/db/database';
+import { addSettings, bytesAt, liveFolder, photographedSaree, refusal, succeeds } from './support/commands';
+import { freshFolder, freshServices, hasServices } from './support/places';
+
+async function demoIn(dataDir) {
+  const shop = await startShop({ dataDir });
+  onTestFinished(shop.stop);
+  return shop;
+}
+
+async function opened(opening) {
+  const folder = await opening;
+  onTestFinished(() => folder.database.close());
+  return folder;
+}
+
+const newFile = () => join(freshFolder(), 'shop.tar.gz');
+
+test('a backup taken while the shop sells restores its orders, photos and sessions, and adds up', async () => {
+  const shop = await demoIn(freshFolder());
+  const [her, saree] = [await shop.shopper(), await photographedSaree(shop)];
+  const order = await shop.paidOrder(her, { sarees: [saree] });
+  const [plenty, slot] = [
+    await shop.saree({ stock: 5_000 }),
+    await shop.slot({ kind: 'delivery', capacity: 500, inDays: 4 }),
+  ];
+
+  const file = newFile();
+  let [isBackingUp, sold] = [true, 0];
+  const backingUp = succeeds('backup', file, '--data', shop.dataDir).finally(() => (isBackingUp = false));
+  for (; isBackingUp && sold < 500; sold += 1)
+    await shop.paidOrder(her, { sarees: [plenty], slotId: slot.id });
+  await backingUp;
+  expect(statSync(file).mode & 0o077).toBe(0);
+  expect(await refusal('backup', file, '--data', shop.dataDir)).toContain('exists already');
+
+  const dataDir = join(freshFolder(), 'restored');
+  await succeeds('restore', file, '--data', dataDir);
+  await succeeds('audit', '--data', dataDir);
+  const restored = await demoIn(dataDir);
+  expect(await restored.caller(her.token).get(`/orders/${order.id}`)).toEqual(order);
+  expect(await bytesAt(restored.url + saree.images[0])).toEqual(await bytesAt(shop.url + saree.images[0]));
+});
+
+test('restore replaces a shop only when asked and stopped, and keeps what it replaced', async () => {
+  const shop = await demoIn(freshFolder());
+  const { dataDir } = shop;
+  const file = newFile();
+  await succeeds('backup', file, '--data', dataDir);
+  const later = await shop.saree();
+
+  expect(await refusal('restore', file, '--data', dataDir)).toContain('already holds a shop');
+  expect(await refusal('restore', file, '--data', dataDir, '--replace')).toContain('The shop is running');
+  expect(await refusal('restore', file, '--data', await liveFolder(), '--replace')).toContain(
+    'holds a live shop',
+  );
+  await shop.stop();
+
+  await succeeds('restore', file, '--data', dataDir, '--replace');
+  const sareesIn = (dir) =>
+    new Sqlite(join(dir, 'shop.sqlite')).prepare('select id from sarees').pluck().all();
+  const kept = readdirSync(dataDir).find((name) => name.startsWith('replaced-'));
+  expect([sareesIn(dataDir), sareesIn(join(dataDir, kept))]).toEqual([[], [later.id]]);
+});
+
+test('a ruined database can be restored over, and a ruined backup changes nothing', async () => {
+  const [dir, file] = [await liveFolder(), newFile()];
+  mkdirSync(join(dir, 'photos'));
+  writeFileSync(join(dir, 'photos', 'large.webp'), randomBytes(200_000));
+  await succeeds('backup', file, '--data', dir);
+  const whole = readFileSync(file);
+  const before = readdirSync(dir);
+
+  const flipped = Buffer.from(whole);
+  flipped[100_000] ^= 1;
+  const otherArchive = create({ cwd: dir, gzip: true, sync: true }, ['photos']).read();
+  for (const bytes of [whole.subarray(0, -20), flipped, otherArchive, 'name,price', '']) {
+    const bad = newFile();
+    writeFileSync(bad, bytes);
+    expect(await refusal('restore', bad, '--data', dir, '--replace')).toContain('is not a whole backup');
+  }
+  expect(readdirSync(dir)).toEqual(before);
+
+  writeFileSync(join(dir, 'shop.sqlite'), randomBytes(8_192));
+  expect(await refusal('audit', '--data', dir)).toContain('could not be read');
+  await succeeds('restore', file, '--data', dir, '--replace');
+  await succeeds('audit', '--data', dir);
+});
+
+test('photos that come or go around the database’s moment are in the backup', async () => {
+  const folder = await opened(openDataFolder(await liveFolder()));
+  const { database, images } = folder;
+  await images.put('removed-just-after.webp', Buffer.from('old'));
+  async function copyTo(file) {
+    await images.put('added-just-before.webp', Buffer.from('new'));
+    await database.copyTo(file);
+    await images.remove('removed-just-after.webp');
+  }
+  const [file, dir] = [newFile(), freshFolder()];
+  await writeArchive(file, { ...folder, database: { ...database, copyTo } });
+  await succeeds('restore', file, '--data', dir);
+  expect(readdirSync(join(dir, 'photos'))).toEqual(['added-just-before.webp', 'removed-just-after.webp']);
+});
+
+test('there is one daily backup for each Indian day, and a failed or stopped one costs no older one', async () => {
+  const folder = await opened(openDataFolder(await liveFolder({ BACKUPS_KEPT: 2 })));
+  const { signal } = new AbortController();
+  onTestFinished(() => void vi.useRealTimers());
+  const taken = [];
+  for (const now of ['2027-01-19T10:00Z', '2027-01-19T18:29Z', '2027-01-19T18:30Z', '2027-01-21T10:00Z']) {
+    vi.setSystemTime(now);
+    taken.push((await backUpDaily(folder, signal)) !== undefined);
+  }
+  expect(taken).toEqual([true, false, true, true]);
+  const kept = ['daily-2027-01-20.tar.gz', 'daily-2027-01-21.tar.gz'];
+  expect(dailyBackups(folder.backupDir)).toEqual(kept);
+
+  vi.setSystemTime('2027-01-22T10:00Z');
+  const images = { ...folder.images, names: () => Promise.reject(new Error('The bucket is away')) };
+  await expect(backUpDaily({ ...folder, images }, signal)).rejects.toThrow('The bucket is away');
+  await expect(backUpDaily(folder, AbortSignal.abort())).rejects.toThrow('aborted');
+  expect(readdirSync(folder.backupDir)).toEqual(kept);
+});
+
+describe.for([
+  { name: 'SQLite', storage: async () => ({}), starters: 1 },
+  ...(hasServices ? [{ name: 'PostgreSQL', storage: freshServices, starters: 3 }] : []),
+])('an upgrade on $name', ({ storage, starters }) => {
+  /** This process becomes a newer release than the built command. */
+  function addMigration(after = async () => undefined) {
+    const up = vi.fn(async (db) => {
+      await sql`create table ribbons (id text primary key)`.execute(db);
+      await after();
+    });
+    migrations['9999-ribbons'] = { up };
+    onTestFinished(() => void delete migrations['9999-ribbons']);
+    return up;
+  }
+
+  test('runs once, after a backup that the older release can go back to', async () => {
+    const dir = await liveFolder(await storage());
+    const up = addMigration();
+    await Promise.all(Array.from({ length: starters }, () => opened(openDataFolder(dir))));
+    await opened(openDataFolder(dir));
+    expect(up).toHaveBeenCalledOnce();
+    const backups = readdirSync(join(dir, 'backups'));
+    expect(backups).toEqual([expect.stringMatching(/^before-upgrade-/)]);
+
+    expect(await refusal('audit', '--data', dir)).toContain('newer release of Home Saree (9999-ribbons)');
+    const older = addSettings(freshFolder(), await storage());
+    await succeeds('restore', join(dir, 'backups', backups[0]), '--data', older);
+    await succeeds('audit', '--data', older);
+
+    const newerBackup = newFile();
+    await writeArchive(newerBackup, await opened(openDataFolder(dir)));
+    const empty = freshFolder();
+    expect(await refusal('restore', newerBackup, '--data', empty)).toContain('newer release');
+    expect(existsSync(join(empty, 'shop.json'))).toBe(false);
+  });
+
+  test('changes nothing if its backup or its own work fails', async () => {
+    const dir = await liveFolder({ ...(await storage()), BACKUP_DIR: 'shop.json/backups' });
+    const up = addMigration(() => Promise.reject(new Error('Half way')));
+    await expect(openDataFolder(dir)).rejects.toThrow('ENOTDIR');
+    expect(up).not.toHaveBeenCalled();
+
+    addSettings(dir, { BACKUP_DIR: 'backups' });
+    await expect(openDataFolder(dir)).rejects.toThrow('Half way');
+    const folder = await opened(inspectDataFolder(dir));
+    expect(await isUpToDate(folder)).toBe(false);
+    await expect(sql`select id from ribbons`.execute(folder.database.writes)).rejects.toThrow('ribbons');
+  });
+});
