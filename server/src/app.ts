@@ -3,10 +3,12 @@ import type { Database } from './core/db/database';
 import { transactor } from './core/db/transact';
 import { createServer } from './core/http/create-server';
 import { forgetOldKeys } from './core/http/idempotency';
+import { serveOpenApi } from './core/http/serve-open-api';
 import { routeServer } from './core/http/serve-routes';
 import { serveWebApp } from './core/http/serve-web-app';
 import type { LiveHub } from './core/live/hub';
 import { serveLive } from './core/live/serve-live';
+import { hearPeers } from './core/live/share-live';
 import { drainOutbox } from './core/outbox/drain-outbox';
 import type { JobRunners } from './core/outbox/jobs';
 import type { Adapters, Config, Shop } from './core/shop';
@@ -79,21 +81,23 @@ async function sweep(shop: Shop): Promise<void> {
 }
 
 export async function buildApp({ database, logLevel, webDir, ...parts }: AppParts) {
-  const app = await createServer(parts.clock, logLevel);
+  const app = await createServer(parts.clock, parts.config, logLevel);
   const transact = transactor(database, parts.clock, parts.live, () => void outbox.run());
   const shop: Shop = { ...parts, db: database.reads, transact, log: app.log };
 
   const authenticate = authenticator(shop);
   await serveLive(app, shop, authenticate);
+  await hearPeers(app, database, shop.live);
   const serve = routeServer(app, shop, authenticate);
   handlers.forEach(serve);
   servePhotos(app, shop.images);
   await servePages(app, shop);
-  if (webDir) await serveWebApp(app, webDir);
+  serveOpenApi(app, shop.config);
+  if (webDir) await serveWebApp(app, webDir, shop.config);
 
   const runners = jobRunners(shop);
   const outbox = backgroundTask((stop) => drainOutbox(shop, runners, stop), app.log);
-  const sweeper = backgroundTask(() => sweep(shop), app.log);
+  const sweeper = backgroundTask(() => database.unlessBusy('sweep', () => sweep(shop)), app.log);
   const tidier = backgroundTask(async () => {
     await transact(forgetOldKeys);
     await transact(forgetOldSignIns);

@@ -3,6 +3,7 @@ import { codeResendSeconds } from '@home-saree/domain/rules/cutoffs';
 import { after, secondsBetween } from '@home-saree/domain/rules/india-time';
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { countRows } from '../../core/db/count-rows';
+import { nextNumber } from '../../core/db/counters';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
 import type { Config } from '../../core/shop';
@@ -49,6 +50,8 @@ export async function issueCode(tx: Tx, config: Config, asker: Asker): Promise<s
   if (seconds > 0) throw new Refusal('code_too_soon', { seconds });
 
   if (!config.demo?.phones.includes(phone)) {
+    // Taking turns keeps requests for different phones, on any server, from passing a cap together.
+    await nextNumber(tx, 'code');
     if (await isOverSendCap(tx, asker, config.codeSends)) throw new Refusal('code_send_limit');
     await tx
       .insertInto('sign_in_events')
