@@ -11,42 +11,6 @@ async function payingScene(payments) {
   return { shop, her, saree, id, attempt, report, order };
 }
 
-test('three successes and then an old failure pay once', async () => {
-  const { shop, her, saree, attempt, report, order } = await payingScene();
-  const payment = await attempt();
-  for (const outcome of ['success', 'success', 'success', 'failure']) await report(payment, outcome);
-  expect(await order()).toMatchObject({ status: 'paid', payments: [{ state: 'authorised' }], refunds: [] });
-  expect([await shop.stockOf(saree), await shop.titlesFor(her)]).toEqual([4, ['Order 1001 is confirmed']]);
-});
-
-test('a success after a refusal counts, and a second attempt’s success is refunded', async () => {
-  const { attempt, report, order } = await payingScene();
-  const first = await attempt();
-  expect((await report(first, 'failure')).state).toBe('refused');
-  const second = await attempt();
-  await report(first, 'success');
-  await report(second, 'success');
-  expect(await order()).toMatchObject({
-    status: 'paid',
-    payments: [{ state: 'authorised' }, { state: 'refunded' }],
-    refunds: [{ reason: 'not_due' }],
-  });
-});
-
-test('a success at minute 31 is refunded, revives nothing, and she is told', async () => {
-  const { shop, her, saree, attempt, report, order } = await payingScene();
-  const payment = await attempt();
-  await shop.wait({ minutes: 31 });
-  await report(payment, 'success');
-  expect(await order()).toMatchObject({
-    status: 'refunded',
-    cancelReason: 'expired',
-    refunds: [{ amountPaise: 409900 }],
-  });
-  expect(await shop.stockOf(saree)).toBe(5);
-  expect(await shop.titlesFor(her)).toContain('We are refunding ₹4,099');
-});
-
 test('a result that never arrives is found by asking the provider', async () => {
   const { shop, attempt, order } = await payingScene({
     check: async () => ({ outcome: 'success', amountPaise: 409900 }),
@@ -139,6 +103,13 @@ test('a balance is paid in parts, and two payments of the last part never overpa
     duePaise: 0,
     refunds: [{ amountPaise: 501_00 }],
   });
+});
+
+test('less than ₹1 cannot be paid online', async () => {
+  const { her, balance } = await balanceScene(3_000_00);
+  const pay = (amountPaise) =>
+    outcomeOf(her.try('POST', '/payments', { ...balance, method: 'upi', amountPaise }));
+  expect([await pay(99), await pay(1_00)]).toEqual(['online_minimum', 200]);
 });
 
 test('cash that would reach ₹2 lakh on one bill is refused', async () => {

@@ -1,9 +1,12 @@
+import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Tx } from '../db/transact';
 import { newId } from '../ids';
+import type { PushTicket } from '../ports';
 
 export interface Jobs {
   refund: { refundId: string };
   push: { notificationIds: string[] };
+  push_receipts: { tickets: PushTicket[]; sentAt: Instant };
   offer: { offerId: string };
   remove_photo: { photoId: string };
 }
@@ -16,11 +19,11 @@ export async function enqueue<Kind extends keyof Jobs>(
   tx: Tx,
   kind: Kind,
   payload: Jobs[Kind],
-  { bulk = false } = {},
+  { bulk = false, runAt = tx.now } = {},
 ): Promise<void> {
   await tx
     .insertInto('outbox')
-    .values({ id: newId(), kind, payload: JSON.stringify(payload), priority: bulk ? 1 : 0, runAt: tx.now })
+    .values({ id: newId(), kind, payload: JSON.stringify(payload), priority: bulk ? 1 : 0, runAt })
     .execute();
   tx.hasJobs = true;
 }

@@ -13,6 +13,8 @@ import { applyResult } from './apply-result';
 import { lockBill } from './bills';
 
 const firstCheckSeconds = 15;
+/** Gateways take nothing smaller. */
+const leastOnlinePaise = 1_00;
 const methodsOf = { shopper: ['upi', 'card'], stylist: ['cash'], operator: ['cash', 'external'] };
 
 async function amountToAsk(bill: Bill, { ownerType, amountPaise }: NewPayment): Promise<number> {
@@ -29,6 +31,7 @@ async function checkLimits(
   { ownerType, ownerId, method }: NewPayment,
   amountPaise: number,
 ): Promise<void> {
+  if (isOnline(method) && amountPaise < leastOnlinePaise) throw new Refusal('online_minimum');
   const earlier = await tx.selectFrom('payments').selectAll().where('ownerId', '=', ownerId).execute();
   const attempts = earlier.filter((payment) => payment.ownerType === ownerType && isOnline(payment.method));
   if (isOnline(method) && attempts.length >= limits.paymentAttempts) throw new Refusal('attempt_limit');

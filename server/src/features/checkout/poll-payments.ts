@@ -6,7 +6,7 @@ import type { Tx } from '../../core/db/transact';
 import type { PaymentResult } from '../../core/ports';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
-import type { Bill } from '../payments';
+import { paymentById, type Bill } from '../payments';
 import { applyResult } from './apply-result';
 import { lockPayment } from './bills';
 import { startedOf, type Started } from './start-at-provider';
@@ -44,15 +44,21 @@ export async function refreshPayment(shop: Shop, id: string): Promise<boolean> {
   return true;
 }
 
-/** Withdraws the checkout of a payment whose money would only be refunded, and says whether it did. */
-async function withdrawIfUnwanted(tx: Tx, bill: Bill, payment: Row<'payments'>): Promise<boolean> {
-  const started = startedOf(payment);
-  if (!started?.checkout) return false;
+async function isWanted(tx: Tx, bill: Bill, payment: Row<'payments'>): Promise<boolean> {
+  if (hasExpired(payment.createdAt, tx.now)) return false;
   const duePaise = await bill.duePaise().catch((error: unknown) => {
     if (error instanceof Refusal) return 0;
     throw error;
   });
-  if (duePaise >= payment.amountPaise && !hasExpired(payment.createdAt, tx.now)) return false;
+  return duePaise >= payment.amountPaise;
+}
+
+/** Gives up on a payment whose money would only be refunded, and says whether the provider has to be told. */
+async function withdrawIfUnwanted(tx: Tx, bill: Bill, payment: Row<'payments'>): Promise<boolean> {
+  if (await isWanted(tx, bill, payment)) return false;
+  await applyResult(tx, bill, payment, { outcome: 'failure' });
+  const started = startedOf(payment);
+  if (!started?.checkout) return false;
   await tx
     .updateTable('payments')
     .set({ checkout: JSON.stringify({ returnTo: started.returnTo } satisfies Started) })
@@ -72,9 +78,8 @@ async function poll(shop: Shop, id: string): Promise<void> {
       .where('id', '=', id)
       .execute();
     const known = answer === 'no_answer' ? undefined : answer;
-    const result = known ?? (hasExpired(payment.createdAt, tx.now) ? { outcome: 'failure' } : undefined);
-    if (result) await applyResult(tx, bill, payment, result);
-    return result?.outcome !== 'success' && withdrawIfUnwanted(tx, bill, payment);
+    if (known) await applyResult(tx, bill, payment, known);
+    return known?.outcome !== 'success' && withdrawIfUnwanted(tx, bill, await paymentById(tx, id));
   });
   if (!isWithdrawn) return;
   // Not retried: the provider lets it lapse by itself, and money that still comes is refunded.

@@ -1,3 +1,3 @@
 export { notificationHandlers } from './handlers';
 export { notify, sendNotifications, type Notice, type NoticeValues, type Subject } from './notify';
-export { pushJob } from './push-job';
+export { pushJob, pushReceiptsJob } from './push-job';

@@ -1,8 +1,29 @@
-import type { JobRunners } from '../../core/outbox/jobs';
+import { after, type Instant } from '@home-saree/domain/rules/india-time';
+import { enqueue, type JobRunners } from '../../core/outbox/jobs';
+import type { PushReport } from '../../core/ports';
 import type { Shop } from '../../core/shop';
 
+const receiptWaitMinutes = 15;
+const receiptLifeHours = 24;
+
+async function followUp(shop: Shop, { invalidTokens, tickets, problems }: PushReport, sentAt: Instant) {
+  if (problems.length > 0) shop.log.warn({ problems: [...new Set(problems)] }, 'Pushes were not delivered');
+  if (invalidTokens.length === 0 && tickets.length === 0) return;
+  await shop.transact(async (tx) => {
+    if (invalidTokens.length > 0)
+      await tx
+        .updateTable('users')
+        .set({ pushToken: null })
+        .where('pushToken', 'in', invalidTokens)
+        .execute();
+    const runAt = after(tx.now, receiptWaitMinutes, 'minute');
+    if (tickets.length > 0) await enqueue(tx, 'push_receipts', { tickets, sentAt }, { bulk: true, runAt });
+  });
+}
+
 /** A push that fails is logged and dropped: a late one would mislead, and the notification is in the app. */
-export function pushJob({ db, clock, push, transact, log }: Shop): JobRunners['push'] {
+export function pushJob(shop: Shop): JobRunners['push'] {
+  const { db, clock, push } = shop;
   return async ({ notificationIds }) => {
     const rows = await db
       .selectFrom('notifications')
@@ -26,15 +47,15 @@ export function pushJob({ db, clock, push, transact, log }: Shop): JobRunners['p
     );
     if (messages.length === 0) return 'done';
 
-    const { invalidTokens } = await push.send(messages).catch((error: unknown) => {
-      log.warn({ err: error }, 'Pushes were not delivered');
-      return { invalidTokens: [] };
-    });
-    if (invalidTokens.length > 0) {
-      await transact((tx) =>
-        tx.updateTable('users').set({ pushToken: null }).where('pushToken', 'in', invalidTokens).execute(),
-      );
-    }
+    await followUp(shop, await push.send(messages), clock.now());
+    return 'done';
+  };
+}
+
+export function pushReceiptsJob(shop: Shop): JobRunners['push_receipts'] {
+  return async ({ tickets, sentAt }) => {
+    if (shop.clock.now() >= after(sentAt, receiptLifeHours, 'hour')) return 'done';
+    await followUp(shop, await shop.push.receipts(tickets), sentAt);
     return 'done';
   };
 }
