@@ -43,6 +43,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

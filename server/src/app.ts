@@ -22,6 +22,8 @@ import { counterHandlers } from './features/counter';
 import { custodyHandlers } from './features/custody';
 import { deskHandlers } from './features/desk';
 import { notificationHandlers, pushJob } from './features/notifications';
+import { checkoutHandlers, pollPayments, refundJob, serveGateway } from './features/checkout';
+import { notificationHandlers, pushJob, pushReceiptsJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
 import { servePages } from './features/pages';
@@ -68,6 +70,7 @@ const handlers = [
 const jobRunners = (shop: Shop): JobRunners => ({
   refund: refundJob(shop),
   push: pushJob(shop),
+  push_receipts: pushReceiptsJob(shop),
   offer: offerJob(shop),
   remove_photo: removePhotoJob(shop),
 });
@@ -94,6 +97,8 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   await servePages(app, shop);
   serveOpenApi(app, shop.config);
   if (webDir) await serveWebApp(app, webDir, shop.config);
+  await serveGateway(app, shop);
+  if (webDir) await serveWebApp(app, webDir);
 
   const runners = jobRunners(shop);
   const outbox = backgroundTask((stop) => drainOutbox(shop, runners, stop), app.log);

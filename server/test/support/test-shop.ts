@@ -34,6 +34,15 @@ async function freshDatabase(dir) {
 /** The demo, in this process. Every test ends with an audit, unless it breaks the data on purpose. */
 export async function testShop({ payments = {}, env = {}, seeding = 'empty', audited = true } = {}) {
   const dir = freshFolder();
+export async function testShop({
+  payments = {},
+  sms,
+  push = localPush,
+  env = {},
+  seeding = 'empty',
+  audited = true,
+} = {}) {
+  const dir = mkdtempSync(join(tmpdir(), 'home-saree-'));
   const database = await freshDatabase(dir);
   await migrate(database);
   const images = diskImages(join(dir, 'photos'));
@@ -43,8 +52,8 @@ export async function testShop({ payments = {}, env = {}, seeding = 'empty', aud
   const provider = { ...localPayments(), ...payments };
   const server = await buildApp({
     ...{ database, images, clock, live, geocoder, logLevel: 'silent' },
-    sms: localSms((line) => smsLog.push(line)),
-    push: localPush(live),
+    sms: sms ?? localSms((line) => smsLog.push(line)),
+    push: push(live),
     payments: {
       ...provider,
       refund(paymentId, refund) {
