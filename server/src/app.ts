@@ -17,11 +17,9 @@ import { addressHandlers } from './features/addresses';
 import { authenticator, authHandlers, forgetOldSignIns } from './features/auth';
 import { bookingHandlers, sweepBookings } from './features/bookings';
 import { catalogHandlers } from './features/catalog';
-import { checkoutHandlers, pollPayments, refundJob } from './features/checkout';
 import { counterHandlers } from './features/counter';
 import { custodyHandlers } from './features/custody';
 import { deskHandlers } from './features/desk';
-import { notificationHandlers, pushJob } from './features/notifications';
 import { checkoutHandlers, pollPayments, refundJob, serveGateway } from './features/checkout';
 import { notificationHandlers, pushJob, pushReceiptsJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
@@ -98,7 +96,6 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   serveOpenApi(app, shop.config);
   if (webDir) await serveWebApp(app, webDir, shop.config);
   await serveGateway(app, shop);
-  if (webDir) await serveWebApp(app, webDir);
 
   const runners = jobRunners(shop);
   const outbox = backgroundTask((stop) => drainOutbox(shop, runners, stop), app.log);
