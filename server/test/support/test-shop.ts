@@ -32,8 +32,6 @@ async function freshDatabase(dir) {
 }
 
 /** The demo, in this process. Every test ends with an audit, unless it breaks the data on purpose. */
-export async function testShop({ payments = {}, env = {}, seeding = 'empty', audited = true } = {}) {
-  const dir = freshFolder();
 export async function testShop({
   payments = {},
   sms,
@@ -42,7 +40,7 @@ export async function testShop({
   seeding = 'empty',
   audited = true,
 } = {}) {
-  const dir = mkdtempSync(join(tmpdir(), 'home-saree-'));
+  const dir = freshFolder();
   const database = await freshDatabase(dir);
   await migrate(database);
   const images = diskImages(join(dir, 'photos'));
