@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { bookingStatuses } from '../rules/booking-status';
 import { limits } from '../rules/limits';
+import { withoutSeparators } from '../rules/patterns';
 import { roles, staffRoles } from '../rules/roles';
 import { occasions } from '../rules/sarees';
 import { Contact } from './accounts';
@@ -17,6 +18,7 @@ import {
   Point,
   PricePaise,
   Reason,
+  text,
 } from './fields';
 import { recordFields, recordQuery } from './records';
 import type { RouteTable } from './route-table';
@@ -53,6 +55,8 @@ export const Booking = v.object({
       returned: v.boolean(),
     }),
   ),
+
+  ewayBill: MaybeText,
 
   stylistId: MaybeText,
   /** Her first name. */
@@ -126,6 +130,14 @@ export const bookingRoutes = {
   'POST /bookings/:id/assign': { ...step, body: v.object({ stylistId: Id, confirmClash }) },
   'POST /bookings/:id/unassign': step,
   'POST /bookings/:id/pack': { ...step, body: Packing },
+  /** Issues the suitcase's challan now, unless it has one as it is. Start trip does the same. */
+  'POST /bookings/:id/challan': step,
+  'POST /bookings/:id/eway-bill': {
+    ...step,
+    body: v.object({
+      number: v.pipe(text(40), v.transform(withoutSeparators), v.regex(/^\d{12}$/, 'must be 12 digits')),
+    }),
+  },
   'POST /bookings/:id/move': { ...step, body: v.object({ slotId: Id, confirmClash }) },
   'POST /bookings/:id/write-off': { ...step, body: v.object({ reason: Reason }) },
   /** Kept pieces that come back after the visit. Without `restock`, they are written off. */

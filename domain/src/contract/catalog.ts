@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { gstRates, hsnPattern } from '../rules/gst';
 import { limits } from '../rules/limits';
 import { roles } from '../rules/roles';
 import { colourFamilies, fabrics, occasions, sareeSorts } from '../rules/sarees';
@@ -9,6 +10,8 @@ import {
   Id,
   inQuery,
   listOf,
+  MaybeNumber,
+  MaybeText,
   Name,
   page,
   pageQuery,
@@ -47,6 +50,9 @@ export const Saree = v.object({
   lengthM: v.number(),
   blouseIncluded: v.boolean(),
   description: v.string(),
+  /** Null for the fabric's own. */
+  hsn: MaybeText,
+  gstRate: MaybeNumber,
   pricePaise: v.number(),
   /** Available to sell: packed pieces are not counted. */
   stock: v.number(),
@@ -57,7 +63,7 @@ export const Saree = v.object({
 });
 export type Saree = v.InferOutput<typeof Saree>;
 
-export const ListedSaree = v.omit(Saree, ['description']);
+export const ListedSaree = v.omit(Saree, ['description', 'hsn', 'gstRate']);
 export type ListedSaree = v.InferOutput<typeof ListedSaree>;
 
 /** A saree as a line of an order or a suitcase. */
@@ -85,6 +91,8 @@ const optionalFields = v.partial(
     sku: requiredText(64),
     weave: text(limits.nameChars),
     description: text(limits.descriptionChars),
+    hsn: v.nullable(v.pipe(text(40), v.regex(hsnPattern, 'must be 4, 6 or 8 digits'))),
+    gstRate: v.nullable(v.picklist(gstRates)),
     blouseIncluded: v.boolean(),
     active: v.boolean(),
   }),

@@ -10,6 +10,7 @@ export const concerns = [
   'lost_piece',
   'refused_step',
   'overdue',
+  'complaint',
   'unassigned',
   'unpacked',
   'to_ship',

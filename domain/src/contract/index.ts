@@ -2,6 +2,7 @@ import type * as v from 'valibot';
 import { accountRoutes, authRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { bookingRoutes, visitRoutes } from './bookings';
+import { complaintRoutes, policyRoutes, privacyRoutes } from './care';
 import { catalogRoutes } from './catalog';
 import { counterRoutes } from './counter';
 import { custodyRoutes } from './custody';
@@ -10,6 +11,7 @@ import { deskRoutes } from './desk';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
+import { paperRoutes } from './papers';
 import { paymentRoutes } from './payments';
 import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
@@ -21,6 +23,7 @@ import { tagRoutes } from './tags';
 export * from './accounts';
 export * from './addresses';
 export * from './bookings';
+export * from './care';
 export * from './catalog';
 export * from './counter';
 export * from './custody';
@@ -31,6 +34,7 @@ export type * from './live';
 export * from './notifications';
 export * from './offers';
 export * from './orders';
+export * from './papers';
 export * from './payments';
 export type * from './refusals';
 export type * from './route-table';
@@ -47,6 +51,7 @@ export const routes = {
   ...authRoutes,
   ...bookingRoutes,
   ...catalogRoutes,
+  ...complaintRoutes,
   ...counterRoutes,
   ...custodyRoutes,
   ...demoRoutes,
@@ -54,7 +59,10 @@ export const routes = {
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,
+  ...paperRoutes,
   ...paymentRoutes,
+  ...policyRoutes,
+  ...privacyRoutes,
   ...setUpRoutes,
   ...shopRoutes,
   ...shortlistRoutes,

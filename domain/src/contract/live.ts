@@ -15,6 +15,8 @@ export type Topic =
   | 'bookings'
   | 'notifications'
   | 'shortlist'
+  | 'documents'
+  | 'complaints'
   | 'desk'
   | 'offers';
 

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { limits } from '../rules/limits';
-import { gstinPattern } from '../rules/patterns';
+import { emailPattern, gstinPattern } from '../rules/patterns';
 import { staffRoles } from '../rules/roles';
+import { stateOfGstin } from '../rules/states';
 import { StaffMember } from './accounts';
 import {
   Done,
@@ -28,11 +29,19 @@ const Gstin = v.pipe(
   text(40),
   v.toUpperCase(),
   v.regex(gstinPattern, 'must be 15 characters, such as 29ABCDE1234F1Z5'),
+  v.check((gstin) => stateOfGstin(gstin) !== undefined, 'must start with the code of a state'),
 );
 
 const ShopChanges = v.partial(
   v.object({
     name: Name,
+    legalName: text(limits.nameChars),
+    email: v.pipe(
+      text(limits.nameChars),
+      v.check((email) => !email || emailPattern.test(email), 'must be an e-mail address'),
+    ),
+    grievanceOfficer: text(limits.nameChars),
+    ewayAbovePaise: whole(0, limits.maxPricePaise),
     phone: Phone,
     address: Reason,
     state: Name,

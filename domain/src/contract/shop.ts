@@ -5,6 +5,13 @@ import type { RouteTable } from './route-table';
 
 export const ShopSettings = v.object({
   name: v.string(),
+  /** On papers and policies, where it is not the name. */
+  legalName: v.string(),
+  email: v.string(),
+  /** Her name and designation. */
+  grievanceOfficer: v.string(),
+  /** A suitcase worth more than this needs an e-way bill. */
+  ewayAbovePaise: v.number(),
   phone: v.string(),
   address: v.string(),
   state: v.string(),

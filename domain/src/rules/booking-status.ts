@@ -36,6 +36,7 @@ export const bookingTransitions = {
   waive_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
   wish: { from: beforeTrip },
   pack: { from: beforeTrip },
+  eway_bill: { from: upcomingStatuses },
   assign: { from: beforeTrip, to: ['assigned'] },
   unassign: { from: ['assigned'], to: ['confirmed'] },
   reschedule: { from: beforeTrip, to: ['confirmed'] },

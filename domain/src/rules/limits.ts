@@ -27,6 +27,8 @@ export const limits = {
   votersPerNetwork: 12,
   voterNameChars: 30,
   piecesAtClosing: 2_000,
+  policyChars: 20_000,
+  openComplaints: 5,
   patternRows: 50,
   holidays: 200,
   labelsAtOnce: 2_000,

@@ -3,6 +3,7 @@ export const phonePattern = /^[1-9]\d{9}$/;
 export const mobilePattern = /^[6-9]\d{9}$/;
 export const pinPattern = /^\d{6}$/;
 export const gstinPattern = /^\d{2}[A-Z]{5}\d{4}[A-Z][A-Z\d]{3}$/;
+export const emailPattern = /^[^\s@]+@[^\s@]+$/;
 export const codePattern = /^\d{6}$/;
 
 /** Drops what people type inside a run of digits. */

@@ -32,3 +32,11 @@ export const refundReasons = [
   'returned',
 ] as const;
 export type RefundReason = (typeof refundReasons)[number];
+
+/** `stray` is money that arrived when it was not due, and went straight back. */
+export type BookEntry =
+  | 'paid'
+  | 'refunded'
+  | 'written_off'
+  | `deposit_${'received' | 'refunded' | 'applied' | 'forfeited'}`
+  | `stray_${'received' | 'refunded'}`;

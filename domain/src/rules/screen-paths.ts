@@ -14,10 +14,14 @@ export const screenPaths = {
   catalog: (categoryId?: string | null) => (categoryId ? `/catalog?category=${categoryId}` : '/catalog'),
 };
 
+export const policyNames = ['contact', 'terms', 'refunds', 'privacy', 'delete-account'] as const;
+export type PolicyName = (typeof policyNames)[number];
+
 /** The server's own pages, which open with no app and no account. */
 export const pagePaths = {
   saree: (id: string) => `/p/${id}`,
   shortlist: (token: string) => `/s/${token}`,
+  policy: (name: PolicyName) => `/${name}`,
   bill: (token: string) => `/b/${token}`,
 };
 

@@ -5,6 +5,7 @@ import { counter } from './counter';
 import { custody } from './custody';
 import { offers } from './offers';
 import { orders } from './orders';
+import { printed } from './printed';
 import { records } from './records';
 import { sarees } from './sarees';
 import { setUp } from './set-up';
@@ -21,6 +22,7 @@ export const td = translator({
   custody,
   offers,
   orders,
+  printed,
   records,
   sarees,
   setUp,

@@ -43,6 +43,7 @@ export const records = {
     arrive: 'Arrived',
     finish: 'Finished',
     pay_balance: 'Paid toward the balance',
+    eway_bill: 'E-way bill recorded',
     wish: 'Wishes changed',
     take_back: 'Piece taken back',
     discount: 'Discount given',

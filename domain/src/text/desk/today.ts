@@ -11,6 +11,7 @@ export const today = {
     lost_piece: 'Waiting for a lost piece',
     refused_step: 'Steps refused after a lost signal',
     overdue: 'Overdue visits',
+    complaint: 'Complaints to answer',
     unassigned: 'Visits with no stylist',
     unpacked: 'Suitcases to pack',
     to_ship: 'Orders to ship',

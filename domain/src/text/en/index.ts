@@ -10,6 +10,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { pages } from './pages';
+import { papers } from './papers';
 import { platform } from './platform';
 import { refusals } from './refusals';
 import { shell } from './shell';
@@ -31,6 +32,7 @@ export const en = {
   notifications,
   orders,
   pages,
+  papers,
   platform,
   refusals,
   shell,

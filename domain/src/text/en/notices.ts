@@ -64,6 +64,11 @@ export const notices = {
   },
   balancePartPaid: { title: 'We received {{amount}}', body: '{{due}} is still due for visit {{number}}.' },
   visitCompleted: { title: 'Visit {{number}} is complete', body: 'There is nothing more to pay. Thank you.' },
+  complaintTaken: {
+    title: 'We have your complaint, number {{number}}',
+    body: 'We will reply here in the app.',
+  },
+  complaintAnswered: { title: 'We have replied to complaint {{number}}', body: 'Open it to read the reply.' },
 
   stylistAssigned: { title: 'Visit {{number}} is yours', body: '{{slot}}.' },
   stylistReleased: { title: 'Visit {{number}} is off your list', body: 'It was {{slot}}.' },

@@ -72,6 +72,10 @@ export const refusals = {
   not_kept: 'That saree is not among those kept.',
   cash_changed: 'Her recorded cash is now {{amount}}. Check it again.',
   cash_differs: 'The count is not what she recorded. Say why in the note.',
+  state_needed: 'We do not know which state this PIN is in. Type the name of the state in full.',
+  complaint_limit: 'You have {{limit}} complaints that are waiting for a reply. Please call the shop.',
+  account_in_use:
+    'Your account can be deleted once {{record}} is finished, with nothing left to pay or refund.',
   voter_limit: 'This shortlist has all the votes that it can take. Tell her your choice yourself.',
 
   nothing_due: 'There is nothing to pay on this now.',

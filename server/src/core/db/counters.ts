@@ -3,7 +3,7 @@ import type { Tx } from './transact';
 /** The row stays locked until commit, so this also makes writers of one kind take turns. */
 export async function nextNumber(
   tx: Tx,
-  name: 'record' | 'tag' | 'category' | 'offer' | 'staff' | 'settings' | 'code',
+  name: 'record' | 'tag' | 'category' | 'offer' | 'complaint' | 'staff' | 'settings' | 'code',
 ): Promise<number> {
   const { value } = await tx
     .updateTable('counters')

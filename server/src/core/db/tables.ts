@@ -1,7 +1,9 @@
 import type { BookingStatus } from '@home-saree/domain/rules/booking-status';
+import type { PaperKind, Tax } from '@home-saree/domain/rules/gst';
 import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Channel, OrderStatus } from '@home-saree/domain/rules/order-status';
 import type {
+  BookEntry,
   OwnerType,
   PaymentMethod,
   PaymentState,
@@ -49,6 +51,8 @@ export interface Tables {
     pushToken: string | null;
     /** Pushes stop when the session that gave the token ends. */
     pushSessionId: string | null;
+    /** The row outlives the account, emptied, because its sales point to it. */
+    deletedAt: Instant | null;
     createdAt: Instant;
   };
   /** Each word of each name, in lower case, for finding people. */
@@ -96,6 +100,9 @@ export interface Tables {
     // Both exist so that every sort, with sold-out pieces last, runs one way along one index.
     inStock: GeneratedAlways<Bit>;
     soldOut: GeneratedAlways<Bit>;
+    /** Null for the fabric's own. */
+    hsn: string | null;
+    gstRate: number | null;
     active: Bit;
     createdAt: Instant;
   };
@@ -174,6 +181,7 @@ export interface Tables {
     carrierId: string | null;
     /** Opens the page on which anyone can pay toward the balance. */
     payToken: string | null;
+    ewayBill: string | null;
   };
   booking_wishes: { bookingId: string; sareeId: string; position: number };
   booking_pieces: SoldAs & {
@@ -263,6 +271,37 @@ export interface Tables {
     attemptId: string;
     settledBy: string | null;
     note: string | null;
+    createdAt: Instant;
+  };
+  /** Never changed once written. `content` is everything that the paper says. */
+  documents: Tax & {
+    id: string;
+    kind: PaperKind;
+    series: string;
+    serial: number;
+    number: string;
+    ownerId: string;
+    userId: string | null;
+    issuedOn: string;
+    content: Json;
+  };
+  /** What happened to money, and on which Indian day. An amount is negative where it undoes an earlier one. */
+  books: {
+    id: string;
+    ownerId: string;
+    day: string;
+    entry: BookEntry;
+    paymentId: string | null;
+    paise: number;
+  };
+  complaints: {
+    id: string;
+    number: number;
+    userId: string;
+    ownerId: string;
+    message: string;
+    reply: string | null;
+    repliedAt: Instant | null;
     createdAt: Instant;
   };
   notifications: {

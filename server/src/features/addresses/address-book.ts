@@ -50,11 +50,12 @@ export async function addAddress(
   if (book.length >= limits.addresses) throw new Refusal('address_limit', { limit: limits.addresses });
   checkPoint(fields);
   await requireServed(tx, fields.pin);
+  if (!fields.state) throw new Refusal('state_needed');
 
   const id = newId();
   await tx
     .insertInto('addresses')
-    .values({ ...fields, id, userId, line2: fields.line2 || null, state: fields.state ?? '', isDefault: 0 })
+    .values({ ...fields, id, userId, line2: fields.line2 || null, state: fields.state, isDefault: 0 })
     .execute();
   if (isDefault || book.length === 0) await makeDefault(tx, userId, id);
   return ownAddress(tx, userId, id);
@@ -72,6 +73,7 @@ export async function editAddress(
   const fields = { lat: before.lat, lng: before.lng, ...stalePoint, ...changes };
   checkPoint(fields);
   if (changes.pin) await requireServed(tx, changes.pin);
+  if (changes.state === '') throw new Refusal('state_needed');
 
   await tx.updateTable('addresses').set(fields).where('id', '=', id).execute();
   if (isDefault) await makeDefault(tx, userId, id);

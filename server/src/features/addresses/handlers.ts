@@ -1,20 +1,11 @@
 import type { addressRoutes } from '@home-saree/domain/contract';
 import { wholeList } from '../../core/db/paged';
 import { done, type Handlers } from '../../core/http/handlers';
-import type { Geocoder } from '../../core/ports';
 import { addAddress, addressesOf, editAddress, removeAddress } from './address-book';
 import { serviceArea } from './service-areas';
+import { withState } from './with-state';
 
 const nearbyPlaces = 12;
-
-/** The state decides the tax, so the PIN's own state wins over a typed one. */
-export async function withState<Fields extends { pin?: string; state?: string }>(
-  geocoder: Geocoder,
-  fields: Fields,
-) {
-  const place = fields.pin ? await geocoder.lookUp(fields.pin) : undefined;
-  return place ? { ...fields, state: place.state } : fields;
-}
 
 export const addressHandlers: Handlers<typeof addressRoutes> = {
   'GET /addresses': async ({ db, caller }) => wholeList(await addressesOf(db, caller.id)),

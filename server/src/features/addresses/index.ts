@@ -1,2 +1,3 @@
 export { addAddress, addressesOf, snapshotAddress } from './address-book';
-export { addressHandlers, withState } from './handlers';
+export { addressHandlers } from './handlers';
+export { withState } from './with-state';

@@ -4,6 +4,7 @@ import type { ImageStore } from '../../core/ports';
 import { photoFileNames } from '../photos';
 import { custodyChecks } from './custody-checks';
 import { moneyAndStockChecks } from './money-and-stock-checks';
+import { paperChecks } from './paper-checks';
 import { recordChecks } from './record-checks';
 
 export interface Finding {
@@ -20,6 +21,7 @@ export async function auditShop(database: Database, images: ImageStore): Promise
       ...moneyAndStockChecks,
       ...recordChecks,
       ...custodyChecks,
+      ...paperChecks,
     })) {
       const rows = await db
         .selectFrom(sql<{ id: string }>`(${query})`.as('offenders'))

@@ -4,6 +4,7 @@ import { formatRupees, netPaise, shareOut } from '@home-saree/domain/rules/money
 import { whyNoPlace } from '@home-saree/domain/rules/slots';
 import type { Tx } from '../../core/db/transact';
 import { Refusal, refuseIf } from '../../core/refusal';
+import { enterInBooks, issueReceipt } from '../papers';
 import type { Bill } from '../payments';
 import { lockSlot, takePlace } from '../slots';
 import {
@@ -59,9 +60,12 @@ export async function lockDepositBill(tx: Tx, id: string, viewer?: Viewer): Prom
       refuseIf(whyNoPlace(await lockSlot(tx, booking.slotId)));
       return booking.depositPaise;
     },
-    async accept() {
+    async accept(payment) {
       if (!isUnpaid || (await expireIfLate(tx, booking))) return 'not_due';
-      return (await confirm(tx, booking, 'pay_deposit')) ? undefined : 'slot_full';
+      if (!(await confirm(tx, booking, 'pay_deposit'))) return 'slot_full';
+      await enterInBooks(tx, booking.id, { deposit_received: payment.amountPaise }, payment.id);
+      await issueReceipt(tx, booking, payment);
+      return undefined;
     },
   };
 }
@@ -75,8 +79,9 @@ export async function lockBalanceBill(tx: Tx, id: string, viewer?: Viewer): Prom
       if (duePaise === 0) throw new Refusal('nothing_due');
       return duePaise;
     },
-    async accept({ amountPaise }) {
+    async accept({ id: paymentId, amountPaise }) {
       if (amountPaise > duePaise) return 'not_due';
+      await enterInBooks(tx, booking.id, { paid: amountPaise }, paymentId);
       const leftPaise = duePaise - amountPaise;
       await stepBooking(tx, booking, 'pay_balance', {
         status: leftPaise > 0 ? 'awaiting_balance' : 'completed',
@@ -99,6 +104,7 @@ export async function lockBalanceBill(tx: Tx, id: string, viewer?: Viewer): Prom
 export async function writeOffBalance(tx: Tx, booking: BookingRow, reason: string): Promise<void> {
   const writtenOffPaise = duePaiseOf(booking);
   await stepBooking(tx, booking, 'write_off', { writtenOffPaise }, reason);
+  await enterInBooks(tx, booking.id, { written_off: writtenOffPaise });
   // Shared among the pieces, so that returning one refunds only what was paid for it.
   const kept = await keptPiecesOf(tx, booking);
   const shares = shareOut(writtenOffPaise, kept.map(netPaise));

@@ -5,6 +5,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import type { CancelReason } from '@home-saree/domain/rules/transitions';
 import type { Tx } from '../../core/db/transact';
 import { refuseIf } from '../../core/refusal';
+import { enterInBooks } from '../papers';
 import { abandonAttempts, refundHeld } from '../payments';
 import { freePlace } from '../slots';
 import { stepBooking, tellShopper, tellStylist } from './booking-steps';
@@ -20,6 +21,7 @@ export async function cancelBooking(tx: Tx, booking: BookingRow, cancelReason: C
 
   const isForfeit = cancelReason === 'late_request';
   const refundPaise = isForfeit ? 0 : await refundHeld(tx, booking.id, 'cancelled');
+  if (isForfeit) await enterInBooks(tx, booking.id, { deposit_forfeited: booking.depositPaise });
   await freePlace(tx, booking.slotId);
   await unpackSuitcase(tx, booking);
   await tellStylist(tx, booking, 'stylistReleased');

@@ -3,9 +3,10 @@ import type { Handlers } from '../../core/http/handlers';
 import { actOnBooking } from './act-on-booking';
 import { assignStylist, unassignStylist } from './assign-stylist';
 import { writeOffBalance } from './booking-bills';
+import { stepBooking } from './booking-steps';
 import { cancelAsOperator, cancelAsShopper } from './cancel-booking';
 import { changeWishes, createBooking } from './create-booking';
-import { packSuitcase } from './pack-suitcase';
+import { packSuitcase, prepareChallan } from './pack-suitcase';
 import { bookingById, listBookings } from './read-bookings';
 import { moveBooking, rescheduleBooking } from './reschedule-booking';
 import { returnPieces } from './return-pieces';
@@ -39,6 +40,13 @@ export const bookingHandlers: Handlers<typeof bookingRoutes> = {
 
   'POST /bookings/:id/pack': (call) =>
     actOnBooking(call, (tx, booking) => packSuitcase(tx, booking, call.body)),
+
+  'POST /bookings/:id/challan': (call) => actOnBooking(call, prepareChallan),
+
+  'POST /bookings/:id/eway-bill': (call) =>
+    actOnBooking(call, (tx, booking) =>
+      stepBooking(tx, booking, 'eway_bill', { ewayBill: call.body.number }, call.body.number),
+    ),
 
   'POST /bookings/:id/move': (call) =>
     actOnBooking(call, (tx, booking) => moveBooking(tx, booking, call.body.slotId, call.body.confirmClash)),

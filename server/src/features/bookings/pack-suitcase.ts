@@ -3,9 +3,10 @@ import { limits } from '@home-saree/domain/rules/limits';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
+import { issueChallan } from '../papers';
 import { lockSarees, markOut, moveStock } from '../stock';
 import { refreshWishers } from '../wishes';
-import { bookingCause, stepBooking, tellShopper } from './booking-steps';
+import { bookingCause, checkStep, stepBooking, tellShopper } from './booking-steps';
 import type { BookingRow } from './read-bookings';
 
 export type Piece = Row<'booking_pieces'> & { qty: number };
@@ -85,4 +86,12 @@ export async function unpackSuitcase(tx: Tx, booking: BookingRow): Promise<void>
   if (!booking.carrierId) return;
   await markOut(tx, booking, removed);
   await tx.updateTable('bookings').set({ carrierId: null }).where('id', '=', booking.id).execute();
+}
+
+/** For an e-way bill, which needs the challan's number before the suitcase leaves. */
+export async function prepareChallan(tx: Tx, booking: BookingRow): Promise<void> {
+  checkStep(tx, booking, 'pack');
+  const pieces = await piecesOf(tx, booking);
+  if (pieces.length === 0) throw new Refusal('suitcase_empty');
+  await issueChallan(tx, booking, pieces);
 }

@@ -63,14 +63,13 @@ export async function toBookings(
     const { wishes, pieces } = suitcases(row.id);
     const kept = pieces.filter((piece) => piece.kept);
     const stylist = people.get(row.stylistId);
-    const isPrivate = viewer.role === 'stylist' && closedBookingStatuses.includes(row.status);
+    const shopper = people.get(row.userId);
+    const isPrivate = !shopper || (viewer.role === 'stylist' && closedBookingStatuses.includes(row.status));
     return {
       ...row,
       ...history(row.id),
       ...money(row.id),
-      ...(isPrivate
-        ? { shopper: null, addressSnapshot: null, note: null }
-        : { shopper: found(people.get(row.userId)), addressSnapshot }),
+      ...(isPrivate ? { shopper: null, addressSnapshot: null, note: null } : { shopper, addressSnapshot }),
       slot,
       needsNewSlot: row.status === 'awaiting_deposit' && placesLeft(slot) === 0,
       wishes,

@@ -2,6 +2,7 @@ import type { PieceReturn } from '@home-saree/domain/contract';
 import { formatRupees, netPaise, sumOf } from '@home-saree/domain/rules/money';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
+import { enterInBooks, issueCreditNote } from '../papers';
 import { refundHeld } from '../payments';
 import { moveStock } from '../stock';
 import { refreshWishers } from '../wishes';
@@ -24,6 +25,13 @@ export async function returnPieces(tx: Tx, booking: BookingRow, { sareeIds, rest
     ...bookingCause(booking),
   });
   const paise = sumOf(pieces, (piece) => netPaise(piece) - piece.writtenOffPaise);
+  await issueCreditNote(
+    tx,
+    booking,
+    'returned',
+    pieces.map((piece) => ({ ...piece, paise: netPaise(piece) })),
+  );
+  await enterInBooks(tx, booking.id, { written_off: -sumOf(pieces, (piece) => piece.writtenOffPaise) });
   await refundHeld(tx, booking.id, 'returned', paise);
   await tellShopper(tx, booking, 'returned', { amount: formatRupees(paise) });
   await refreshWishers(tx, sareeIds);

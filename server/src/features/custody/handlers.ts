@@ -40,7 +40,7 @@ export const custodyHandlers: Handlers<typeof custodyRoutes> = {
     return done;
   },
   async 'POST /bookings/:id/refused-steps'({ write, caller, params, body }) {
-    await write((tx) => recordRefusedStep(tx, params.id, caller.id, body));
+    await write((tx) => recordRefusedStep(tx, params.id, caller, body));
     return done;
   },
   async 'POST /desk/refused-steps/:id/settle'({ write, params, body }) {

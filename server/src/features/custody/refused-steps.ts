@@ -1,6 +1,7 @@
 import type { Parsed, RefusedStep } from '@home-saree/domain/contract';
 import type { Db } from '../../core/db/database';
 import type { Tx } from '../../core/db/transact';
+import type { Caller } from '../../core/http/handlers';
 import { newId } from '../../core/ids';
 import { found } from '../../core/refusal';
 import { lockBooking } from '../bookings';
@@ -8,10 +9,18 @@ import { lockBooking } from '../bookings';
 export async function recordRefusedStep(
   tx: Tx,
   bookingId: string,
-  stylistId: string,
+  { id: stylistId, role }: Caller,
   step: Parsed<'POST /bookings/:id/refused-steps', 'body'>,
 ): Promise<void> {
-  const { id: ownerId } = await lockBooking(tx, bookingId);
+  const trip = await tx
+    .selectFrom('history')
+    .select('seq')
+    .where('ownerId', '=', bookingId)
+    .where('actorId', '=', stylistId)
+    .where('event', '=', 'start_trip')
+    .executeTakeFirst();
+  // It may have been given to someone else since she set out.
+  const { id: ownerId } = await lockBooking(tx, bookingId, trip ? undefined : { id: stylistId, role });
   await tx
     .insertInto('refused_steps')
     .values({ ...step, id: newId(), ownerId, stylistId, keptSareeIds: JSON.stringify(step.keptSareeIds) })

@@ -39,6 +39,7 @@ function queries(now: Instant): Record<Concern, Fragment> {
     refused_step: owners('refused_steps', sql`"settledBy" is null`),
     overdue: sql`${records('bookings', sql`${beforeTrip} and "startsAt" < ${now}`)}
       union all ${records('bookings', sql`status in ('on_the_way', 'in_progress') and ${hasEnded}`)}`,
+    complaint: owners('complaints', sql`reply is null`, noAmount),
     unassigned: records('bookings', sql`status = 'confirmed' and ${isSoon}`),
     unpacked: records(
       'bookings',

@@ -3,6 +3,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import type { CancelReason } from '@home-saree/domain/rules/transitions';
 import type { Tx } from '../../core/db/transact';
 import type { Shop } from '../../core/shop';
+import { issueCreditNote } from '../papers';
 import { abandonAttempts, refundHeld } from '../payments';
 import { expiredRecords } from '../records';
 import { freePlace } from '../slots';
@@ -28,6 +29,7 @@ export async function cancelOrder(
   if (order.slotId) await freePlace(tx, order.slotId);
   const lines = await linesOf(tx, order);
   await moveStock(tx, lines, { from: 'sold', to: 'rack', ...orderCause(order) });
+  await issueCreditNote(tx, order, 'cancelled');
   await refreshWishers(
     tx,
     lines.map((line) => line.sareeId),

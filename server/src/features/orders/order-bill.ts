@@ -5,6 +5,7 @@ import { whyNoPlace } from '@home-saree/domain/rules/slots';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { Refusal, refuseIf } from '../../core/refusal';
+import { enterInBooks, issueInvoice } from '../papers';
 import type { Bill } from '../payments';
 import { lockSlot, takePlace } from '../slots';
 import { lockSarees, moveStock, shortageOf } from '../stock';
@@ -61,6 +62,8 @@ async function accept(tx: Tx, order: OrderRow, payment: Row<'payments'>): Return
     paymentRef: payment.providerRef,
     soldOn: indiaDate(tx.now),
   });
+  await enterInBooks(tx, order.id, { paid: payment.amountPaise }, payment.id);
+  await issueInvoice(tx, order, lines, { deliveryPaise: order.deliveryPaise });
   const isAtCounter = order.channel === 'counter';
   if (isAtCounter) await stepOrder(tx, paid, 'hand_over');
   await tellBuyer(tx, order, isAtCounter ? 'orderBought' : 'orderPaid', {

@@ -3,6 +3,7 @@ import { formatRupees, returnPaise, sumOf } from '@home-saree/domain/rules/money
 import { orderAllows, whyOrderRefuses } from '@home-saree/domain/rules/order-status';
 import type { Tx } from '../../core/db/transact';
 import { Refusal, refuseIf } from '../../core/refusal';
+import { issueCreditNote } from '../papers';
 import { refundHeld } from '../payments';
 import { moveStock } from '../stock';
 import { refreshWishers } from '../wishes';
@@ -29,6 +30,7 @@ export async function returnLines(tx: Tx, order: OrderRow, { lines, restock, rea
   }
   await moveStock(tx, returns, { from: 'sold', to: restock ? 'rack' : 'written_off', ...orderCause(order) });
   await stepOrder(tx, order, 'return', { returnedPaise: order.returnedPaise + paise, note: reason });
+  await issueCreditNote(tx, order, 'returned', returns);
   await refundHeld(tx, order.id, 'returned', paise);
   await tellBuyer(tx, order, 'returned', { amount: formatRupees(paise) });
   await refreshWishers(

@@ -3,6 +3,7 @@ import { bit, type Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { enqueue } from '../../core/outbox/jobs';
+import { enterInBooks } from '../papers';
 
 /** Records what is owed back. The table itself refuses refunds beyond their payment. */
 export async function oweRefund(tx: Tx, payment: Row<'payments'>, amountPaise: number, reason: RefundReason) {
@@ -27,6 +28,12 @@ export async function oweRefund(tx: Tx, payment: Row<'payments'>, amountPaise: n
       createdAt: tx.now,
     })
     .execute();
+  const entries = !payment.applied
+    ? { stray_received: amountPaise, stray_refunded: amountPaise }
+    : payment.ownerType === 'booking_deposit' && reason === 'cancelled'
+      ? { deposit_refunded: amountPaise }
+      : { refunded: amountPaise };
+  await enterInBooks(tx, payment.ownerId, entries, payment.id);
   if (!byHand) await enqueue(tx, 'refund', { refundId: id });
 }
 

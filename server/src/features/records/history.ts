@@ -31,7 +31,7 @@ export async function historyOf<Status extends string>(db: Db, ownerIds: string[
   const rows = await db
     .selectFrom('history')
     .leftJoin('users', 'users.id', 'history.actorId')
-    .select(['ownerId', 'event', 'status', 'note', 'at', 'users.name', 'users.phone'])
+    .select(['ownerId', 'event', 'status', 'note', 'at', 'users.name', 'users.phone', 'deletedAt'])
     .where('ownerId', 'in', ownerIds)
     .orderBy('seq')
     .execute();
@@ -42,7 +42,10 @@ export async function historyOf<Status extends string>(db: Db, ownerIds: string[
       history: steps
         .filter((step, index) => step.status !== steps[index - 1]?.status)
         .map(({ status, at }) => ({ status: status as Status, at })),
-      log: viewer === 'operator' ? steps.map((step) => ({ ...step, by: step.name || step.phone })) : [],
+      log:
+        viewer === 'operator'
+          ? steps.map((step) => ({ ...step, by: step.deletedAt ? null : step.name || step.phone }))
+          : [],
     };
   };
 }

@@ -1,6 +1,8 @@
 import type { SlotTime } from '@home-saree/domain/contract';
 import type { Db } from '../../core/db/database';
 import { newestFirst, type Ordering } from '../../core/db/paged';
+import type { Caller } from '../../core/http/handlers';
+import { found, Refusal } from '../../core/refusal';
 import { toSlot } from '../slots';
 
 export function recordOrdering(table: 'orders' | 'bookings', sort: 'newest' | 'slot'): Ordering {
@@ -22,6 +24,31 @@ export async function slotsById(db: Db, ids: (string | null)[]) {
 }
 
 export async function peopleById(db: Db, ids: (string | null)[]) {
-  const rows = await db.selectFrom('users').select(['id', 'name', 'phone']).where('id', 'in', ids).execute();
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'name', 'phone'])
+    .where('id', 'in', ids)
+    .where('deletedAt', 'is', null)
+    .execute();
   return new Map<string | null, { name: string; phone: string }>(rows.map((row) => [row.id, row]));
+}
+
+/** The order or booking with this id, if the viewer may see it. */
+export async function ownRecord(db: Db, id: string, viewer: Pick<Caller, 'id' | 'role'>) {
+  const order = await db
+    .selectFrom('orders')
+    .select(['userId', 'number'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const booking = order
+    ? undefined
+    : await db
+        .selectFrom('bookings')
+        .select(['userId', 'number', 'stylistId'])
+        .where('id', '=', id)
+        .executeTakeFirst();
+  const record = found(order ?? booking);
+  const holder = viewer.role === 'stylist' ? booking?.stylistId : record.userId;
+  if (viewer.role !== 'operator' && holder !== viewer.id) throw new Refusal('not_found');
+  return { ...record, kind: order ? ('order' as const) : ('booking' as const) };
 }

@@ -4,6 +4,10 @@ import { setting } from '../../core/db/settings';
 
 export const shopSettings = setting<ShopSettings>('shop', {
   name: 'Home Saree',
+  legalName: '',
+  email: '',
+  grievanceOfficer: '',
+  ewayAbovePaise: 50_000_00,
   phone: '',
   address: '',
   state: '',

@@ -1,5 +1,5 @@
 import { indiaDate } from '@home-saree/domain/rules/india-time';
-import { balancePaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
+import { balancePaise, formatRupees, netPaise, sumOf } from '@home-saree/domain/rules/money';
 import type { Tx } from '../../core/db/transact';
 import { newSecret } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
@@ -12,7 +12,8 @@ import {
   tellShopper,
   type BookingRow,
 } from '../bookings';
-import { markOut, moveStock } from '../stock';
+import { enterInBooks, issueInvoice } from '../papers';
+import { lockSarees, markOut, moveStock } from '../stock';
 import { refreshWishers, tellWishersOfSale } from '../wishes';
 
 /** Kept sarees are sold from this moment, and the others go back on sale. A no-show keeps nothing. */
@@ -37,14 +38,19 @@ export async function finishVisit(
       .where('sareeId', 'in', keptIds)
       .execute();
   }
+  await lockSarees(tx, [...otherIds, ...keptIds]);
   await moveStock(tx, oneOfEach(otherIds), { from: 'suitcase', to: 'rack', ...bookingCause(booking) });
   await markOut(tx, booking, otherIds);
   await moveStock(tx, oneOfEach(keptIds), { from: 'suitcase', to: 'sold', ...bookingCause(booking) });
 
-  const balance = balancePaise(
-    sumOf(kept, (piece) => piece.pricePaise),
-    booking.depositPaise,
-  );
+  const keptPaise = sumOf(kept, netPaise);
+  const balance = balancePaise(keptPaise, booking.depositPaise);
+  const depositPaise = keptPaise - balance;
+  await enterInBooks(tx, booking.id, {
+    deposit_applied: depositPaise,
+    deposit_forfeited: booking.depositPaise - depositPaise,
+  });
+  if (kept.length > 0) await issueInvoice(tx, booking, kept, { depositPaise });
   await stepBooking(
     tx,
     booking,

@@ -12,19 +12,27 @@ import {
   updatePiece,
   type BookingRow,
 } from '../bookings';
+import { enterInBooks, issueCreditNote } from '../papers';
 import { refundHeld } from '../payments';
 import { shopSettings } from '../shop';
 import { markOut, moveStock } from '../stock';
 import { refreshWishers } from '../wishes';
 
+interface Change {
+  event: 'take_back' | 'discount';
+  note: string;
+  credits: { sareeId: string; qty: number; paise: number }[];
+}
+
 /** Works the balance out again from the pieces, and refunds whatever was paid beyond it. */
-async function rebill(
-  tx: Tx,
-  booking: BookingRow,
-  event: 'take_back' | 'discount',
-  note: string,
-): Promise<void> {
-  const balance = balancePaise(sumOf(await keptPiecesOf(tx, booking), netPaise), booking.depositPaise);
+async function rebill(tx: Tx, booking: BookingRow, { event, note, credits }: Change): Promise<void> {
+  const keptPaise = sumOf(await keptPiecesOf(tx, booking), netPaise);
+  const balance = balancePaise(keptPaise, booking.depositPaise);
+  // What the balance could not absorb comes off the deposit's credit, which is then forfeited.
+  const unspentPaise = sumOf(credits, (credit) => credit.paise) - (booking.balancePaise - balance);
+  await enterInBooks(tx, booking.id, { deposit_applied: -unspentPaise, deposit_forfeited: unspentPaise });
+  await issueCreditNote(tx, booking, event === 'discount' ? event : 'taken_back', credits);
+
   const balancePaidPaise = Math.min(booking.balancePaidPaise, balance);
   const status = balancePaidPaise < balance ? 'awaiting_balance' : 'completed';
   await stepBooking(tx, booking, event, { status, balancePaise: balance, balancePaidPaise }, note);
@@ -50,7 +58,11 @@ export async function takeBack(tx: Tx, booking: BookingRow, sareeId: string): Pr
   await updatePiece(tx, piece, { kept: 0, discountPaise: 0 });
   await moveStock(tx, [piece], { from: 'sold', to: 'rack', ...bookingCause(booking) });
   await markOut(tx, booking, [sareeId]);
-  await rebill(tx, booking, 'take_back', `${piece.sku} ${piece.name}`);
+  await rebill(tx, booking, {
+    event: 'take_back',
+    note: `${piece.sku} ${piece.name}`,
+    credits: [{ ...piece, paise: netPaise(piece) }],
+  });
   await refreshWishers(tx, [sareeId]);
 }
 
@@ -73,5 +85,6 @@ export async function giveDiscount(
   for (const [index, piece] of kept.entries()) {
     await updatePiece(tx, piece, { discountPaise: piece.discountPaise + (shares[index] ?? 0) });
   }
-  await rebill(tx, booking, 'discount', `${formatRupees(amountPaise)}: ${reason}`);
+  const credits = kept.map(({ sareeId }, index) => ({ sareeId, qty: 0, paise: shares[index] ?? 0 }));
+  await rebill(tx, booking, { event: 'discount', note: `${formatRupees(amountPaise)}: ${reason}`, credits });
 }

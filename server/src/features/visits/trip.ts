@@ -13,7 +13,8 @@ import {
   tellStylist,
   type BookingRow,
 } from '../bookings';
-import { accountForAbsent } from '../stock';
+import { issueChallan } from '../papers';
+import { accountForAbsent, lockSarees } from '../stock';
 import { finishVisit } from './finish-visit';
 
 const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
@@ -33,7 +34,8 @@ export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
     .where('stylistId', '=', stylistId)
     .where('status', '=', 'on_the_way')
     .executeTakeFirst();
-  const sareeIds = (await piecesOf(tx, booking)).map((piece) => piece.sareeId);
+  const pieces = await piecesOf(tx, booking);
+  const sareeIds = pieces.map((piece) => piece.sareeId);
   refuseIf(
     whyTripCannotStart(
       booking,
@@ -41,6 +43,8 @@ export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
       tx.now,
     ),
   );
+  await lockSarees(tx, sareeIds);
+  await issueChallan(tx, booking, pieces);
   await stepBooking(tx, booking, 'start_trip', { carrierId: stylistId });
   await accountForAbsent(tx, sareeIds, 'back');
   await tellShopper(tx, booking, 'tripStarted');

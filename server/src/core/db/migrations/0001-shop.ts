@@ -5,11 +5,12 @@ const schema = (byteOrder: string) => `
 create table settings (key text primary key, value text not null);
 create table counters (name text primary key, value bigint not null);
 insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0),
-  ('staff', 0), ('settings', 0), ('code', 0);
+  ('complaint', 0), ('staff', 0), ('settings', 0), ('code', 0);
 
 create table users (
   id text primary key, phone text ${byteOrder} not null unique, name text not null, role text not null,
-  "offersOptIn" bigint not null default 0, "pushToken" text, "pushSessionId" text, "createdAt" text not null
+  "offersOptIn" bigint not null default 0, "pushToken" text, "pushSessionId" text, "createdAt" text not null,
+  "deletedAt" text
 );
 create unique index users_push_token on users ("pushToken") where "pushToken" is not null;
 create index users_role on users (role, "offersOptIn", id);
@@ -47,7 +48,7 @@ create table sarees (
   description text not null, "pricePaise" bigint not null, stock bigint not null default 0 check (stock >= 0),
   "inStock" bigint generated always as (case when stock > 0 then 1 else 0 end) stored,
   "soldOut" bigint generated always as (case when stock > 0 then 0 else 1 end) stored,
-  active bigint not null, "createdAt" text not null
+  hsn text, "gstRate" bigint, active bigint not null, "createdAt" text not null
 );
 create index sarees_newest on sarees ("inStock", id);
 create index sarees_dearest on sarees ("inStock", "pricePaise", id);
@@ -76,6 +77,7 @@ create table stock_moves (
   "fromPlace" text not null, "toPlace" text not null, reason text not null, "ownerId" text,
   "actorId" text references users (id), at text not null
 );
+create index stock_moves_time on stock_moves (at);
 create index stock_moves_saree on stock_moves ("sareeId", id);
 
 create table slots (
@@ -115,7 +117,8 @@ create table bookings (
   "stylistId" text references users (id), "stylistLat" double precision, "stylistLng" double precision,
   "positionAt" text, "depositPaise" bigint not null, "balancePaise" bigint not null default 0,
   "balancePaidPaise" bigint not null default 0, "writtenOffPaise" bigint not null default 0, "cancelReason" text,
-  "finishedOn" text, "carrierId" text references users (id), "payToken" text, "createdAt" text not null
+  "finishedOn" text, "carrierId" text references users (id), "payToken" text, "ewayBill" text,
+  "createdAt" text not null
 );
 create index bookings_user on bookings ("userId", id);
 create index bookings_status on bookings (status, "startsAt");
@@ -200,6 +203,27 @@ create table refunds (
 );
 create index refunds_owner on refunds ("ownerId");
 create index refunds_state on refunds (state);
+
+create table documents (
+  id text primary key, kind text not null, series text not null, serial bigint not null, number text not null unique,
+  "ownerId" text not null, "userId" text references users (id), "issuedOn" text not null,
+  "taxablePaise" bigint not null, "cgstPaise" bigint not null, "sgstPaise" bigint not null,
+  "igstPaise" bigint not null, "totalPaise" bigint not null, content text not null
+);
+create index documents_owner on documents ("ownerId");
+create index documents_day on documents ("issuedOn");
+create table books (
+  id text primary key, "ownerId" text not null, day text not null, entry text not null, "paymentId" text,
+  paise bigint not null
+);
+create index books_day on books (day);
+create table complaints (
+  id text primary key, number bigint not null unique, "userId" text not null references users (id),
+  "ownerId" text not null, message text not null, reply text, "repliedAt" text, "createdAt" text not null
+);
+create index complaints_owner on complaints ("ownerId");
+create index complaints_user on complaints ("userId");
+create index complaints_open on complaints (id) where reply is null;
 
 create table notifications (
   id text primary key, "userId" text not null references users (id), kind text not null, title text not null,

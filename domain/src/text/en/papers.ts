@@ -1,0 +1,12 @@
+export const papers = {
+  title: 'Papers',
+  kinds: {
+    invoice: 'Invoice',
+    credit_note: 'Credit note',
+    challan: 'Delivery challan',
+    receipt: 'Deposit receipt',
+  },
+  print: 'Print or save {{name}}',
+  share: 'Share {{name}}',
+  depositLine: 'Deposit, in advance, toward sarees to be chosen at home',
+} as const;

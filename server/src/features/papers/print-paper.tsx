@@ -1,0 +1,175 @@
+import type { Tax } from '@home-saree/domain/rules/gst';
+import { formatRupees } from '@home-saree/domain/rules/money';
+import { formatPhone } from '@home-saree/domain/rules/patterns';
+import { formatDay, t } from '@home-saree/domain/text';
+import { td } from '@home-saree/domain/text/desk';
+import type { Row } from '../../core/db/tables';
+import { printed } from '../../core/pages/printed';
+import { contentOf, type PaperContent, type PaperLine } from './paper';
+
+type Paper = Row<'documents'> & PaperContent;
+
+const style = `
+section + section { break-before: page }
+small { display: block; color: #444; font-size: 8.5pt }
+tbody.sums td { border: 0; font-weight: 600 }
+.sign { margin-top: 10mm; text-align: right; break-inside: avoid }
+.sign small { margin-top: 14mm }`;
+
+const dateOf = (day: string) => formatDay(day, 'D MMM YYYY');
+const amount = (paise: number) => formatRupees(paise).replace('₹', '') + (paise % 100 === 0 ? '.00' : '');
+
+function notesOf({ kind, seller, placeOfSupply, invoice, reason, payment, ewayBill }: Paper) {
+  return [
+    seller.gstin &&
+      placeOfSupply &&
+      td('printed.placeOfSupply', { state: td('printed.state', placeOfSupply) }),
+    seller.gstin && (kind === 'invoice' || kind === 'receipt') && td('printed.reverseCharge'),
+    invoice && td('printed.against', { number: invoice.number, date: dateOf(invoice.issuedOn) }),
+    reason && td(`printed.reasons.${reason}`),
+    kind === 'challan' && td('printed.onApproval'),
+    kind === 'challan' && seller.gstin && td('printed.ewayBill', { number: ewayBill ?? '____________' }),
+    payment &&
+      `${td('printed.receivedBy', { method: t(`words.method.${payment.method}`) })} ${payment.providerRef}`,
+    payment && seller.gstin && td('printed.noTaxYet'),
+  ].filter(Boolean);
+}
+
+function priceOf({ qty, pricePaise, discountPaise }: PaperLine) {
+  if (qty < 2 && discountPaise === 0) return '';
+  return (
+    td('printed.priceEach', { price: formatRupees(pricePaise) }) +
+    (discountPaise > 0 ? td('printed.lessDiscount', { discount: formatRupees(discountPaise) }) : '')
+  );
+}
+
+function Lines({ paper }: { paper: Paper }) {
+  const { kind, lines, depositPaise } = paper;
+  const isTaxed = paper.seller.gstin !== null && kind !== 'receipt';
+  const taxes = paper.isInterState ? (['igstPaise'] as const) : (['cgstPaise', 'sgstPaise'] as const);
+  const parts: (keyof Tax)[] = isTaxed ? ['taxablePaise', ...taxes, 'totalPaise'] : ['totalPaise'];
+  const leading = isTaxed ? 3 : 2;
+  const sum = (label: string, paise: number) => (
+    <tr>
+      <td colSpan={leading + parts.length - 1}>{label}</td>
+      <td class="figure">{amount(paise)}</td>
+    </tr>
+  );
+  return (
+    <table>
+      <thead>
+        <tr>
+          <th>{td('printed.columns.description')}</th>
+          {isTaxed && <th>{td('printed.columns.hsn')}</th>}
+          <th class="figure">{kind !== 'receipt' && td('printed.columns.qty')}</th>
+          {parts.map((part) => (
+            <th key={part} class="figure">
+              {td(`printed.columns.${part}`)}
+            </th>
+          ))}
+        </tr>
+      </thead>
+      <tbody>
+        {lines.map((line) => (
+          <tr key={line.key}>
+            <td>
+              {line.description}
+              {kind === 'invoice' && <small>{priceOf(line)}</small>}
+            </td>
+            {isTaxed && (
+              <td class="figure" style="text-align: left">
+                {line.hsn}
+              </td>
+            )}
+            <td class="figure">{line.qty > 0 && td('printed.pieces', { qty: line.qty })}</td>
+            {parts.map((part) => (
+              <td key={part} class="figure">
+                {amount(line[part])}
+                {taxes.some((tax) => tax === part) && <small>{`${line.gstRate / taxes.length}%`}</small>}
+              </td>
+            ))}
+          </tr>
+        ))}
+      </tbody>
+      <tbody class="sums">
+        <tr>
+          <td colSpan={leading}>{td('printed.total')}</td>
+          {parts.map((part) => (
+            <td key={part} class="figure">
+              {amount(paper[part])}
+            </td>
+          ))}
+        </tr>
+        {depositPaise ? sum(td('printed.depositPaid'), depositPaise) : null}
+        {depositPaise ? sum(td('printed.balance'), paper.totalPaise - depositPaise) : null}
+      </tbody>
+    </table>
+  );
+}
+
+function Sheet({ paper, copy }: { paper: Paper; copy?: string }) {
+  const { seller, buyer, record } = paper;
+  return (
+    <section>
+      <header>
+        <div>
+          <h1>{seller.name}</h1>
+          <p>{seller.legalName}</p>
+          <p>{seller.address}</p>
+          <p>{seller.phone && formatPhone(seller.phone)}</p>
+          {seller.gstin && (
+            <p>
+              {[
+                td('printed.gstin', { gstin: seller.gstin }),
+                seller.state && td('printed.state', seller.state),
+              ].join(' · ')}
+            </p>
+          )}
+        </div>
+        <div class="figure">
+          <h2>
+            {paper.kind === 'invoice' && !seller.gstin
+              ? td('printed.plainBill')
+              : td(`printed.titles.${paper.kind}`)}
+          </h2>
+          <p class="large">{paper.number}</p>
+          <p>{dateOf(paper.issuedOn)}</p>
+          <p>{t(`words.${record.kind}Number`, record)}</p>
+          <small>{copy}</small>
+        </div>
+      </header>
+      <div class="columns">
+        <div>
+          <h2>{td('printed.buyer')}</h2>
+          <b>{buyer.name || td('printed.walkIn')}</b>
+          <p>{buyer.address}</p>
+        </div>
+        <div>
+          {notesOf(paper).map((note, index) => (
+            <p key={index}>{note}</p>
+          ))}
+        </div>
+      </div>
+      <Lines paper={paper} />
+      <small>{td('printed.inRupees')}</small>
+      <div class="sign">
+        {td('printed.signFor', { name: seller.legalName || seller.name })}
+        <small>{td('printed.signatory')}</small>
+      </div>
+    </section>
+  );
+}
+
+/** Drawn only from what the paper stored when it was issued. A challan comes in its three copies. */
+export function printPaper(row: Row<'documents'>): string {
+  const paper = { ...row, ...contentOf(row) };
+  const copies = (['consignee', 'transporter', 'consigner'] as const).map((copy) => (
+    <Sheet key={copy} paper={paper} copy={td(`printed.copies.${copy}`)} />
+  ));
+  // The title becomes the PDF's file name.
+  return printed(
+    paper.number.replaceAll('/', '-'),
+    paper.kind === 'challan' ? copies : <Sheet paper={paper} />,
+    style,
+  );
+}
