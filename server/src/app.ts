@@ -17,14 +17,18 @@ import { addressHandlers } from './features/addresses';
 import { authenticator, authHandlers, forgetOldSignIns } from './features/auth';
 import { bookingHandlers, sweepBookings } from './features/bookings';
 import { catalogHandlers } from './features/catalog';
+import { complaintHandlers } from './features/complaints';
 import { counterHandlers } from './features/counter';
 import { custodyHandlers } from './features/custody';
 import { deskHandlers } from './features/desk';
 import { checkoutHandlers, pollPayments, refundJob, serveGateway } from './features/checkout';
+import { monthCloseHandlers } from './features/month-close';
 import { notificationHandlers, pushJob, pushReceiptsJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
-import { servePages } from './features/pages';
+import { policyHandlers, servePages } from './features/pages';
+import { paperHandlers } from './features/papers';
+import { privacyHandlers } from './features/privacy';
 import { removePhotoJob, servePhotos } from './features/photos';
 import { setUpHandlers } from './features/set-up';
 import { shopHandlers } from './features/shop';
@@ -50,12 +54,16 @@ const handlers = [
   bookingHandlers,
   catalogHandlers,
   checkoutHandlers,
+  complaintHandlers,
   counterHandlers,
   custodyHandlers,
   deskHandlers,
   notificationHandlers,
   offerHandlers,
   orderHandlers,
+  paperHandlers,
+  policyHandlers,
+  privacyHandlers,
   setUpHandlers,
   shopHandlers,
   shortlistHandlers,
@@ -91,6 +99,7 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   await hearPeers(app, database, shop.live);
   const serve = routeServer(app, shop, authenticate);
   handlers.forEach(serve);
+  serve(monthCloseHandlers(database));
   servePhotos(app, shop.images);
   await servePages(app, shop);
   serveOpenApi(app, shop.config);

@@ -73,6 +73,11 @@ async function busyShop() {
       method: 'upi',
       sareeIds: [saree.id],
       keptSareeIds: [],
+      sareeId: saree.id,
+      amountPaise: 100,
+      problem: 'Refused',
+      takenAt: '2027-01-11T03:30:00.000Z',
+      message: 'Help',
       title: 'Title',
       body: 'Body',
     },
@@ -85,7 +90,7 @@ test('other people’s rows answer 404, in a path or in a body', async () => {
   const { shop, good, at } = await busyShop();
   const outsiders = { shopper: await shop.shopper(), stylist: await shop.stylist() };
   const personal = table.filter(({ key }) =>
-    /\/(orders|bookings|addresses|payments)\/:id|^POST \/(orders|bookings|payments)$/.test(key),
+    /\/(orders|bookings|addresses|payments)\/:id|^POST \/(orders|bookings|payments|complaints)$/.test(key),
   );
   expect(personal.length).toBeGreaterThan(20);
   for (const { key, method, path, access } of personal) {
@@ -95,6 +100,7 @@ test('other people’s rows answer 404, in a path or in a body', async () => {
           ? undefined
           : {
               ...good,
+              kind: 'cash',
               method: role === 'stylist' ? 'cash' : 'upi',
               ownerType: role === 'stylist' ? 'booking_balance' : 'order',
             };

@@ -8,7 +8,16 @@ import { storage } from '@/platform/storage';
 import { sessionAtom } from './session-state';
 import { store } from './store';
 
-const keptTopics = ['shop', 'categories', 'sarees', 'addresses', 'orders', 'bookings', 'notifications'];
+const keptTopics = [
+  'shop',
+  'categories',
+  'sarees',
+  'addresses',
+  'orders',
+  'bookings',
+  'documents',
+  'notifications',
+];
 // Android's storage cannot read back an entry of more than about 2 MB.
 const kept = { queries: 40, pages: 3 };
 const maxAgeMs = 14 * 24 * 60 * 60 * 1000;

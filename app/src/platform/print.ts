@@ -1,4 +1,9 @@
-import { printAsync } from 'expo-print';
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { saveFile } from './save-file';
+import type { SharePage } from './types';
+
+const a4Points = { width: 595, height: 842 };
 
 /** Opens the system's print dialog, which also saves a PDF. */
 export async function printPage(html: string): Promise<void> {
@@ -7,3 +12,12 @@ export async function printPage(html: string): Promise<void> {
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   });
 }
+
+/** Makes a PDF of the page, and opens the share sheet with it. */
+export const sharePage: SharePage | undefined = async (html, name) => {
+  const pdf = new File(
+    (await printToFileAsync({ html, width: a4Points.width, height: a4Points.height })).uri,
+  );
+  await saveFile(`${name}.pdf`, await pdf.bytes());
+  pdf.delete();
+};

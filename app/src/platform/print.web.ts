@@ -1,3 +1,5 @@
+import type { SharePage } from './types';
+
 const frameName = 'printed-page';
 
 /** Opens the system's print dialog, which also saves a PDF. */
@@ -12,5 +14,12 @@ export async function printPage(html: string): Promise<void> {
     frame.addEventListener('load', resolve);
     document.body.append(frame);
   });
+  // Browsers name the PDF after the outer page.
+  const { title } = document;
+  document.title = frame.contentDocument?.title ?? title;
   frame.contentWindow?.print();
+  document.title = title;
 }
+
+/** A browser makes a PDF only through its print dialog. */
+export const sharePage: SharePage | undefined = undefined;

@@ -41,3 +41,5 @@ export type MapViewProps = {
 export type QrCameraProps = { onRead: (text: string) => void; onUnavailable: () => void };
 
 export type PhotoDropProps = { label: string; colour: string; onDrop: (photos: PickedPhoto[]) => void };
+
+export type SharePage = (html: string, name: string) => Promise<void>;

@@ -11,7 +11,7 @@ import { deskRoutes } from './desk';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
-import { paperRoutes } from './papers';
+import { monthCloseRoutes, paperRoutes } from './papers';
 import { paymentRoutes } from './payments';
 import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
@@ -56,6 +56,7 @@ export const routes = {
   ...custodyRoutes,
   ...demoRoutes,
   ...deskRoutes,
+  ...monthCloseRoutes,
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,

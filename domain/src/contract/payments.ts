@@ -15,6 +15,8 @@ export const Payment = v.object({
   state: v.picklist(paymentStates),
   /** Whether it counted toward the bill. An authorised payment that did not is refunded. */
   applied: v.boolean(),
+  /** Someone made it from the bill's link, with no account. */
+  isByLink: v.boolean(),
   createdAt: v.string(),
 });
 export type Payment = v.InferOutput<typeof Payment>;

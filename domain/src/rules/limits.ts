@@ -21,7 +21,6 @@ export const limits = {
   reschedules: 2,
   pinsAtOnce: 2_000,
   offersPerDay: 10,
-  wrongCodesPerDay: 20,
   shortlistSarees: 30,
   voters: 40,
   votersPerNetwork: 12,

@@ -19,6 +19,7 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { NameForm } from './name-form';
+import { PrivacyRows } from './privacy-rows';
 import { SignOutRow } from './sign-out-row';
 
 function AddressesRow() {
@@ -54,6 +55,7 @@ export function AccountScreen() {
           />
         )}
         <SignOutRow warning={t(isShopper ? 'account.signOutShopper' : 'account.signOutStaff')} />
+        {isShopper && <PrivacyRows />}
       </Stack>
       <Text variant="caption" tone="muted">
         {t('account.credits')}

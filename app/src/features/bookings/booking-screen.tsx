@@ -4,6 +4,8 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { formatSlot, t } from '@home-saree/domain/text';
 import { AddressMap, AddressSummary } from '@/features/addresses';
+import { GetHelp } from '@/features/help';
+import { Papers } from '@/features/papers';
 import { BookingTimeline, MoneyHistory } from '@/features/records';
 import { Button } from '@/ui/button';
 import { Facts } from '@/ui/facts';
@@ -58,6 +60,8 @@ function Particulars({ booking }: { booking: Booking }) {
           ]}
         />
       </Section>
+      <Papers ownerId={booking.id} />
+      <GetHelp ownerId={booking.id} />
     </>
   );
 }

@@ -5,7 +5,7 @@ export { OffersScreen } from '@/features/desk-offers';
 export { OrdersScreen } from '@/features/desk-orders';
 export { SareesScreen } from '@/features/desk-sarees';
 export { PatternScreen, SlotsScreen } from '@/features/desk-slots';
-export { AreasScreen, ShopScreen, StaffScreen } from '@/features/desk-set-up';
+export { AreasScreen, PagesScreen, ShopScreen, StaffScreen } from '@/features/desk-set-up';
 export { BookCallerScreen, FindScreen, SaleScreen } from '@/features/desk-counter';
 export { OverviewScreen } from '@/features/desk-overview';
 export { PhotosScreen } from '@/features/desk-photos';

@@ -9,6 +9,7 @@ import { AddressMap } from '@/features/addresses';
 import { BookingBill, BookingBrief, bookingTitle, isFinished, SuitcaseContents } from '@/features/bookings';
 import {
   CompactRow,
+  DeskComplaints,
   DeskPage,
   MoneyAndLog,
   shopperName,
@@ -25,6 +26,7 @@ import { Facts } from '@/ui/facts';
 import { QueryView } from '@/ui/query-view';
 import { Row } from '@/ui/row';
 import { BookingSteps } from './booking-steps';
+import { Challan } from './challan';
 import { PackSuitcase } from './pack-suitcase';
 
 const columns: Column<Booking>[] = [
@@ -63,12 +65,14 @@ function BookingDetail({ booking }: { booking: Booking }) {
         ]}
       />
       <RecordWarnings id={booking.id} />
+      <DeskComplaints ownerId={booking.id} />
       <BookingSteps booking={booking} />
       {stylist && booking.addressSnapshot && (
         <AddressMap address={booking.addressSnapshot} stylist={stylist} />
       )}
       <BookingBrief booking={booking} />
       <Suitcase booking={booking} />
+      <Challan booking={booking} />
       <ShopperSection record={booking} />
       <MoneyAndLog record={booking} />
     </>

@@ -5,7 +5,14 @@ import { formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { MoneyAndLog, ReturnDialog, ShopperSection, StepButton, StepDialog } from '@/features/desk';
+import {
+  DeskComplaints,
+  MoneyAndLog,
+  ReturnDialog,
+  ShopperSection,
+  StepButton,
+  StepDialog,
+} from '@/features/desk';
 import { RecordWarnings, StillOut } from '@/features/desk-custody';
 import { OrderAmounts, OrderBadge, ReturnedBadge } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
@@ -83,6 +90,7 @@ export function OrderDetail({ order }: { order: Order }) {
         <OrderBadge status={order.status} />
       </Row>
       <RecordWarnings id={order.id} />
+      <DeskComplaints ownerId={order.id} />
       <Steps order={order} />
       <Section title={t('orders.sarees')}>
         {order.lines.map((line) => (

@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { MonthClose } from './month-close';
 import { SalesChart } from './sales-chart';
 
 function Visits({ stylists }: Pick<Overview, 'stylists'>) {
@@ -89,6 +90,7 @@ export function OverviewScreen() {
             </Section>
             <Columns aside={<NeverKept neverKept={overview.neverKept} />} asideWidth={460}>
               <Visits stylists={overview.stylists} />
+              <MonthClose />
             </Columns>
           </>
         )}

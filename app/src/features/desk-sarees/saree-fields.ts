@@ -1,8 +1,9 @@
 import type { Saree } from '@home-saree/domain/contract';
+import { hsnPattern, type gstRates } from '@home-saree/domain/rules/gst';
 import { limits } from '@home-saree/domain/rules/limits';
 import { fabrics, occasions } from '@home-saree/domain/rules/sarees';
 import { td } from '@home-saree/domain/text/desk';
-import { array, boolean, number, object, string } from 'yup';
+import { array, boolean, mixed, number, object, string } from 'yup';
 import { requiredText, rupees, typedRupees, wholeNumber } from '@/features/desk';
 import { shortText } from '@/lib/form-text';
 
@@ -23,6 +24,12 @@ export const sareeSchema = object({
     .max(20, lengthMessage),
   pricePaise: rupees(limits.minPricePaise),
   stock: wholeNumber(0, limits.stock),
+  hsn: string()
+    .transform((typed: string) => typed.trim() || null)
+    .nullable()
+    .defined()
+    .matches(hsnPattern, td('sarees.badHsn')),
+  gstRate: mixed<(typeof gstRates)[number]>().nullable().defined(),
   blouseIncluded: boolean().required(),
   description: string()
     .defined()
@@ -42,6 +49,8 @@ export function typedFields(saree?: Saree) {
     lengthM: String(saree?.lengthM ?? 5.5),
     pricePaise: saree ? typedRupees(saree.pricePaise) : '',
     stock: '1',
+    hsn: saree?.hsn ?? '',
+    gstRate: saree?.gstRate ?? null,
     blouseIncluded: saree?.blouseIncluded ?? false,
     description: saree?.description ?? '',
   };

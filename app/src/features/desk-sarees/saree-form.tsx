@@ -1,11 +1,12 @@
 import type { Saree } from '@home-saree/domain/contract';
+import { gstRates, taxClassOf } from '@home-saree/domain/rules/gst';
 import { fabrics, occasions } from '@home-saree/domain/rules/sarees';
 import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import { useOfflineReason, useSelection } from '@/features/desk';
 import { AddCategory } from '@/features/desk-categories';
-import { apiList } from '@/lib/queries';
+import { apiList, shopQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
@@ -17,13 +18,16 @@ import { Stack } from '@/ui/stack';
 import { SwitchRow } from '@/ui/switch-row';
 import { useSareeDraft } from './use-saree-draft';
 
-type TextName = 'name' | 'sku' | 'weave' | 'colour' | 'lengthM' | 'pricePaise' | 'stock' | 'description';
+type TextName =
+  'name' | 'sku' | 'weave' | 'colour' | 'lengthM' | 'pricePaise' | 'stock' | 'hsn' | 'description';
 
 export function SareeForm({ saree }: { saree?: Saree }) {
   const [, open] = useSelection();
   const offline = useOfflineReason();
   const categories = useQuery(apiList('GET /categories')).data;
   const { fields, edit, errorOf, ...draft } = useSareeDraft(saree);
+  const isRegistered = Boolean(useQuery(shopQuery).data?.gstin);
+  const usual = taxClassOf({ fabric: fields.fabric, hsn: null, gstRate: null });
   const options = {
     onError: () => undefined,
     onSuccess({ id }: Saree) {
@@ -89,6 +93,17 @@ export function SareeForm({ saree }: { saree?: Saree }) {
         onChange={(blouseIncluded) => edit({ blouseIncluded })}
       />
       <Field {...text('description')} multiline />
+      {isRegistered && (
+        <>
+          <Field {...text('hsn')} inputMode="numeric" hint={td('sarees.hsnHint', { hsn: usual.hsn })} />
+          <ChipGroup
+            label={td('sarees.fields.gstRate')}
+            options={gstRates.map((value) => ({ value, label: `${value}%` }))}
+            value={fields.gstRate ?? usual.gstRate}
+            onChange={(gstRate) => edit({ gstRate })}
+          />
+        </>
+      )}
       {problem && <Notice tone="danger" message={problem} />}
       {(draft.isEdited || !saree) && (
         <Row wrap>

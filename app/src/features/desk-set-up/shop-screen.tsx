@@ -1,12 +1,13 @@
 import type { ShopSettings } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
-import { gstinPattern, normalisePhone, phonePattern } from '@home-saree/domain/rules/patterns';
+import { emailPattern, gstinPattern, normalisePhone, phonePattern } from '@home-saree/domain/rules/patterns';
 import { td } from '@home-saree/domain/text/desk';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useQuery } from '@tanstack/react-query';
 import { useForm, type Resolver } from 'react-hook-form';
 import { object, string } from 'yup';
 import { requiredText, rupees, typedRupees, useOfflineReason } from '@/features/desk';
+import { shortText } from '@/lib/form-text';
 import { shopQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { toast } from '@/platform/toast';
@@ -18,6 +19,10 @@ import { Section } from '@/ui/section';
 
 const schema = object({
   name: requiredText,
+  legalName: shortText,
+  email: shortText.matches(emailPattern, { message: td('setUp.shop.badEmail'), excludeEmptyString: true }),
+  grievanceOfficer: shortText,
+  ewayAbovePaise: rupees(0),
   phone: string()
     .transform(normalisePhone)
     .required(td('shell.required'))
@@ -37,8 +42,9 @@ const schema = object({
 
 type Typed = Record<keyof ShopSettings, string>;
 
-const typed = ({ name, phone, address, state, ...shop }: ShopSettings): Typed => ({
-  ...{ name, phone, address, state },
+const typed = (shop: ShopSettings): Typed => ({
+  ...shop,
+  ewayAbovePaise: typedRupees(shop.ewayAbovePaise),
   gstin: shop.gstin ?? '',
   deliveryFeePaise: typedRupees(shop.deliveryFeePaise),
   freeDeliveryFromPaise: typedRupees(shop.freeDeliveryFromPaise),
@@ -68,6 +74,22 @@ function ShopForm({ shop }: { shop: ShopSettings }) {
       <FormField {...field('address')} multiline />
       <FormField {...field('state')} />
       <FormField {...field('gstin')} autoCapitalize="characters" hint={td('setUp.shop.gstinHint')} />
+      <FormField
+        {...field('ewayAbovePaise')}
+        prefix="₹"
+        inputMode="decimal"
+        hint={td('setUp.shop.ewayHint')}
+      />
+      <Section
+        title={td('setUp.shop.public')}
+        detail={td('setUp.shop.publicHelp')}
+        gap="lg"
+        action={{ label: td('setUp.pages.title'), href: '/desk/pages' }}
+      >
+        <FormField {...field('legalName')} hint={td('setUp.shop.legalNameHint')} />
+        <FormField {...field('email')} inputMode="email" autoCapitalize="none" />
+        <FormField {...field('grievanceOfficer')} hint={td('setUp.shop.grievanceHint')} />
+      </Section>
       <Section title={td('setUp.shop.charges')} detail={td('setUp.shop.chargesHelp')} gap="lg">
         {(['deliveryFeePaise', 'freeDeliveryFromPaise', 'depositPaise', 'discountCapPaise'] as const).map(
           (name) => (

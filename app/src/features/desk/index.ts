@@ -7,3 +7,4 @@ export { requiredText, rupees, typedRupees, wholeNumber } from './form-rules';
 export { DeskLayout } from './desk-layout';
 export { ReturnDialog } from './return-dialog';
 export { ScanButton, useTagLookUp } from './scan-button';
+export { DeskComplaints } from './desk-complaints';

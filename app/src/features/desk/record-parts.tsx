@@ -8,6 +8,7 @@ import { td } from '@home-saree/domain/text/desk';
 import { router, useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import { AddressSummary } from '@/features/addresses';
+import { Papers } from '@/features/papers';
 import { MoneyHistory } from '@/features/records';
 import { callPhone } from '@/platform/links';
 import { ChipGroup } from '@/ui/chip-group';
@@ -63,7 +64,7 @@ export function ShopperSection({ record }: { record: ShopRecord }) {
   );
 }
 
-export function MoneyAndLog({ record: { payments, refunds, log } }: { record: ShopRecord }) {
+export function MoneyAndLog({ record: { id: ownerId, payments, refunds, log } }: { record: ShopRecord }) {
   const alsoRefetch = ['orders', 'bookings'];
   const owed = refunds.filter(({ state, byHand }) => state === 'failed' || (state === 'pending' && byHand));
   return (
@@ -91,6 +92,7 @@ export function MoneyAndLog({ record: { payments, refunds, log } }: { record: Sh
           </Row>
         </Panel>
       ))}
+      <Papers ownerId={ownerId} />
       <Section title={td('records.log')} gap="xs">
         {log.map(({ event, at, by, note }, index) => (
           <Text key={index} variant="small" tone="muted">

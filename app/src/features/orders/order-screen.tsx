@@ -6,6 +6,8 @@ import { formatMoment, formatSlot, t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { AddressSummary } from '@/features/addresses';
+import { GetHelp } from '@/features/help';
+import { Papers } from '@/features/papers';
 import { MoneyHistory, OrderAmounts, OrderLines, OrderTimeline } from '@/features/records';
 import { apiQuery } from '@/lib/queries';
 import { Button } from '@/ui/button';
@@ -54,7 +56,9 @@ function Particulars({ order }: { order: Order }) {
         />
       </Section>
       <MoneyHistory payments={order.payments} refunds={order.refunds} />
+      <Papers ownerId={order.id} />
       {activeOrderStatuses.includes(order.status) && <CancelOrder order={order} />}
+      <GetHelp ownerId={order.id} />
     </>
   );
 }

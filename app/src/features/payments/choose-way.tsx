@@ -1,6 +1,6 @@
 import { expiresAt } from '@home-saree/domain/rules/cutoffs';
 import { secondsBetween } from '@home-saree/domain/rules/india-time';
-import { formatRupees } from '@home-saree/domain/rules/money';
+import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { upiLimitPaise } from '@home-saree/domain/rules/payments';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { useAction } from '@/lib/use-action';
 import { payerDevice } from '@/platform/upi-apps';
 import { Button } from '@/ui/button';
 import { ChoiceRow } from '@/ui/choice-row';
+import { Field } from '@/ui/field';
 import { Icon } from '@/ui/icon';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
@@ -34,7 +35,18 @@ export function ChooseWay({ payable }: { payable: Payable }) {
   const online = useOnline();
   const { ways: allWays, areInstalled } = useWaysToPay();
   const [chosenName, setChosenName] = useState<string>();
-  const isLarge = payable.amountPaise > upiLimitPaise;
+  const [typed, setTyped] = useState<string>();
+  const isBalance = payable.owner.ownerType === 'booking_balance';
+  const partPaise = typed === undefined ? undefined : (parseRupees(typed) ?? 0);
+  const amountPaise = partPaise ?? payable.amountPaise;
+  const due = formatRupees(payable.amountPaise);
+  const partProblem =
+    amountPaise === 0
+      ? t('visits.record.needAmount')
+      : amountPaise > payable.amountPaise
+        ? t('refusals.more_than_due', { due })
+        : undefined;
+  const isLarge = amountPaise > upiLimitPaise;
   const ways = allWays.filter(({ method }) => !isLarge || method !== 'upi');
   const way = ways.find(({ name }) => name === chosenName) ?? ways[0];
 
@@ -47,10 +59,12 @@ export function ChooseWay({ payable }: { payable: Payable }) {
     },
   });
   const pay = ({ method, app }: WayToPay) =>
-    start.mutate({ body: { ...payable.owner, method, device: payerDevice(), upiApp: app } });
+    start.mutate({
+      body: { ...payable.owner, amountPaise: partPaise, method, device: payerDevice(), upiApp: app },
+    });
 
   const hasFailed = payable.attempt?.state === 'refused';
-  const amount = formatRupees(payable.amountPaise);
+  const amount = formatRupees(amountPaise);
   return (
     <PayFrame
       payable={payable}
@@ -58,7 +72,7 @@ export function ChooseWay({ payable }: { payable: Payable }) {
         <Button
           label={t(hasFailed ? 'checkout.pay.retry' : 'checkout.pay.action', { amount })}
           busy={start.isPending || !way}
-          disabledReason={online ? undefined : t('words.offline')}
+          disabledReason={online ? partProblem : t('words.offline')}
           onPress={() => way && pay(way)}
         />
       }
@@ -69,6 +83,16 @@ export function ChooseWay({ payable }: { payable: Payable }) {
         hasFailed && (
           <Notice tone="danger" title={t('checkout.pay.failed')} message={t('checkout.pay.failedHelp')} />
         )
+      )}
+      {isBalance && (
+        <Field
+          label={t('checkout.pay.part')}
+          hint={t('checkout.pay.partHint')}
+          prefix="₹"
+          inputMode="decimal"
+          value={typed ?? due.slice(1)}
+          onChangeText={setTyped}
+        />
       )}
       {isLarge && <Notice tone="warning" message={t('checkout.pay.upiLimit')} />}
       <Section title={t('checkout.pay.methods')}>

@@ -26,7 +26,7 @@ function stageOf(ownerType: OwnerType, { status, cancelReason }: Order | Booking
 function toPayable(ownerType: OwnerType, record: Order | Booking) {
   const { id, number } = record;
   const attempt = record.payments
-    .filter((each) => each.ownerType === ownerType && isOnline(each.method))
+    .filter((each) => each.ownerType === ownerType && isOnline(each.method) && !each.isByLink)
     .at(-1);
   const common = {
     owner: { ownerType, ownerId: id },

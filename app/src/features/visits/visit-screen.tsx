@@ -1,5 +1,6 @@
 import { formatSlot } from '@home-saree/domain/text';
 import { BookingBill, BookingBrief, bookingTitle, isFinished, SuitcaseContents } from '@/features/bookings';
+import { Papers } from '@/features/papers';
 import { BookingBadge, MoneyHistory } from '@/features/records';
 import { QueryView } from '@/ui/query-view';
 import { Row } from '@/ui/row';
@@ -42,6 +43,7 @@ export function VisitScreen() {
             ) : (
               <SuitcaseContents booking={visit} forStaff />
             )}
+            <Papers ownerId={visit.id} />
           </>
         )}
       </QueryView>

@@ -31,4 +31,9 @@ export const bookings = {
   suggestions: 'These fit her brief',
   rivalWants: 'Visit {{number}} wants it too, on {{slot}}',
   rivalHas: 'In the suitcase of visit {{number}}, on {{slot}}',
+  issueChallan: 'Issue the challan',
+  ewayNeeded:
+    'This suitcase is worth more than {{amount}}, so it needs an e-way bill. Issue its challan, make the bill on the GST portal, and record the number.',
+  recordEway: 'Record the e-way bill',
+  ewayNumber: 'E-way bill number',
 } as const;

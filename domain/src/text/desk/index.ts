@@ -3,6 +3,7 @@ import { bookings } from './bookings';
 import { categories } from './categories';
 import { counter } from './counter';
 import { custody } from './custody';
+import { month } from './month';
 import { offers } from './offers';
 import { orders } from './orders';
 import { printed } from './printed';
@@ -20,6 +21,7 @@ export const td = translator({
   categories,
   counter,
   custody,
+  month,
   offers,
   orders,
   printed,

@@ -20,6 +20,9 @@ export const records = {
     need: 'Choose what she is returning.',
     refund: 'She is refunded {{amount}}.',
   },
+  reply: 'Reply',
+  yourReply: 'Your reply',
+  replyHelp: 'She sees it in her app, and it closes the complaint.',
   log: 'Who did what',
   events: {
     create: 'Created',

@@ -12,7 +12,11 @@ export const sarees = {
   active: 'On sale',
   activeHelp: 'Switched off, it leaves the catalogue. Its orders and suitcases stand.',
   inactive: 'Not on sale',
+  badHsn: 'An HSN code has 4, 6 or 8 digits.',
+  hsnHint: 'Leave it empty for this fabric’s usual one, {{hsn}}.',
   fields: {
+    hsn: 'HSN code',
+    gstRate: 'GST rate',
     name: 'Name',
     sku: 'Tag code',
     categoryId: 'Category',

@@ -21,5 +21,13 @@ export const account = {
   signOutUnsent_other:
     '{{count}} steps have not reached the shop. They stay on this phone, and are sent only when you sign in here again. It is better to find signal first.',
   staySignedIn: 'Stay signed in',
+  policies: 'Terms, refunds and privacy',
+  download: 'Download my data',
+  delete: 'Delete my account',
+  deleteTitle: 'Delete your account?',
+  deleteHelp:
+    'Your name, number, addresses and shortlist are erased, and you can no longer open your orders or invoices. The shop keeps only the papers that tax law requires. This cannot be undone.',
+  deleteForGood: 'Delete for good',
+  deleted: 'Your account is deleted.',
   credits: 'PIN code place names and states are from GeoNames (geonames.org), under CC BY 4.0.',
 } as const;

@@ -39,6 +39,8 @@ export const checkout = {
     upiQr: 'Scan a QR code with any UPI app',
     card: 'Card',
     cardDetail: 'Credit card, debit card or net banking',
+    part: 'Amount to pay now',
+    partHint: 'You can pay a part, and leave the rest to someone else or to cash.',
     upiLimit: 'UPI takes at most ₹1 lakh at a time. Please pay by card or net banking.',
     action: 'Pay {{amount}}',
     retry: 'Retry: pay {{amount}}',

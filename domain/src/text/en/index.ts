@@ -6,6 +6,7 @@ import { cart } from './cart';
 import { catalog } from './catalog';
 import { checkout } from './checkout';
 import { demo } from './demo';
+import { help } from './help';
 import { notices } from './notices';
 import { notifications } from './notifications';
 import { orders } from './orders';
@@ -28,6 +29,7 @@ export const en = {
   catalog,
   checkout,
   demo,
+  help,
   notices,
   notifications,
   orders,

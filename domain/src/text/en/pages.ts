@@ -51,4 +51,21 @@ export const pages = {
     refunding: 'Your {{amount}} arrived when it was no longer due, so we are refunding it.',
     failed: 'Your payment did not go through. You can try again.',
   },
+  policies: {
+    contact: 'Contact',
+    terms: 'Terms',
+    refunds: 'Refunds and returns',
+    privacy: 'Privacy',
+    'delete-account': 'Delete your account',
+  },
+  collection: {
+    title: 'Sarees, tried on at home',
+    intro:
+      'Buy online, or have a stylist bring a suitcase of sarees to your door, and pay for what you keep.',
+    book: 'Book a suitcase',
+    categories: 'Categories',
+    all: 'All',
+    more: 'More sarees',
+    empty: 'There are no sarees here yet.',
+  },
 } as const;

@@ -35,5 +35,11 @@ export async function ensureUser(
 
 /** Makes one person's writes take turns, for rules that count her rows. */
 export function lockUser(tx: Tx, id: string): Promise<Row<'users'> | undefined> {
-  return tx.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+  return tx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
 }

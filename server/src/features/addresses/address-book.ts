@@ -31,7 +31,7 @@ async function makeDefault(tx: Tx, userId: string, id: string): Promise<void> {
 }
 
 async function openBook(tx: Tx, userId: string): Promise<Address[]> {
-  await lockUser(tx, userId);
+  found(await lockUser(tx, userId));
   tx.changed('addresses', { userIds: [userId] });
   return addressesOf(tx, userId);
 }

@@ -1,9 +1,10 @@
 import type { RefusalCode } from '@home-saree/domain/contract';
 import { codeResendSeconds } from '@home-saree/domain/rules/cutoffs';
-import { after, secondsBetween } from '@home-saree/domain/rules/india-time';
+import { after, secondsBetween, type Instant } from '@home-saree/domain/rules/india-time';
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { countRows } from '../../core/db/count-rows';
 import { nextNumber } from '../../core/db/counters';
+import type { Db } from '../../core/db/database';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
 import type { Config } from '../../core/shop';
@@ -19,21 +20,27 @@ interface Asker {
 const hashOf = (config: Config, phone: string, code: string) =>
   createHmac('sha256', config.secret).update(`code:${phone}:${code}`).digest('hex');
 
-function recentEvents(tx: Tx, kind: 'send' | 'miss', within: 'hour' | 'day', from: Partial<Asker> = {}) {
+function recentEvents(
+  db: Db,
+  now: Instant,
+  kind: 'send' | 'miss',
+  within: 'hour' | 'day',
+  from: Partial<Asker> = {},
+) {
   return countRows(
-    tx
+    db
       .selectFrom('sign_in_events')
       .where((eb) => eb.and({ kind, ...from }))
-      .where('at', '>', after(tx.now, -1, within)),
+      .where('at', '>', after(now, -1, within)),
   );
 }
 
 async function isOverSendCap(tx: Tx, { phone, ip }: Asker, caps: Config['codeSends']): Promise<boolean> {
   return (
-    (await recentEvents(tx, 'send', 'hour', { phone })) >= caps.perPhoneHour ||
-    (await recentEvents(tx, 'send', 'day', { phone })) >= caps.perPhoneDay ||
-    (await recentEvents(tx, 'send', 'hour', { ip })) >= caps.perIpHour ||
-    (await recentEvents(tx, 'send', 'day')) >= caps.perDay
+    (await recentEvents(tx, tx.now, 'send', 'hour', { phone })) >= caps.perPhoneHour ||
+    (await recentEvents(tx, tx.now, 'send', 'day', { phone })) >= caps.perPhoneDay ||
+    (await recentEvents(tx, tx.now, 'send', 'hour', { ip })) >= caps.perIpHour ||
+    (await recentEvents(tx, tx.now, 'send', 'day')) >= caps.perDay
   );
 }
 
@@ -68,6 +75,15 @@ export async function issueCode(tx: Tx, config: Config, asker: Asker): Promise<s
   return code;
 }
 
+export async function isLockedOut(db: Db, phone: string, now: Instant): Promise<boolean> {
+  return (await recentEvents(db, now, 'miss', 'day', { phone })) >= guesses.perPhoneDay;
+}
+
+/** Lifts every limit on one phone. */
+export async function forgetSignIns(tx: Tx, phone: string): Promise<void> {
+  await tx.deleteFrom('sign_in_events').where('phone', '=', phone).execute();
+}
+
 /** Uses up the code, or says why not. It does not throw, because a wrong guess has to commit. */
 export async function spendCode(
   tx: Tx,
@@ -82,7 +98,7 @@ export async function spendCode(
     .where('phone', '=', phone)
     .forUpdate()
     .executeTakeFirst();
-  if ((await recentEvents(tx, 'miss', 'day', { phone })) >= guesses.perPhoneDay) return 'sign_in_locked';
+  if (await isLockedOut(tx, phone, tx.now)) return 'sign_in_locked';
   if (!issued?.codeHash || !issued.sentAt) return 'code_expired';
   if (tx.now >= after(issued.sentAt, codeLifeMinutes, 'minute')) return 'code_expired';
   if (issued.guesses >= guesses.perCode) return 'code_guess_limit';

@@ -1,3 +1,3 @@
-export { forgetOldSignIns } from './codes';
+export { forgetOldSignIns, forgetSignIns, isLockedOut } from './codes';
 export { authHandlers } from './handlers';
 export { authenticator } from './sessions';

@@ -14,6 +14,13 @@ export { cancelBooking } from './cancel-booking';
 export { createBooking } from './create-booking';
 export { bookingHandlers } from './handlers';
 export { keptPiecesOf, oneOfEach, packSuitcase, piecesOf, updatePiece } from './pack-suitcase';
-export { bookingById, duePaiseOf, toBookings, visibleBookings, type BookingRow } from './read-bookings';
+export {
+  bookingById,
+  duePaiseOf,
+  listBookings,
+  toBookings,
+  visibleBookings,
+  type BookingRow,
+} from './read-bookings';
 export { rescheduleBooking } from './reschedule-booking';
 export { sweepBookings } from './sweep-bookings';

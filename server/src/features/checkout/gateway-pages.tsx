@@ -4,19 +4,9 @@ import { t } from '@home-saree/domain/text';
 import type { FastifyReply } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import type { ComponentChildren } from 'preact';
-import { render } from 'preact-render-to-string';
 import type { Row } from '../../core/db/tables';
+import { sendPage } from '../../core/pages/web-page';
 import type { HostedCheckout } from '../../core/ports';
-
-const styles = `
-:root { color-scheme: light dark; --ground: #FBF6EC; --text: #211715; --primary: #6E1229 }
-@media (prefers-color-scheme: dark) { :root { --ground: #1A1213; --text: #F6EDDF; --primary: #F0A9B4 } }
-body { margin: 0; background: var(--ground); color: var(--text); font: 17px/1.5 system-ui, sans-serif }
-main { max-width: 22rem; margin: 18vh auto 0; padding: 0 24px; text-align: center }
-h1 { font: 400 28px/1.2 Georgia, serif }
-a, button { display: block; box-sizing: border-box; width: 100%; margin-top: 12px; padding: 12px; border: 0;
-  border-radius: 6px; color: var(--primary); font: inherit; font-weight: 600; text-decoration: none; cursor: pointer }
-.main { background: var(--primary); color: var(--ground) }`;
 
 /** It starts by itself, except when she has come back to it, or Back could never get past it. */
 const launchScript = (launcher: string) => `
@@ -28,33 +18,14 @@ async function pay() {
 button.addEventListener('click', pay);
 if (performance.getEntriesByType('navigation')[0]?.type !== 'back_forward') pay();`;
 
-function sendPage(reply: FastifyReply, title: string, policy: string[], content: ComponentChildren) {
-  const page = (
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <link rel="icon" href="data:," />
-        <title>{title}</title>
-        <style dangerouslySetInnerHTML={{ __html: styles }} />
-      </head>
-      <body>
-        <main>
-          <h1>{title}</h1>
-          {content}
-        </main>
-      </body>
-    </html>
+function sendStep(reply: FastifyReply, title: string, content: ComponentChildren, policy?: string[]) {
+  const body = (
+    <main class="narrow">
+      <h1>{title}</h1>
+      {content}
+    </main>
   );
-  return reply
-    .type('text/html; charset=utf-8')
-    .headers({
-      'cache-control': 'no-store',
-      'content-security-policy': [...policy, "base-uri 'none'", "frame-ancestors 'none'"].join('; '),
-      // The provider serves only the sites that it has approved, so it has to see ours.
-      'referrer-policy': 'strict-origin',
-    })
-    .send(`<!doctype html>${render(page)}`);
+  return sendPage(reply, { title, body, policy, isSecret: true });
 }
 
 export function sendCheckoutPage(
@@ -72,33 +43,32 @@ export function sendCheckoutPage(
     `style-src 'unsafe-inline' ${provider}`,
     `img-src data: ${provider}`,
   ];
-  return sendPage(
+  return sendStep(
     reply,
     t('checkout.pay.action', { amount: formatRupees(payment.amountPaise) }),
-    policy,
     <>
       <p>{t('checkout.page.leaving')}</p>
       <p role="alert" hidden>
         {t('checkout.page.notOpened')}
       </p>
-      <button class="main" data-session={session}>
-        {t('checkout.pay.openPage')}
-      </button>
-      <a href={gatewayPaths.return(payment.id)}>{t('checkout.page.backToShop')}</a>
+      <button data-session={session}>{t('checkout.pay.openPage')}</button>
+      <a class="button plain" href={gatewayPaths.return(payment.id)}>
+        {t('checkout.page.backToShop')}
+      </a>
       <script src={scriptUrl} />
       <script nonce={nonce} dangerouslySetInnerHTML={{ __html: launchScript(launcher) }} />
     </>,
+    policy,
   );
 }
 
 export function sendReturnPage(reply: FastifyReply, appLink: string) {
-  return sendPage(
+  return sendStep(
     reply,
     t('checkout.page.returnTitle'),
-    ["default-src 'none'", "style-src 'unsafe-inline'", 'img-src data:'],
     <>
       <p>{t('checkout.page.returnHelp')}</p>
-      <a class="main" href={appLink}>
+      <a class="button" href={appLink}>
         {t('checkout.page.backToApp')}
       </a>
     </>,

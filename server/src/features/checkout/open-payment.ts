@@ -33,7 +33,14 @@ async function checkLimits(
 ): Promise<void> {
   if (isOnline(method) && amountPaise < leastOnlinePaise) throw new Refusal('online_minimum');
   const earlier = await tx.selectFrom('payments').selectAll().where('ownerId', '=', ownerId).execute();
-  const attempts = earlier.filter((payment) => payment.ownerType === ownerType && isOnline(payment.method));
+  // Parts that were paid are not tries, and whoever has the bill's link cannot use up hers.
+  const attempts = earlier.filter(
+    (payment) =>
+      payment.ownerType === ownerType &&
+      isOnline(payment.method) &&
+      !payment.applied &&
+      payment.actorId === tx.actorId,
+  );
   if (isOnline(method) && attempts.length >= limits.paymentAttempts) throw new Refusal('attempt_limit');
   const cashPaise = sumOf(earlier, (payment) => (payment.method === 'cash' ? payment.amountPaise : 0));
   if (method === 'cash' && cashPaise + amountPaise >= cashBarPaise) throw new Refusal('cash_limit');

@@ -1,24 +1,27 @@
 import type { Shopper } from '@home-saree/domain/contract';
-import { after, type Instant } from '@home-saree/domain/rules/india-time';
-import { limits } from '@home-saree/domain/rules/limits';
-import { countRows } from '../../core/db/count-rows';
+import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Db } from '../../core/db/database';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
 import { ensureUser, lockUser, setName } from '../accounts';
 import { addressesOf } from '../addresses';
+import { forgetSignIns, isLockedOut } from '../auth';
 
 export async function shopperById(db: Db, id: string, now: Instant): Promise<Shopper> {
-  const user = found(await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
-  const misses = await countRows(
-    db
-      .selectFrom('sign_in_events')
-      .where('phone', '=', user.phone)
-      .where('kind', '=', 'miss')
-      .where('at', '>', after(now, -1, 'day')),
+  const user = found(
+    await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', id)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst(),
   );
-  return { ...user, addresses: await addressesOf(db, id), isLockedOut: misses >= limits.wrongCodesPerDay };
+  return {
+    ...user,
+    addresses: await addressesOf(db, id),
+    isLockedOut: await isLockedOut(db, user.phone, now),
+  };
 }
 
 /** Staff cannot see orders or visits of their own, so none is made for them. */
@@ -40,5 +43,5 @@ export async function ensureShopper(
 
 export async function unlockSignIn(tx: Tx, id: string): Promise<void> {
   const { phone } = found(await lockUser(tx, id));
-  await tx.deleteFrom('sign_in_events').where('phone', '=', phone).execute();
+  await forgetSignIns(tx, phone);
 }

@@ -1,1 +1,2 @@
+export { policyHandlers } from './policies';
 export { servePages } from './serve-pages';

@@ -1,5 +1,7 @@
 import type { Photo } from '@home-saree/domain/contract';
 import { photoPath, photoWidths, type PhotoSize } from '@home-saree/domain/rules/sarees';
+import { pagePaths, policyNames } from '@home-saree/domain/rules/screen-paths';
+import { t } from '@home-saree/domain/text';
 import type { FastifyReply } from 'fastify';
 import { sendPage, type WebPage } from '../../core/pages/web-page';
 import type { Shop } from '../../core/shop';
@@ -53,8 +55,16 @@ export async function sendShopPage(
       <>
         <header>
           <a href="/">{name}</a>
+          {!page.isSecret && <a href="/app/">{t('pages.openApp')}</a>}
         </header>
         <main class={isNarrow ? 'narrow' : undefined}>{body}</main>
+        <footer>
+          {policyNames.map((policy) => (
+            <a key={policy} href={pagePaths.policy(policy)}>
+              {t(`pages.policies.${policy}`)}
+            </a>
+          ))}
+        </footer>
       </>
     ),
   });

@@ -5,7 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { serveBillPage } from './bill-page';
+import { serveCollectionPage } from './collection-page';
 import { sendShopPage } from './parts';
+import { servePolicyPages } from './policies';
 import { serveSareePage } from './saree-page';
 import { serveShortlistPage } from './shortlist-page';
 
@@ -48,6 +50,13 @@ export async function servePages(app: FastifyInstance, shop: Shop): Promise<void
       });
     });
 
-    for (const serve of [serveBillPage, serveSareePage, serveShortlistPage]) serve(pages, shop);
+    for (const serve of [
+      serveBillPage,
+      serveCollectionPage,
+      servePolicyPages,
+      serveSareePage,
+      serveShortlistPage,
+    ])
+      serve(pages, shop);
   });
 }

@@ -19,7 +19,7 @@ function visiblePapers(db: Db, { id, role }: Caller) {
   return papers.where('kind', '=', 'challan').where('ownerId', 'in', herVisits);
 }
 
-export const paperHandlers: Omit<Handlers<typeof paperRoutes>, 'GET /reports/month'> = {
+export const paperHandlers: Handlers<typeof paperRoutes> = {
   async 'GET /documents'({ db, caller, query: { ownerId } }) {
     await ownRecord(db, ownerId, caller);
     return wholeList(await visiblePapers(db, caller).where('ownerId', '=', ownerId).orderBy('id').execute());

@@ -4,7 +4,11 @@ import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
 import { found } from '../../core/refusal';
 
-export const toPayment = (row: Row<'payments'>): Payment => ({ ...row, applied: row.applied === 1 });
+export const toPayment = (row: Row<'payments'>): Payment => ({
+  ...row,
+  applied: row.applied === 1,
+  isByLink: row.actorId === null && row.ownerType === 'booking_balance',
+});
 export const toRefund = (row: Row<'refunds'>): Refund => ({ ...row, byHand: row.byHand === 1 });
 
 export async function paymentById(db: Db, id: string): Promise<Row<'payments'>> {

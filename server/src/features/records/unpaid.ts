@@ -4,7 +4,7 @@ import { limits } from '@home-saree/domain/rules/limits';
 import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
 import type { Tx } from '../../core/db/transact';
-import { Refusal } from '../../core/refusal';
+import { found, Refusal } from '../../core/refusal';
 import { lockUser } from '../accounts';
 
 const unpaidStatus = { orders: 'awaiting_payment', bookings: 'awaiting_deposit' } as const;
@@ -14,7 +14,7 @@ const unpaid = (db: Db, table: RecordTable) => db.selectFrom(table).where('statu
 const oldestLive = (now: Instant) => after(now, -unpaidMinutes, 'minute');
 
 export async function checkUnpaidLimit(tx: Tx, userId: string): Promise<void> {
-  await lockUser(tx, userId);
+  found(await lockUser(tx, userId));
   const count = (table: RecordTable) =>
     countRows(unpaid(tx, table).where('userId', '=', userId).where('createdAt', '>', oldestLive(tx.now)));
   if ((await count('orders')) + (await count('bookings')) >= limits.unpaidRecords) {

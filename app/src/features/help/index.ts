@@ -1,0 +1,1 @@
+export { Complaints, GetHelp } from './get-help';

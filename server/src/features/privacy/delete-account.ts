@@ -1,0 +1,83 @@
+import { activeBookingStatuses } from '@home-saree/domain/rules/booking-status';
+import { activeOrderStatuses } from '@home-saree/domain/rules/order-status';
+import { t } from '@home-saree/domain/text';
+import { sql } from 'kysely';
+import type { Tx } from '../../core/db/transact';
+import { found, Refusal } from '../../core/refusal';
+import { lockUser, setName } from '../accounts';
+import { forgetSignIns } from '../auth';
+import { forgetShortlist } from '../shortlist';
+
+const records = [
+  { table: 'orders', open: activeOrderStatuses, name: 'words.orderNumber' },
+  { table: 'bookings', open: activeBookingStatuses, name: 'words.visitNumber' },
+] as const;
+
+async function checkNothingOpen(tx: Tx, userId: string): Promise<void> {
+  const owed = tx.selectFrom('refunds').select('ownerId').where('state', 'in', ['pending', 'failed']);
+  for (const { table, open, name } of records) {
+    const record = await tx
+      .selectFrom(table)
+      .select('number')
+      .where('userId', '=', userId)
+      .where((eb) => eb('status', 'in', open).or('id', 'in', owed))
+      .executeTakeFirst();
+    if (record) throw new Refusal('account_in_use', { record: t(name, record) });
+  }
+}
+
+/** What stays is what tax law requires: the papers as they were issued, and the amounts of her sales. */
+export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
+  const { phone } = found(await lockUser(tx, userId));
+  await checkNothingOpen(tx, userId);
+
+  await setName(tx, userId, '');
+  await forgetShortlist(tx, userId);
+  await forgetSignIns(tx, phone);
+  await tx.deleteFrom('sign_in_codes').where('phone', '=', phone).execute();
+  for (const table of ['addresses', 'sessions', 'notifications', 'complaints', 'idempotency_keys'] as const) {
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  // The stored answers to the staff's requests repeat her address.
+  await tx.deleteFrom('idempotency_keys').where('reply', 'like', `%${userId}%`).execute();
+
+  const hers = (table: 'orders' | 'bookings') =>
+    tx.selectFrom(table).select('id').where('userId', '=', userId);
+  await tx.deleteFrom('booking_wishes').where('bookingId', 'in', hers('bookings')).execute();
+  await tx
+    .updateTable('history')
+    .set({ note: null })
+    .where('ownerId', 'in', hers('orders').unionAll(hers('bookings')))
+    .where('actorId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('orders')
+    .set({ addressSnapshot: null, trackingNumber: null })
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('bookings')
+    .set({
+      addressSnapshot: JSON.stringify({ recipient: '', pin: '' }),
+      note: null,
+      occasion: null,
+      budgetPaise: null,
+      payToken: null,
+    })
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('users')
+    // A phone must be unique, and her own is freed for a new account.
+    .set({
+      phone: sql`'deleted ' || id`,
+      offersOptIn: 0,
+      pushToken: null,
+      pushSessionId: null,
+      deletedAt: tx.now,
+    })
+    .where('id', '=', userId)
+    .execute();
+  tx.publish({ type: 'revoke', userId });
+  tx.changed('desk', { desk: true });
+}
