@@ -1,3 +1,4 @@
+import { button } from './support/find.js';
 import { plainPhoto } from './support/plain-photo.js';
 import { expect, test } from './support/test.js';
 
@@ -14,6 +15,9 @@ test('the page’s policy lets in the map’s tiles and the service worker, and 
   await desk.context().route('https://*.tiles.example/**', (route) => route.fulfill({ body, contentType }));
 
   const page = await desk.goto('/app/desk/areas');
+  await button(desk, /560001/)
+    .first()
+    .click();
   await expect(desk.locator('img.leaflet-tile-loaded').first()).toBeVisible();
   expect(page.headers()['content-security-policy']).toMatch(/; script-src 'self' 'sha256-[^' ]+';/);
 });

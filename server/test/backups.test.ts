@@ -1,31 +1,29 @@
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create } from 'tar';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startShop } from '../../test-kit/start-shop.js';
 import { writeArchive } from '../src/cli/backups/archive';
 import { backUpDaily, dailyBackups } from '../src/cli/backups/backup-folder';
-import { inspectDataFolder, isUpToDate, openDataFolder } from '../src/cli/data-folder';
-import { migrations } from '../src/core/db/database';
-import { addSettings, bytesAt, liveFolder, photographedSaree, refusal, succeeds } from './support/commands';
-import { freshFolder, freshServices, hasServices } from './support/places';
+import { openDataFolder } from '../src/cli/data-folder';
+import {
+  bytesAt,
+  liveFolder,
+  newFile,
+  opened,
+  photographedSaree,
+  refusal,
+  succeeds,
+} from './support/commands';
+import { freshFolder } from './support/places';
 
 async function demoIn(dataDir) {
   const shop = await startShop({ dataDir });
   onTestFinished(shop.stop);
   return shop;
 }
-
-async function opened(opening) {
-  const folder = await opening;
-  onTestFinished(() => folder.database.close());
-  return folder;
-}
-
-const newFile = () => join(freshFolder(), 'shop.tar.gz');
 
 test('a backup taken while the shop sells restores its orders, photos and sessions, and adds up', async () => {
   const shop = await demoIn(freshFolder());
@@ -131,54 +129,4 @@ test('there is one daily backup for each Indian day, and a failed or stopped one
   await expect(backUpDaily({ ...folder, images }, signal)).rejects.toThrow('The bucket is away');
   await expect(backUpDaily(folder, AbortSignal.abort())).rejects.toThrow('aborted');
   expect(readdirSync(folder.backupDir)).toEqual(kept);
-});
-
-describe.for([
-  { name: 'SQLite', storage: async () => ({}), starters: 1 },
-  ...(hasServices ? [{ name: 'PostgreSQL', storage: freshServices, starters: 3 }] : []),
-])('an upgrade on $name', ({ storage, starters }) => {
-  /** This process becomes a newer release than the built command. */
-  function addMigration(after = async () => undefined) {
-    const up = vi.fn(async (db) => {
-      await sql`create table ribbons (id text primary key)`.execute(db);
-      await after();
-    });
-    migrations['9999-ribbons'] = { up };
-    onTestFinished(() => void delete migrations['9999-ribbons']);
-    return up;
-  }
-
-  test('runs once, after a backup that the older release can go back to', async () => {
-    const dir = await liveFolder(await storage());
-    const up = addMigration();
-    await Promise.all(Array.from({ length: starters }, () => opened(openDataFolder(dir))));
-    await opened(openDataFolder(dir));
-    expect(up).toHaveBeenCalledOnce();
-    const backups = readdirSync(join(dir, 'backups'));
-    expect(backups).toEqual([expect.stringMatching(/^before-upgrade-/)]);
-
-    expect(await refusal('audit', '--data', dir)).toContain('newer release of Home Saree (9999-ribbons)');
-    const older = addSettings(freshFolder(), await storage());
-    await succeeds('restore', join(dir, 'backups', backups[0]), '--data', older);
-    await succeeds('audit', '--data', older);
-
-    const newerBackup = newFile();
-    await writeArchive(newerBackup, await opened(openDataFolder(dir)));
-    const empty = freshFolder();
-    expect(await refusal('restore', newerBackup, '--data', empty)).toContain('newer release');
-    expect(existsSync(join(empty, 'shop.json'))).toBe(false);
-  });
-
-  test('changes nothing if its backup or its own work fails', async () => {
-    const dir = await liveFolder({ ...(await storage()), BACKUP_DIR: 'shop.json/backups' });
-    const up = addMigration(() => Promise.reject(new Error('Half way')));
-    await expect(openDataFolder(dir)).rejects.toThrow('ENOTDIR');
-    expect(up).not.toHaveBeenCalled();
-
-    addSettings(dir, { BACKUP_DIR: 'backups' });
-    await expect(openDataFolder(dir)).rejects.toThrow('Half way');
-    const folder = await opened(inspectDataFolder(dir));
-    expect(await isUpToDate(folder)).toBe(false);
-    await expect(sql`select id from ribbons`.execute(folder.database.writes)).rejects.toThrow('ribbons');
-  });
 });

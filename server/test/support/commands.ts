@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { demoPhones } from '../../../test-kit/scenes.js';
 import { cliPath } from '../../../test-kit/start-shop.js';
 import { settingNames } from '../../src/cli/live-settings';
@@ -47,6 +47,15 @@ export async function liveFolder(settings = {}): Promise<string> {
   await succeeds('init', '--data', dir, '--phone', demoPhones.operator, '--name', 'Kaveri');
   return dir;
 }
+
+/** A data folder that closes with the test. */
+export async function opened(opening) {
+  const folder = await opening;
+  onTestFinished(() => folder.database.close());
+  return folder;
+}
+
+export const newFile = () => join(freshFolder(), 'shop.tar.gz');
 
 /** A new saree with one photo. */
 export async function photographedSaree(shop) {

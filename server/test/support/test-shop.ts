@@ -32,7 +32,14 @@ async function freshDatabase(dir) {
 }
 
 /** The demo, in this process. Every test ends with an audit, unless it breaks the data on purpose. */
-export async function testShop({ payments = {}, env = {}, seeding = 'empty', audited = true } = {}) {
+export async function testShop({
+  payments = {},
+  sms,
+  push = localPush,
+  env = {},
+  seeding = 'empty',
+  audited = true,
+} = {}) {
   const dir = freshFolder();
   const database = await freshDatabase(dir);
   await migrate(database);
@@ -43,8 +50,8 @@ export async function testShop({ payments = {}, env = {}, seeding = 'empty', aud
   const provider = { ...localPayments(), ...payments };
   const server = await buildApp({
     ...{ database, images, clock, live, geocoder, logLevel: 'silent' },
-    sms: localSms((line) => smsLog.push(line)),
-    push: localPush(live),
+    sms: sms ?? localSms((line) => smsLog.push(line)),
+    push: push(live),
     payments: {
       ...provider,
       refund(paymentId, refund) {
