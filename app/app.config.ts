@@ -25,6 +25,8 @@ const exportingWeb = process.argv.some((argument) => /^(--platform=)?web$/.test(
 const locationReason =
   'Your location fills in an address when you ask, and shows a shopper where her stylist is during a trip.';
 
+const cameraReason = 'Shop staff scan the tags on sarees.';
+
 const config: ExpoConfig = {
   name: 'Home Saree',
   slug: 'home-saree',
@@ -41,6 +43,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -91,9 +94,13 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Shop staff choose photos of sarees for the catalogue.',
-        cameraPermission: false,
+        cameraPermission: cameraReason,
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: cameraReason, microphonePermission: false, recordAudioAndroid: false },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],

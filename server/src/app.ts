@@ -3,10 +3,12 @@ import type { Database } from './core/db/database';
 import { transactor } from './core/db/transact';
 import { createServer } from './core/http/create-server';
 import { forgetOldKeys } from './core/http/idempotency';
+import { serveOpenApi } from './core/http/serve-open-api';
 import { routeServer } from './core/http/serve-routes';
 import { serveWebApp } from './core/http/serve-web-app';
 import type { LiveHub } from './core/live/hub';
 import { serveLive } from './core/live/serve-live';
+import { hearPeers } from './core/live/share-live';
 import { drainOutbox } from './core/outbox/drain-outbox';
 import type { JobRunners } from './core/outbox/jobs';
 import type { Adapters, Config, Shop } from './core/shop';
@@ -15,15 +17,21 @@ import { addressHandlers } from './features/addresses';
 import { authenticator, authHandlers, forgetOldSignIns } from './features/auth';
 import { bookingHandlers, sweepBookings } from './features/bookings';
 import { catalogHandlers } from './features/catalog';
-import { checkoutHandlers, pollPayments, refundJob } from './features/checkout';
-import { notificationHandlers, pushJob } from './features/notifications';
+import { counterHandlers } from './features/counter';
+import { custodyHandlers } from './features/custody';
+import { deskHandlers } from './features/desk';
+import { checkoutHandlers, pollPayments, refundJob, serveGateway } from './features/checkout';
+import { notificationHandlers, pushJob, pushReceiptsJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
 import { expireOrders, orderHandlers } from './features/orders';
+import { servePages } from './features/pages';
 import { removePhotoJob, servePhotos } from './features/photos';
 import { setUpHandlers } from './features/set-up';
 import { shopHandlers } from './features/shop';
-import { slotHandlers } from './features/slots';
+import { shortlistHandlers } from './features/shortlist';
+import { extendPattern, slotHandlers } from './features/slots';
 import { stockHandlers } from './features/stock';
+import { tagHandlers } from './features/tags';
 import { visitHandlers } from './features/visits';
 
 interface AppParts extends Adapters {
@@ -42,19 +50,25 @@ const handlers = [
   bookingHandlers,
   catalogHandlers,
   checkoutHandlers,
+  counterHandlers,
+  custodyHandlers,
+  deskHandlers,
   notificationHandlers,
   offerHandlers,
   orderHandlers,
   setUpHandlers,
   shopHandlers,
+  shortlistHandlers,
   slotHandlers,
   stockHandlers,
+  tagHandlers,
   visitHandlers,
 ];
 
 const jobRunners = (shop: Shop): JobRunners => ({
   refund: refundJob(shop),
   push: pushJob(shop),
+  push_receipts: pushReceiptsJob(shop),
   offer: offerJob(shop),
   remove_photo: removePhotoJob(shop),
 });
@@ -64,23 +78,28 @@ async function sweep(shop: Shop): Promise<void> {
   await pollPayments(shop);
   await expireOrders(shop);
   await sweepBookings(shop);
+  await extendPattern(shop);
 }
 
 export async function buildApp({ database, logLevel, webDir, ...parts }: AppParts) {
-  const app = await createServer(parts.clock, logLevel);
+  const app = await createServer(parts.clock, parts.config, logLevel);
   const transact = transactor(database, parts.clock, parts.live, () => void outbox.run());
   const shop: Shop = { ...parts, db: database.reads, transact, log: app.log };
 
   const authenticate = authenticator(shop);
   await serveLive(app, shop, authenticate);
+  await hearPeers(app, database, shop.live);
   const serve = routeServer(app, shop, authenticate);
   handlers.forEach(serve);
   servePhotos(app, shop.images);
-  if (webDir) await serveWebApp(app, webDir);
+  await servePages(app, shop);
+  serveOpenApi(app, shop.config);
+  if (webDir) await serveWebApp(app, webDir, shop.config);
+  await serveGateway(app, shop);
 
   const runners = jobRunners(shop);
   const outbox = backgroundTask((stop) => drainOutbox(shop, runners, stop), app.log);
-  const sweeper = backgroundTask(() => sweep(shop), app.log);
+  const sweeper = backgroundTask(() => database.unlessBusy('sweep', () => sweep(shop)), app.log);
   const tidier = backgroundTask(async () => {
     await transact(forgetOldKeys);
     await transact(forgetOldSignIns);

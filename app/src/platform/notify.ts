@@ -5,7 +5,7 @@ import { showPushAsToast, watchPushToastTaps } from './push-toast';
 import { storage } from './storage';
 import type { Push, PushTap } from './types';
 
-export { devicePushToken } from './device-push-token';
+export { phonePushToken as devicePushToken } from './phone-push-token';
 export type { Push, PushTap };
 
 const askedKey = 'asked-to-notify';

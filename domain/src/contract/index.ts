@@ -3,21 +3,29 @@ import { accountRoutes, authRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { bookingRoutes, visitRoutes } from './bookings';
 import { catalogRoutes } from './catalog';
+import { counterRoutes } from './counter';
+import { custodyRoutes } from './custody';
 import { demoRoutes } from './demo';
+import { deskRoutes } from './desk';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
 import { paymentRoutes } from './payments';
 import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
+import { shortlistRoutes } from './shortlist';
 import { slotRoutes } from './slots';
 import { stockRoutes } from './stock';
+import { tagRoutes } from './tags';
 
 export * from './accounts';
 export * from './addresses';
 export * from './bookings';
 export * from './catalog';
+export * from './counter';
+export * from './custody';
 export * from './demo';
+export * from './desk';
 export { Download } from './fields';
 export type * from './live';
 export * from './notifications';
@@ -28,8 +36,10 @@ export type * from './refusals';
 export type * from './route-table';
 export * from './set-up';
 export * from './shop';
+export * from './shortlist';
 export * from './slots';
 export * from './stock';
+export * from './tags';
 
 export const routes = {
   ...accountRoutes,
@@ -37,15 +47,20 @@ export const routes = {
   ...authRoutes,
   ...bookingRoutes,
   ...catalogRoutes,
+  ...counterRoutes,
+  ...custodyRoutes,
   ...demoRoutes,
+  ...deskRoutes,
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,
   ...paymentRoutes,
   ...setUpRoutes,
   ...shopRoutes,
+  ...shortlistRoutes,
   ...slotRoutes,
   ...stockRoutes,
+  ...tagRoutes,
   ...visitRoutes,
 };
 

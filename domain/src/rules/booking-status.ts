@@ -33,6 +33,8 @@ export const bookingTransitions = {
   create: { from: [], to: ['awaiting_deposit'] },
   change_slot: { from: ['awaiting_deposit'] },
   pay_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
+  waive_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
+  wish: { from: beforeTrip },
   pack: { from: beforeTrip },
   assign: { from: beforeTrip, to: ['assigned'] },
   unassign: { from: ['assigned'], to: ['confirmed'] },
@@ -44,7 +46,10 @@ export const bookingTransitions = {
   arrive: { from: ['on_the_way'], to: ['in_progress'] },
   finish: { from: ['in_progress'], to: ['awaiting_balance', 'completed'] },
   pay_balance: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
+  take_back: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
+  discount: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },
   write_off: { from: ['awaiting_balance'], to: ['completed'] },
+  return: { from: ['completed'] },
 } as const satisfies Transitions<BookingStatus>;
 export type BookingEvent = keyof typeof bookingTransitions;
 

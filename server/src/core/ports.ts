@@ -91,4 +91,5 @@ export interface ImageStore {
   read(name: string): Promise<Buffer | undefined>;
   has(name: string): Promise<boolean>;
   remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
 }

@@ -1,6 +1,10 @@
 export const shell = {
   title: 'Operator Desk',
   sections: {
+    today: 'Today',
+    find: 'Find',
+    closing: 'Close the day',
+    overview: 'Overview',
     visits: 'Visits',
     orders: 'Orders',
     sarees: 'Sarees',

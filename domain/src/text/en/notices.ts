@@ -4,6 +4,8 @@ export const notices = {
     title: 'Order {{number}} is confirmed',
     body: 'We received {{amount}}. It reaches you {{slot}}.',
   },
+  orderBought: { title: 'Thank you for order {{number}}', body: 'We received {{amount}} at the shop.' },
+  returned: { title: 'We have your return for {{number}}', body: 'We are refunding {{amount}}.' },
   orderPacked: { title: 'Order {{number}} is packed', body: 'It is wrapped and ready to leave the shop.' },
   orderShipped: { title: 'Order {{number}} is on its way', body: 'Expect it {{slot}}.' },
   orderDelivered: { title: 'Order {{number}} is delivered', body: 'We hope you love it.' },
@@ -55,6 +57,11 @@ export const notices = {
   },
   arrived: { title: '{{stylist}} has arrived', body: 'Take your time, and keep only what you love.' },
   balanceDue: { title: '{{amount}} to pay for visit {{number}}', body: 'Your deposit is already counted.' },
+  billChanged: { title: 'Your bill for visit {{number}} has changed', body: '{{due}} is now due.' },
+  billRefunding: {
+    title: 'Your bill for visit {{number}} has changed',
+    body: 'We are refunding {{amount}}.',
+  },
   balancePartPaid: { title: 'We received {{amount}}', body: '{{due}} is still due for visit {{number}}.' },
   visitCompleted: { title: 'Visit {{number}} is complete', body: 'There is nothing more to pay. Thank you.' },
 

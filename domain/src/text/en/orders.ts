@@ -1,4 +1,8 @@
 export const orders = {
+  atCounter: 'Bought at the shop',
+  discount: 'Discount',
+  returned_one: 'Returned',
+  returned_other: '{{count}} returned',
   title: 'Order',
   placed: 'Placed {{moment}}',
   sarees: 'Sarees',
@@ -45,6 +49,7 @@ export const orders = {
       out_of_stock: 'Sold out',
       slot_full: 'The slot filled',
       not_due: 'No longer due',
+      taken_back: 'A saree was taken back',
       returned: 'Returned',
     },
   },

@@ -8,7 +8,7 @@ import { snapshotAddress } from '../addresses';
 import { appendHistory, checkUnpaidLimit } from '../records';
 import { shopSettings } from '../shop';
 import { chooseSlot } from '../slots';
-import { bookingChanged } from './booking-steps';
+import { bookingChanged, stepBooking } from './booking-steps';
 import type { BookingRow } from './read-bookings';
 
 async function checkNoDebt(tx: Tx, userId: string): Promise<void> {
@@ -32,6 +32,12 @@ async function addWishes(tx: Tx, bookingId: string, preferredSareeIds: string[])
     .execute();
 }
 
+export async function changeWishes(tx: Tx, booking: BookingRow, sareeIds: string[]): Promise<void> {
+  await stepBooking(tx, booking, 'wish');
+  await tx.deleteFrom('booking_wishes').where('bookingId', '=', booking.id).execute();
+  await addWishes(tx, booking.id, sareeIds);
+}
+
 /** An unpaid booking holds no place in its slot, and its wishes reserve nothing. */
 export async function createBooking(
   tx: Tx,
@@ -39,10 +45,8 @@ export async function createBooking(
   asked: NewBooking,
   by: 'shopper' | 'staff',
 ): Promise<BookingRow> {
-  if (by === 'shopper') {
-    await checkUnpaidLimit(tx, userId);
-    await checkNoDebt(tx, userId);
-  }
+  if (by === 'shopper') await checkUnpaidLimit(tx, userId);
+  await checkNoDebt(tx, userId);
   const address = await snapshotAddress(tx, userId, asked.addressId, 'visit');
   const slot = await chooseSlot(tx, { slotId: asked.slotId, kind: 'visit', by });
 

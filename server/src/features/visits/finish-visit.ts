@@ -1,5 +1,7 @@
+import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { balancePaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
 import type { Tx } from '../../core/db/transact';
+import { newSecret } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
 import {
   bookingCause,
@@ -10,11 +12,16 @@ import {
   tellShopper,
   type BookingRow,
 } from '../bookings';
-import { moveStock } from '../stock';
+import { markOut, moveStock } from '../stock';
 import { refreshWishers, tellWishersOfSale } from '../wishes';
 
 /** Kept sarees are sold from this moment, and the others go back on sale. A no-show keeps nothing. */
-export async function finishVisit(tx: Tx, booking: BookingRow, keptSareeIds: string[]): Promise<void> {
+export async function finishVisit(
+  tx: Tx,
+  booking: BookingRow,
+  keptSareeIds: string[],
+  note?: string,
+): Promise<void> {
   checkStep(tx, booking, 'finish');
   const pieces = await piecesOf(tx, booking);
   const keptIds = [...new Set(keptSareeIds)];
@@ -31,16 +38,25 @@ export async function finishVisit(tx: Tx, booking: BookingRow, keptSareeIds: str
       .execute();
   }
   await moveStock(tx, oneOfEach(otherIds), { from: 'suitcase', to: 'rack', ...bookingCause(booking) });
+  await markOut(tx, booking, otherIds);
   await moveStock(tx, oneOfEach(keptIds), { from: 'suitcase', to: 'sold', ...bookingCause(booking) });
 
   const balance = balancePaise(
     sumOf(kept, (piece) => piece.pricePaise),
     booking.depositPaise,
   );
-  await stepBooking(tx, booking, 'finish', {
-    status: balance > 0 ? 'awaiting_balance' : 'completed',
-    balancePaise: balance,
-  });
+  await stepBooking(
+    tx,
+    booking,
+    'finish',
+    {
+      status: balance > 0 ? 'awaiting_balance' : 'completed',
+      balancePaise: balance,
+      payToken: balance > 0 ? newSecret() : null,
+      finishedOn: indiaDate(tx.now),
+    },
+    note,
+  );
   await tellShopper(tx, booking, balance > 0 ? 'balanceDue' : 'visitCompleted', {
     amount: formatRupees(balance),
   });

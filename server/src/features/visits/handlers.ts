@@ -6,7 +6,8 @@ import type { Handlers } from '../../core/http/handlers';
 import { actOnBooking, toBookings, visibleBookings } from '../bookings';
 import { recordOrdering } from '../records';
 import { finishVisit } from './finish-visit';
-import { arrive, recallTrip, reportPosition, startTrip } from './trip';
+import { giveDiscount, takeBack } from './rebill';
+import { arrive, markNoShow, recallTrip, reportPosition, startTrip } from './trip';
 
 export const visitHandlers: Handlers<typeof visitRoutes> = {
   async 'GET /visits'({ shop, db, caller, query }) {
@@ -26,6 +27,11 @@ export const visitHandlers: Handlers<typeof visitRoutes> = {
   'POST /bookings/:id/recall': (call) =>
     actOnBooking(call, (tx, booking) => recallTrip(tx, booking, call.body.reason)),
   'POST /bookings/:id/arrive': (call) => actOnBooking(call, arrive),
+  'POST /bookings/:id/no-show': (call) => actOnBooking(call, markNoShow),
   'POST /bookings/:id/finish': (call) =>
     actOnBooking(call, (tx, booking) => finishVisit(tx, booking, call.body.keptSareeIds)),
+  'POST /bookings/:id/take-back': (call) =>
+    actOnBooking(call, (tx, booking) => takeBack(tx, booking, call.body.sareeId)),
+  'POST /bookings/:id/discount': (call) =>
+    actOnBooking(call, (tx, booking) => giveDiscount(tx, booking, call.caller.role, call.body)),
 };

@@ -1,6 +1,7 @@
 import { whyTripCannotStart } from '@home-saree/domain/rules/booking-status';
 import { positionEverySeconds, type Point } from '@home-saree/domain/rules/eta';
 import { secondsBetween } from '@home-saree/domain/rules/india-time';
+import { td } from '@home-saree/domain/text/desk';
 import type { Tx } from '../../core/db/transact';
 import { Refusal, refuseIf } from '../../core/refusal';
 import { lockUser } from '../accounts';
@@ -12,6 +13,8 @@ import {
   tellStylist,
   type BookingRow,
 } from '../bookings';
+import { accountForAbsent } from '../stock';
+import { finishVisit } from './finish-visit';
 
 const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
 
@@ -30,9 +33,16 @@ export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
     .where('stylistId', '=', stylistId)
     .where('status', '=', 'on_the_way')
     .executeTakeFirst();
-  const packedCount = (await piecesOf(tx, booking)).length;
-  refuseIf(whyTripCannotStart(booking, { packedCount, isOnAnotherTrip: otherTrip !== undefined }, tx.now));
-  await stepBooking(tx, booking, 'start_trip');
+  const sareeIds = (await piecesOf(tx, booking)).map((piece) => piece.sareeId);
+  refuseIf(
+    whyTripCannotStart(
+      booking,
+      { packedCount: sareeIds.length, isOnAnotherTrip: otherTrip !== undefined },
+      tx.now,
+    ),
+  );
+  await stepBooking(tx, booking, 'start_trip', { carrierId: stylistId });
+  await accountForAbsent(tx, sareeIds, 'back');
   await tellShopper(tx, booking, 'tripStarted');
 }
 
@@ -58,4 +68,10 @@ export async function recallTrip(tx: Tx, booking: BookingRow, reason: string): P
 export async function arrive(tx: Tx, booking: BookingRow): Promise<void> {
   await stepBooking(tx, booking, 'arrive', noPosition);
   await tellShopper(tx, booking, 'arrived');
+}
+
+export async function markNoShow(tx: Tx, booking: BookingRow): Promise<void> {
+  const atDoor =
+    booking.status === 'on_the_way' ? await stepBooking(tx, booking, 'arrive', noPosition) : booking;
+  await finishVisit(tx, atDoor, [], td('bookings.noShow'));
 }

@@ -1,0 +1,2 @@
+export { BriefFields } from './brief-fields';
+export { draftAtom, type Draft } from './draft';
