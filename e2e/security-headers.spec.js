@@ -1,3 +1,4 @@
+import { button } from './support/find.js';
 import { plainPhoto } from './support/plain-photo.js';
 import { expect, test } from './support/test.js';
 
