@@ -7,6 +7,7 @@ import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
 import { photosOf } from '../photos';
+import { isPublished } from './published';
 
 // Bounded, so that a large category with no photos yet is not read to its end.
 const coverCandidates = 100;
@@ -16,6 +17,7 @@ function selectCategories(db: Db) {
     .selectFrom('sarees')
     .select(['id', 'inStock'])
     .where('categoryId', '=', sql.ref<string>('categories.id'))
+    .where(isPublished)
     .where('active', '=', 1)
     .orderBy('inStock', 'desc')
     .orderBy('id', 'desc')
@@ -29,7 +31,7 @@ function selectCategories(db: Db) {
     .orderBy('inStock', 'desc')
     .orderBy('newest.id', 'desc')
     .limit(1);
-  return db.selectFrom('categories').selectAll().select(cover.as('coverSareeId'));
+  return db.selectFrom('categories').select(['id', 'name', 'sort']).select(cover.as('coverSareeId'));
 }
 
 async function withCovers(db: Db, rows: (Omit<Category, 'photo'> & { coverSareeId: string | null })[]) {
@@ -42,7 +44,7 @@ async function withCovers(db: Db, rows: (Omit<Category, 'photo'> & { coverSareeI
 
 export async function listCategories(db: Db, request: PageRequest) {
   const page = await paged(
-    selectCategories(db),
+    selectCategories(db).where(isPublished),
     { by: { sort: 'number', id: 'string' }, direction: 'asc' },
     request,
   );
@@ -65,15 +67,21 @@ export async function requireCategory(tx: Tx, id: string): Promise<void> {
     throw new Refusal('invalid', { field: 'categoryId', problem: 'must be the id of a category' });
 }
 
-/** A name that is already there gives that category, not a twin. */
+/** A name that is already there gives that category, not a twin. With `importNo`, a new one is hidden as its sarees are. */
 export async function ensureCategory(
   tx: Tx,
-  { name, sort }: { name: string; sort?: number },
+  { name, sort, importNo = 0 }: { name: string; sort?: number; importNo?: number },
 ): Promise<Category> {
   const last = await nextNumber(tx, 'category');
   const nameKey = name.toLowerCase();
   const existing = await categoryWhere(tx, 'nameKey', nameKey);
-  if (existing) return existing;
+  tx.changed('categories', 'everyone');
+  if (existing) {
+    // One that is asked for by hand no longer waits for the import that made it.
+    if (!importNo)
+      await tx.updateTable('categories').set({ importNo }).where('id', '=', existing.id).execute();
+    return existing;
+  }
   const highest = await tx
     .selectFrom('categories')
     .select('sort')
@@ -83,9 +91,8 @@ export async function ensureCategory(
   const category = { id: newId(), name, sort: sort ?? Math.max(last, (highest?.sort ?? 0) + 1) };
   await tx
     .insertInto('categories')
-    .values({ ...category, nameKey })
+    .values({ ...category, nameKey, importNo })
     .execute();
-  tx.changed('categories', 'everyone');
   return { ...category, photo: null };
 }
 

@@ -6,12 +6,12 @@ import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
 import { showPhotoFirst } from '../photos';
-import { indexSaree } from '../search';
+import { indexSarees, unindexSarees } from '../search';
 import { lockSarees, moveStock } from '../stock';
 import { requireCategory } from './categories';
 import { sareeById } from './read-sarees';
 
-const skuKeyOf = (sku: string) => sku.toLowerCase();
+export const skuKeyOf = (sku: string) => sku.toLowerCase();
 const optionalBit = (value: boolean | undefined) => (value === undefined ? undefined : bit(value));
 
 /** The given tag code if no other saree has it, or else the shop's next free one. */
@@ -31,7 +31,7 @@ async function claimTag(tx: Tx, sareeId: string, wanted: string | undefined) {
   }
 }
 
-async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Promise<void> {
+export async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Promise<void> {
   await tx.deleteFrom('saree_occasions').where('sareeId', '=', sareeId).execute();
   const rows = [...new Set(occasions)].map((occasion) => ({ sareeId, occasion }));
   if (rows.length > 0) await tx.insertInto('saree_occasions').values(rows).execute();
@@ -39,7 +39,8 @@ async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Pro
 
 async function announce(tx: Tx, id: string): Promise<Saree> {
   const saree = await sareeById(tx, id);
-  await indexSaree(tx, id, saree);
+  await unindexSarees(tx, [id]);
+  await indexSarees(tx, [saree]);
   tx.changed('sarees', 'everyone');
   return saree;
 }

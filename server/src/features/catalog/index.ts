@@ -1,3 +1,4 @@
 export { ensureCategory } from './categories';
-export { addSaree } from './edit-sarees';
+export { addSaree, setOccasions, skuKeyOf } from './edit-sarees';
 export { catalogHandlers } from './handlers';
+export { isPublished, publishImport, unpublishedImportNo } from './published';

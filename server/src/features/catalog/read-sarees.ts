@@ -5,6 +5,7 @@ import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
 import { found } from '../../core/refusal';
 import { photosOf } from '../photos';
+import { isPublished } from './published';
 
 const listedColumns = [
   'id',
@@ -24,7 +25,7 @@ const listedColumns = [
   'createdAt',
 ] as const;
 
-export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns);
+export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns).where(isPublished);
 
 export async function toListed(
   db: Db,

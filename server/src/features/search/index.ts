@@ -1,1 +1,2 @@
-export { indexSaree, searchConditions } from './search-index';
+export { indexSarees, searchConditions, unindexSarees } from './search-index';
+export { isColourWord, termOf, wordsOf } from './terms';

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
+import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
 import {
@@ -19,19 +20,21 @@ const mostWords = 40;
 const rareBelow = 500;
 const lastCharacter = '\u{10FFFF}';
 
-export async function indexSaree(tx: Tx, sareeId: string, saree: Searchable): Promise<void> {
-  await tx.deleteFrom('saree_terms').where('sareeId', '=', sareeId).execute();
-  const terms = termsOfSaree(saree).sort();
-  await tx
-    .insertInto('saree_terms')
-    .values(terms.map((term) => ({ term, sareeId })))
-    .execute();
+export async function unindexSarees(tx: Tx, ids: string[]): Promise<void> {
+  if (ids.length > 0) await tx.deleteFrom('saree_terms').where('sareeId', 'in', ids).execute();
+}
+
+export async function indexSarees(tx: Tx, sarees: (Searchable & { id: string })[]): Promise<void> {
+  const rows = sarees.flatMap((saree) => termsOfSaree(saree).map((term) => ({ term, sareeId: saree.id })));
+  await insertMany(tx, 'saree_terms', rows);
   // A mistyped number is another tag, so only words are offered as corrections.
-  await tx
-    .insertInto('search_words')
-    .values(terms.filter((term) => /^\p{L}/u.test(term)).map((term) => ({ term })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const words = [...new Set(rows.map(({ term }) => term))].filter((term) => /^\p{L}/u.test(term)).sort();
+  await insertMany(
+    tx,
+    'search_words',
+    words.map((term) => ({ term })),
+    { skipExisting: true },
+  );
 }
 
 /** What one typed word may mean: these terms exactly, or any that start with the prefix. */

@@ -1,4 +1,5 @@
 import { colourFamilies, type ColourFamily } from '@home-saree/domain/rules/sarees';
+import { LRUCache } from 'lru-cache';
 import { fillers, shades, synonyms } from './vocabulary';
 
 const longestWord = 40;
@@ -10,19 +11,24 @@ export function wordsOf(text: string): string[] {
     .replace(/[\u0300-\u036f\p{Cf}]/gu, '');
   // Vowel signs are marks, and Hindi and Tamil words fall apart without them.
   return (plain.match(/\p{N}+|[\p{L}\p{M}]+/gu) ?? []).map((word) =>
-    [...word].slice(0, longestWord).join(''),
+    word.length > longestWord ? [...word].slice(0, longestWord).join('') : word,
   );
 }
 
+// An import asks for the same few hundred words many thousands of times.
+const sounds = new LRUCache<string, string>({
+  max: 5_000,
+  memoMethod: (word) =>
+    word
+      .replace(/ee/g, 'i')
+      .replace(/oo/g, 'u')
+      .replace(/w/g, 'v')
+      .replace(/(?<=[bdgjkt])h/g, '')
+      .replace(/([a-z])\1+/g, '$1'),
+});
+
 /** Evens out the ways of writing one sound in Latin letters: Kanjeevaram and Kanjivaram, Ikkat and Ikat. */
-export function soundOf(word: string): string {
-  return word
-    .replace(/ee/g, 'i')
-    .replace(/oo/g, 'u')
-    .replace(/w/g, 'v')
-    .replace(/(?<=[bdgjkt])h/g, '')
-    .replace(/([a-z])\1+/g, '$1');
-}
+export const soundOf = (word: string): string => sounds.memo(word);
 
 /** Each known spelling, with the term that stands for it in the index. */
 export const knownWords = new Map(
@@ -41,6 +47,11 @@ const familyTerms = colourFamilies.map((family) => ({
   family,
   terms: wordsOf(`${family} ${shades[family]}`).map(termOf),
 }));
+
+const colourWords = new Set(familyTerms.flatMap(({ terms }) => terms));
+
+/** Whether a word, as `wordsOf` gives it, names a colour or a shade. */
+export const isColourWord = (word: string) => colourWords.has(knownWords.get(word) ?? soundOf(word));
 
 export interface Searchable {
   sku: string;

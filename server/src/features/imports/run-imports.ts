@@ -1,0 +1,73 @@
+import { busyStatuses, writingStatuses } from '@home-saree/domain/rules/imports';
+import { after } from '@home-saree/domain/rules/india-time';
+import { newId } from '../../core/ids';
+import { writeBatch } from './applying/write-batch';
+import { checkImport } from './check-import';
+import { createImport, startApplying } from './import-records';
+import {
+  claim,
+  claimedBy,
+  runOf,
+  silentSeconds,
+  Superseded,
+  type ImportShop,
+  type Run,
+  type Watching,
+} from './import-run';
+import type { CatalogFile } from './reading/open-file';
+import { forgetOldImports, storeCells, storedFile } from './stored-files';
+
+async function writeAll(run: Run): Promise<void> {
+  while (writingStatuses.includes(run.record.status)) await run.step(writeBatch);
+}
+
+/** Takes up whatever has been asked for, and whatever a stopped process left half done. */
+export async function runImports(shop: ImportShop, stop?: AbortSignal): Promise<void> {
+  const waiting = await shop.db
+    .selectFrom('imports')
+    .select('id')
+    .where('status', 'in', busyStatuses)
+    .where((eb) =>
+      eb('runId', 'is', null).or('workedAt', '<', after(shop.clock.now(), -silentSeconds, 'second')),
+    )
+    .orderBy('id', 'desc')
+    .execute();
+  for (const { id } of waiting) {
+    const record = await shop.transact((tx) => claim(tx, id));
+    if (!record) continue;
+    const run = runOf(shop, record, { stop });
+    try {
+      if (record.status === 'checking') await checkImport(shop, run, () => storedFile(shop.db, record));
+      else await writeAll(run);
+    } catch (error) {
+      if (!(error instanceof Superseded)) throw error;
+    }
+  }
+  await forgetOldImports(shop, stop);
+}
+
+/** Checks and applies a file in this process, with no pause for a preview. It answers the import's id. */
+export async function importNow(
+  shop: ImportShop,
+  fileName: string,
+  file: CatalogFile,
+  watching: Watching,
+): Promise<string> {
+  const id = newId();
+  await storeCells(shop, id, file);
+  const checking = runOf(
+    shop,
+    await shop.transact((tx) => createImport(tx, id, fileName, file, claimedBy(tx))),
+    watching,
+  );
+  try {
+    await checkImport(shop, checking, async () => file);
+    if (checking.record.status === 'ready')
+      await writeAll(
+        runOf(shop, await shop.transact((tx) => startApplying(tx, id, claimedBy(tx))), watching),
+      );
+  } catch (error) {
+    if (!(error instanceof Superseded)) throw error;
+  }
+  return id;
+}
