@@ -5,6 +5,7 @@ export const imports = {
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
   limits: 'XLSX or CSV, up to {{megabytes}} MB. Each saree needs only a name and a price.',
+  reading: 'Sending and reading the file…',
   recent: 'Recent imports',
   template: 'No sheet yet?',
   templateHelp: 'Fill in the template, one saree to a row.',
@@ -25,17 +26,22 @@ export const imports = {
   },
   progress: '{{done}} of {{total}}',
   keepsGoing: 'You can leave this page. The shop keeps selling meanwhile.',
+  apply_zero: 'Import',
   apply_one: 'Import {{count}} saree',
   apply_other: 'Import {{count}} sarees',
   nothingToApply: 'The catalogue already matches this file.',
+  nothingYet: 'Nothing has changed yet',
+  plan: '{{created}} to add, {{changed}} to change, {{skipped}} to skip.',
   result: '{{created}} added, {{changed}} changed, {{skipped}} skipped.',
   seeSarees: 'See the sarees',
   checkAgain: 'Check again',
 
   columns: 'Columns',
-  columnsHelp: 'Tap one to read it from another column.',
-  columnFor: 'Which column holds: {{field}}',
-  noColumn: 'No column',
+  columnsHelp: 'Where each detail is read from. Choose one to correct it.',
+  correctColumns: 'Correct',
+  fieldFrom: '{{field}}: {{heading}}',
+  columnFor: 'Column for {{field}}',
+  noColumn: 'no column',
   unnamedColumn: 'Column {{number}}',
   fields: {
     sku: 'Tag code',
@@ -65,9 +71,8 @@ export const imports = {
     joined: 'Joined',
   },
   row: 'Row {{row}}',
-  saree: 'Saree',
-  details: 'Details',
-  noRows: 'No rows of this kind.',
+  rowFacts: '{{place}} · {{sku}} · {{category}} · {{stock}} in stock',
+  moreRows: 'Show more rows',
   assumedTitle: 'The file does not say everything',
   assumedCount_one: '{{field}} for {{count}} saree',
   assumedCount_other: '{{field}} for {{count}} sarees',
@@ -83,8 +88,9 @@ export const imports = {
 
   /** Why a whole file is declined. */
   problems: {
-    empty: 'The file has no rows.',
-    notASheet: 'This is not a CSV or XLSX file. Open it in Excel and save it as .xlsx.',
+    empty: 'The file has no rows beneath its headings.',
+    notASheet:
+      'This is not a CSV or XLSX file, or it has NUL or other binary data in it. Open it in Excel and save it as .xlsx.',
     oldExcel: 'This is an old .xls file, or has a password. Save it as .xlsx with no password.',
     damaged: 'This XLSX file cannot be opened. Save it again from Excel as .xlsx.',
     openQuote: 'A quotation mark in row {{row}} is never closed. Close or remove it.',
@@ -95,7 +101,7 @@ export const imports = {
       'No column is recognisably the selling price, and a price is never guessed. The columns are: {{headings}}. Choose one, or add a column headed Price.',
     noName:
       'No column is recognisably the saree’s name. The columns are: {{headings}}. Choose one, or add a column headed Name.',
-    noSarees: 'No row can be imported.',
+    noSarees: 'No row can be imported. Row {{row}}, for one: {{why}}',
     tooManyCategories:
       'This would make more than {{limit}} new categories. Check which column is the category.',
     overtaken: 'Another import has changed the catalogue since this file was checked. Check it again.',

@@ -16,7 +16,8 @@ import {
   startApplying,
   toImport,
 } from './import-records';
-import { openFile } from './reading/open-file';
+import { readSheets } from './files/sheet-files';
+import { catalogFileOf } from './reading/open-file';
 import { storeCells } from './stored-files';
 
 /** `wake` has this process run its imports now, and not at its next turn. */
@@ -30,7 +31,7 @@ export function importHandlers(wake: () => unknown): Handlers<typeof importRoute
       const upload = await readUpload(importLimits.fileBytes);
       if (!upload) throw new Refusal('file_missing');
       await refuseIfWriting(db);
-      const [id, file] = [newId(), await openFile(upload.bytes)];
+      const [id, file] = [newId(), catalogFileOf(await readSheets(upload.bytes))];
       await storeCells(shop, id, file);
       return started(await write((tx) => createImport(tx, id, upload.name, file)));
     },

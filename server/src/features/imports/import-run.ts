@@ -12,14 +12,15 @@ export type Progress = Updateable<Tables['imports']>;
 /** A run that has been silent this long has died, and any process may take over. */
 export const silentSeconds = 10;
 
+const restMs = 3;
+
 /** Thrown where a run finds that it is no longer the one to work on its import. */
 export class Superseded extends Error {}
 
 /** Lets requests and other processes at the database, which SQLite would otherwise starve. */
 export async function thenRest<Result>(write: () => Promise<Result>): Promise<Result> {
-  const started = performance.now();
   const result = await write();
-  await setTimeout((performance.now() - started) / 4);
+  await setTimeout(restMs);
   return result;
 }
 
@@ -30,7 +31,7 @@ export interface Run {
   step(work: (tx: Tx, record: Row<'imports'>) => Promise<Progress>): Promise<void>;
 }
 
-export function runOf(shop: ImportShop, claimed: Row<'imports'>, { stop, onStep }: Watching = {}): Run {
+export function runOf(shop: ImportShop, claimed: Row<'imports'>, { stop, onStep }: RunOptions = {}): Run {
   const { id, runId, actorId } = claimed;
   async function inTransaction(tx: Tx, work: Parameters<Run['step']>[0]) {
     const record = await tx
@@ -58,7 +59,7 @@ export function runOf(shop: ImportShop, claimed: Row<'imports'>, { stop, onStep 
   return run;
 }
 
-export interface Watching {
+export interface RunOptions {
   stop?: AbortSignal;
   onStep?(record: Row<'imports'>): void;
 }

@@ -1,7 +1,7 @@
-export { declined } from './files/sheet-files';
+export type { Sheet } from './files/sheet-files';
 export { importHandlers } from './handlers';
 export { importRecord, isWriting, listRows, toImport } from './import-records';
 export type { ImportShop } from './import-run';
 export { planImport } from './planning/plan-import';
-export { openFile, type CatalogFile } from './reading/open-file';
+export { catalogFileOf, type CatalogFile } from './reading/open-file';
 export { importNow, runImports } from './run-imports';

@@ -12,13 +12,17 @@ import {
   Superseded,
   type ImportShop,
   type Run,
-  type Watching,
+  type RunOptions,
 } from './import-run';
 import type { CatalogFile } from './reading/open-file';
 import { forgetOldImports, storeCells, storedFile } from './stored-files';
 
-async function writeAll(run: Run): Promise<void> {
-  while (writingStatuses.includes(run.record.status)) await run.step(writeBatch);
+// Each batch is one transaction. In a server it holds up every request; in a command, only the server's writes.
+const batchRows = { server: 100, command: 500 };
+
+async function writeAll(run: Run, rows: number): Promise<void> {
+  while (writingStatuses.includes(run.record.status))
+    await run.step((tx, record) => writeBatch(tx, record, rows));
 }
 
 /** Takes up whatever has been asked for, and whatever a stopped process left half done. */
@@ -38,7 +42,7 @@ export async function runImports(shop: ImportShop, stop?: AbortSignal): Promise<
     const run = runOf(shop, record, { stop });
     try {
       if (record.status === 'checking') await checkImport(shop, run, () => storedFile(shop.db, record));
-      else await writeAll(run);
+      else await writeAll(run, batchRows.server);
     } catch (error) {
       if (!(error instanceof Superseded)) throw error;
     }
@@ -51,21 +55,20 @@ export async function importNow(
   shop: ImportShop,
   fileName: string,
   file: CatalogFile,
-  watching: Watching,
+  options: RunOptions,
 ): Promise<string> {
   const id = newId();
   await storeCells(shop, id, file);
   const checking = runOf(
     shop,
     await shop.transact((tx) => createImport(tx, id, fileName, file, claimedBy(tx))),
-    watching,
+    options,
   );
   try {
     await checkImport(shop, checking, async () => file);
-    if (checking.record.status === 'ready')
-      await writeAll(
-        runOf(shop, await shop.transact((tx) => startApplying(tx, id, claimedBy(tx))), watching),
-      );
+    if (checking.record.status !== 'ready') return id;
+    const started = await shop.transact((tx) => startApplying(tx, id, claimedBy(tx)));
+    await writeAll(runOf(shop, started, options), batchRows.command);
   } catch (error) {
     if (!(error instanceof Superseded)) throw error;
   }

@@ -8,14 +8,18 @@ import type { PlannedRow } from '../planning/planned-row';
 import { addHiddenSarees, removeHiddenSarees, takenTag } from './add-sarees';
 import { changeSarees } from './change-sarees';
 
-// Each batch is one transaction, short enough that a sale behind it is not kept waiting.
-const batchRows = 100;
+// Removing a saree has the database look for orders of it.
 const undoRows = 20;
 
 const rowsOfStep = (tx: Tx, importId: string, step: 'adding' | 'changing') =>
   tx.selectFrom('import_rows').where('importId', '=', importId).where('step', '=', step);
 
-async function nextRows(tx: Tx, { id, throughRow, done }: Row<'imports'>, step: 'adding' | 'changing') {
+async function nextRows(
+  tx: Tx,
+  { id, throughRow, done }: Row<'imports'>,
+  step: 'adding' | 'changing',
+  batchRows: number,
+) {
   const stored = await rowsOfStep(tx, id, step)
     .select('planned')
     .where('row', '>', throughRow)
@@ -27,7 +31,7 @@ async function nextRows(tx: Tx, { id, throughRow, done }: Row<'imports'>, step: 
 }
 
 /** Does the next piece of an import that is being written, and answers where that leaves it. */
-export async function writeBatch(tx: Tx, record: Row<'imports'>): Promise<Progress> {
+export async function writeBatch(tx: Tx, record: Row<'imports'>, batchRows: number): Promise<Progress> {
   const reason = `Import of ${record.fileName}`;
   if (record.status === 'undoing') {
     const removed = await removeHiddenSarees(tx, undoRows);
@@ -35,7 +39,7 @@ export async function writeBatch(tx: Tx, record: Row<'imports'>): Promise<Progre
   }
 
   if (record.status === 'adding') {
-    const { rows, progress } = await nextRows(tx, record, 'adding');
+    const { rows, progress } = await nextRows(tx, record, 'adding', batchRows);
     if (rows.length === 0) {
       await publishImport(tx);
       return {
@@ -60,7 +64,7 @@ export async function writeBatch(tx: Tx, record: Row<'imports'>): Promise<Progre
     return progress;
   }
 
-  const { rows, progress } = await nextRows(tx, record, 'changing');
+  const { rows, progress } = await nextRows(tx, record, 'changing', batchRows);
   if (rows.length > 0) {
     await changeSarees(
       tx,

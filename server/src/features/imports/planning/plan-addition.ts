@@ -1,7 +1,7 @@
 import type { ImportField } from '@home-saree/domain/rules/imports';
 import { blouseIn, colourIn, fabricIn, labelled, lengthIn, occasionsIn, weaveIn } from '../reading/from-text';
 import type { Draft } from '../reading/read-listing';
-import { plainRow, type PlannedRow } from './planned-row';
+import type { PlannedRow } from './planned-row';
 
 /** A new saree: what the row states, then what its text says, then the shop's assumptions. Never the price. */
 export function planAddition(draft: Draft, importKey: string, freeTag: () => string): PlannedRow {
@@ -51,5 +51,16 @@ export function planAddition(draft: Draft, importKey: string, freeTag: () => str
     active: stated.active ?? true,
   };
   const addition = { description, photoNames, importKey, importedStock: stated.stock ?? null };
-  return { ...plainRow, row, outcome: 'created', label: name, notes, saree, assumed, fromText, addition };
+  return {
+    row,
+    before: null,
+    changed: [],
+    outcome: 'created',
+    label: name,
+    notes,
+    saree,
+    assumed,
+    fromText,
+    addition,
+  };
 }

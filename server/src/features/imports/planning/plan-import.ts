@@ -15,7 +15,7 @@ import { planAddition } from './plan-addition';
 import { planChange } from './plan-change';
 import { plainRow, type PlannedRow } from './planned-row';
 
-const batchRows = 200;
+const batchRows = 400;
 
 export interface Planning {
   db: Db | undefined;
@@ -113,5 +113,7 @@ export async function planImport(
   const limit = importLimits.newCategories;
   if (categories.size > limit)
     return { summary, problem: td('imports.problems.tooManyCategories', { limit }) };
-  return { summary, problem: drafts.length === 0 ? td('imports.problems.noSarees') : null };
+  const { row = 0, note: why = '' } =
+    leftOut.find(({ outcome }) => outcome === 'skipped') ?? leftOut[0] ?? {};
+  return { summary, problem: drafts.length === 0 ? td('imports.problems.noSarees', { row, why }) : null };
 }

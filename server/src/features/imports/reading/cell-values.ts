@@ -6,7 +6,7 @@ import { compile } from 'html-to-text';
 
 export function paiseIn(text: string, decimalComma: boolean): number | undefined {
   const amount = text
-    .replace(/^(?:₹|₨|rs\.?|inr)\s*|\s*(?:₹|rs\.?|inr|rupees|\/[-=]?)$/gi, '')
+    .replace(/^(?:₹|rs\.?|inr)\s*|\s*(?:₹|rs\.?|inr|rupees|\/[-=]?)$/gi, '')
     .replace(/(?<=\d)[\s'’](?=\d{2,3}\b)/g, ',')
     .replace(/(?<=\d{4}\.\d\d)0+$|(?<=\.\d\d)00+$/, '');
   const [, rupees, paise] = (decimalComma && /^(\d+|\d{1,3}(?:[.,]\d{3})+),(\d{1,2})$/.exec(amount)) || [];
@@ -21,6 +21,9 @@ export function countIn(text: string): number | undefined {
     )?.[1];
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }
+
+/** As spreadsheets write it: -6, −6, (6) or 6-. */
+export const isNegative = (text = '') => /^([-−]\d[\d.,]*|\(\d[\d.,]*\)|\d[\d.,]*-)$/.test(text);
 
 export function flagIn(text: string): boolean | undefined {
   if (/^(yes|y|true|1|1\.0+|active|included|with blouse|in stock|available)$/i.test(text)) return true;

@@ -35,6 +35,7 @@ const foreignMoney = /[$€£]|\b(usd|eur|gbp|aed)\b/i;
 /** "Price (₹)", "PRICE_INR" and "price" are one heading. */
 export function headingKey(heading: string): string {
   return heading
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
     .replace(/[\s_](in[\s_])?(rs|inr|rupees)\W*$/, '')

@@ -1,7 +1,7 @@
 import type { ImportColumns } from '@home-saree/domain/contract';
 import { importLimits, type ImportSource } from '@home-saree/domain/rules/imports';
 import { td } from '@home-saree/domain/text/desk';
-import { declined, linesOf, readSheets, type Sheet } from '../files/sheet-files';
+import { declined, linesOf, type Sheet } from '../files/sheet-files';
 import { recogniseColumns, sourceOf } from './columns';
 
 /** What is known of a file whatever columns are chosen. */
@@ -37,8 +37,9 @@ function findHeadings(sheet: Sheet) {
   return candidates.sort((a, b) => b.score - a.score)[0] ?? [];
 }
 
-export async function openFile(bytes: Uint8Array): Promise<CatalogFile> {
-  const tables = (await readSheets(bytes)).flatMap(findHeadings).filter(({ below }) => below.length > 0);
+/** The sheet that is the catalogue, with its columns as far as they are recognised. */
+export function catalogFileOf(sheets: Sheet[]): CatalogFile {
+  const tables = sheets.flatMap(findHeadings).filter(({ below }) => below.length > 0);
   const [table, ...others] = tables.sort((a, b) => b.score - a.score);
   if (!table) throw declined('empty');
   const { sheet, row, headings, above, below } = table;

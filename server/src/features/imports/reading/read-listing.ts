@@ -49,26 +49,32 @@ function draftOf({ texts, ...listing }: Listing, rules: ReadingRules): Draft {
     if (/^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!)$/.test(typed)) skip('sheetError', about(field, typed));
     return (rules.isVerbatim ? typed === '' : isBlank(typed)) ? undefined : typed;
   }
+  /** A number or a keyword, in which full-width digits and odd spaces mean the plain ones. */
+  const short = (field: ImportField, chars = 60) => cell(field)?.slice(0, chars).normalize('NFKC');
   function words(field: ImportField): string | undefined {
     const typed = cell(field)?.replace(/\r\n?/g, '\n');
     const limit = longest[field] ?? limits.nameChars;
     const isMarkup = typed && !rules.isVerbatim && field !== 'sku' && typed.length < 20 * limit;
     let text = isMarkup ? withoutHtml(typed) : typed;
-    if (field !== 'description' && !rules.isVerbatim) text = text?.replace(/\s+/g, ' ');
+    if (field !== 'description' && !rules.isVerbatim)
+      text = text
+        ?.replace(/[\s\p{Cc}]+/gu, ' ')
+        .replace(/[\u200b\ufeff]/g, '')
+        .trim();
     if (text && text.length > limit && [...text.slice(0, 2 * limit + 2)].length > limit)
       skip('tooLong', { ...about(field, ''), limit });
     return text || undefined;
   }
   /** A detail that cannot be read is noted and passed over, since the saree can be sold without it. */
   function detail<Value>(field: ImportField, read: (text: string) => Value | undefined): Value | undefined {
-    const typed = cell(field)?.slice(0, limits.noteChars);
+    const typed = short(field, limits.noteChars);
     const value = typed === undefined ? undefined : read(typed);
     if (typed !== undefined && value === undefined) notes.push(note('unread', about(field, typed)));
     return value;
   }
 
   function price(): number {
-    const typed = (cell('price') ?? cell('regularPrice') ?? skip('noPrice')).slice(0, 60);
+    const typed = short('price') ?? short('regularPrice') ?? skip('noPrice');
     if (rules.hasSalePrices && !cell('price')) notes.push(note('regularPrice'));
     const paise = paiseIn(typed, rules.decimalComma) ?? skip('badPrice', { value: typed });
     const { minPricePaise: min, maxPricePaise: max } = limits;
@@ -77,7 +83,7 @@ function draftOf({ texts, ...listing }: Listing, rules: ReadingRules): Draft {
     return paise;
   }
   function stock(): number | undefined {
-    const typed = cell('stock')?.slice(0, 60);
+    const typed = short('stock');
     if (typed === undefined) return undefined;
     const count = countIn(typed);
     // "In stock" gives no number.
@@ -87,7 +93,7 @@ function draftOf({ texts, ...listing }: Listing, rules: ReadingRules): Draft {
       : skip('badStock', { value: typed, max: limits.stock });
   }
 
-  const [sku, onSale, fabricWords] = [words('sku'), cell('active'), words('fabric')];
+  const [sku, onSale, fabricWords] = [words('sku'), short('active'), words('fabric')];
   if (sku && !rules.isVerbatim && /^\d([.,]\d+)?E\+\d+$/i.test(sku)) skip('roundedTag', { value: sku });
   const fabric = fabrics.find((each) => each === fabricWords?.toLowerCase());
   const photoNames = photoNamesIn(cell('photos')?.slice(0, 20_000) ?? '').slice(0, limits.photosPerSaree);

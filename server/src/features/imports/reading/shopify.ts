@@ -1,6 +1,7 @@
 import type { ImportColumns } from '@home-saree/domain/contract';
 import type { Line } from '../files/sheet-files';
 import { eachPaced } from '../pace';
+import { countIn, isNegative } from './cell-values';
 import { cellUnder, recogniseColumns } from './columns';
 import { inherit, leftOut, listingOf, note, type Listed, type Listing } from './listing';
 
@@ -52,7 +53,8 @@ export async function shopifyListings(lines: Line[], headings: string[], columns
       if (/^true$/i.test(giftCard(first.cells) ?? '')) return leftOut(listing, 'skipped', note('giftCard'));
 
       // Where stock is not tracked, the count only falls below zero with each sale.
-      if (/^(-\d+|0)$/.test(texts.stock ?? '')) texts.stock = tracker(line.cells) === '' ? '' : '0';
+      if (isNegative(texts.stock) || countIn(texts.stock ?? '') === 0)
+        texts.stock = tracker(line.cells) === '' ? '' : '0';
       if (/^(draft|archived)$/i.test(status(first.cells) ?? '')) texts.active = 'no';
       if (colourOption !== undefined) texts.colour = values[colourOption] || texts.colour;
       texts.photos = [variantPhoto(line.cells), ...photos].join('\n');

@@ -1,6 +1,7 @@
 import type { ImportColumns } from '@home-saree/domain/contract';
 import type { Line } from '../files/sheet-files';
 import { eachPaced } from '../pace';
+import { isNegative } from './cell-values';
 import { cellUnder, headingKey, recogniseColumns } from './columns';
 import { inherit, leftOut, listingOf, note, type Listed, type Listing } from './listing';
 
@@ -40,7 +41,7 @@ export async function wooListings(lines: Line[], headings: string[], columns: Im
       .trim();
     if (texts.active === '-1') texts.active = 'no';
     if (texts.stock === 'parent') texts.stock = '';
-    if (texts.stock?.startsWith('-') || (!texts.stock && inStock(line.cells) === '0')) texts.stock = '0';
+    if (isNegative(texts.stock) || (!texts.stock && inStock(line.cells) === '0')) texts.stock = '0';
     return { row, texts, tags: tags(line.cells), siteKey: id(line.cells) || undefined };
   }
 

@@ -1,0 +1,3 @@
+import { deskRoute } from '@/features/desk-app/desk-route';
+
+export default deskRoute('ImportScreen');
