@@ -33,7 +33,12 @@ export function bundleServer() {
     async () => {
       rmSync(join(buildDir, 'chunks'), { recursive: true, force: true });
       await build({
-        entryPoints: { cli: 'server/src/cli/main.ts' },
+        entryPoints: {
+          cli: 'server/src/cli/main.ts',
+          // Beside the chunks that start them.
+          'chunks/sheet-worker': 'server/src/features/imports/files/sheet-worker.js',
+          'chunks/workbook-worker': 'server/src/core/workbook/workbook-worker.js',
+        },
         outdir: buildDir,
         chunkNames: 'chunks/[name]-[hash]',
         bundle: true,

@@ -22,6 +22,7 @@ import { counterHandlers } from './features/counter';
 import { custodyHandlers } from './features/custody';
 import { deskHandlers } from './features/desk';
 import { checkoutHandlers, pollPayments, refundJob, serveGateway } from './features/checkout';
+import { importHandlers, runImports } from './features/imports';
 import { monthCloseHandlers } from './features/month-close';
 import { notificationHandlers, pushJob, pushReceiptsJob } from './features/notifications';
 import { offerHandlers, offerJob } from './features/offers';
@@ -100,6 +101,8 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   const serve = routeServer(app, shop, authenticate);
   handlers.forEach(serve);
   serve(monthCloseHandlers(database));
+  const importer = backgroundTask((stop) => runImports(shop, stop), app.log);
+  serve(importHandlers(importer.run));
   servePhotos(app, shop.images);
   await servePages(app, shop);
   serveOpenApi(app, shop.config);
@@ -116,13 +119,15 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   app.addHook('onListen', async () => {
     outbox.repeat(5_000);
     sweeper.repeat(5_000);
+    importer.repeat(5_000);
     tidier.repeat(3_600_000);
   });
-  app.addHook('onClose', () => Promise.all([sweeper.stop(), tidier.stop(), outbox.stop()]));
+  app.addHook('onClose', () => Promise.all([sweeper.stop(), tidier.stop(), importer.stop(), outbox.stop()]));
 
   /** Does now whatever is due in the background. */
   async function catchUp(): Promise<void> {
     await sweeper.run();
+    await importer.run();
     await outbox.run();
   }
   return { app, shop, serve, catchUp };

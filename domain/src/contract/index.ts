@@ -8,6 +8,7 @@ import { counterRoutes } from './counter';
 import { custodyRoutes } from './custody';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
+import { importRoutes } from './imports';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
@@ -30,6 +31,7 @@ export * from './custody';
 export * from './demo';
 export * from './desk';
 export { Download } from './fields';
+export * from './imports';
 export type * from './live';
 export * from './notifications';
 export * from './offers';
@@ -57,6 +59,7 @@ export const routes = {
   ...demoRoutes,
   ...deskRoutes,
   ...monthCloseRoutes,
+  ...importRoutes,
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,

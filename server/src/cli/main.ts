@@ -6,6 +6,7 @@ import { CommandError } from './command-error';
 import type { DemoOptions } from './demo';
 import type { InitOptions } from './init';
 import type { ServeOptions } from './serve';
+import type { ImportOptions } from './import';
 
 // The build puts the web app beside this file.
 const webDir = fileURLToPath(new URL('web', import.meta.url));
@@ -58,6 +59,19 @@ command('restore', 'bring a shop back from a backup')
 command('move', 'move a stopped shop’s database to DATABASE_URL and its photos to S3_BUCKET_URL').action(
   async (options: { data: string }) => (await import('./move')).move(options),
 );
+
+command('import', 'add and update sarees from a CSV or XLSX file, or a Shopify or WooCommerce export')
+  .argument('<file>')
+  .option('--dry-run', 'show what would happen, and change nothing')
+  .option('--json', 'print the sarees and the problems as JSON')
+  .option(
+    '--column <field=heading>',
+    'say which column holds a field, as in price=Rate',
+    (one, all: string[] = []) => [...all, one],
+  )
+  .action(async (file: string, options: ImportOptions) =>
+    (await import('./import')).importFile(file, options),
+  );
 
 command('audit', 'check that the money, stock and slots add up').action(async (options: { data: string }) =>
   (await import('./audit')).audit(options),

@@ -9,6 +9,8 @@ const statuses: Partial<Record<RefusalCode, number>> = {
   code_expired: 400,
   half_a_point: 400,
   photo_missing: 400,
+  file_missing: 400,
+  file_unreadable: 422,
   reference_needed: 400,
   slot_backwards: 400,
   signed_out: 401,

@@ -4,6 +4,7 @@ import { categories } from './categories';
 import { counter } from './counter';
 import { custody } from './custody';
 import { month } from './month';
+import { imports } from './imports';
 import { offers } from './offers';
 import { orders } from './orders';
 import { printed } from './printed';
@@ -21,6 +22,7 @@ export const td = translator({
   categories,
   counter,
   custody,
+  imports,
   month,
   offers,
   orders,

@@ -8,6 +8,7 @@ export const shell = {
     visits: 'Visits',
     orders: 'Orders',
     sarees: 'Sarees',
+    import: 'Import',
     categories: 'Categories',
     slots: 'Slots',
     offers: 'Offers',

@@ -10,15 +10,27 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { setTimeout } from 'node:timers/promises';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
 const pagesPerTurn = 200;
+const busyMs = 10_000;
 
 class WritingDriver extends SqliteDriver {
   // A command may be writing to the same file, and a plain `begin` would fail instead of waiting for it.
   override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    const run = (text: string) => connection.executeQuery(CompiledQuery.raw(text));
+    // SQLite's own wait would stop every request in this process, so the waiting is done here.
+    for (const giveUpAt = performance.now() + busyMs; ; await setTimeout(1)) {
+      await run('pragma busy_timeout = 0');
+      try {
+        return void (await run('begin immediate'));
+      } catch (error) {
+        const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+        if (!isBusy || performance.now() > giveUpAt) throw error;
+      }
+    }
   }
 }
 
@@ -38,10 +50,14 @@ class Adapter extends SqliteAdapter {
 
 function connect(file: string, Driver: typeof SqliteDriver) {
   const connection = new Sqlite(file, { timeout: 10_000 });
+function connect(file: string, Driver: typeof SqliteDriver): Kysely<Tables> {
+  const connection = new Sqlite(file, { timeout: busyMs });
   connection.pragma('journal_mode = WAL');
   // The default under WAL can lose the last commits in a power cut.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Otherwise each insert of many rows writes a journal file of its own.
+  connection.pragma('temp_store = MEMORY');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 1_000,

@@ -1,5 +1,6 @@
 import type { BookingStatus } from '@home-saree/domain/rules/booking-status';
 import type { PaperKind, Tax } from '@home-saree/domain/rules/gst';
+import type { ImportOutcome, ImportStatus } from '@home-saree/domain/rules/imports';
 import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Channel, OrderStatus } from '@home-saree/domain/rules/order-status';
 import type {
@@ -81,7 +82,7 @@ export interface Tables {
     lng: number | null;
     isDefault: Bit;
   };
-  categories: { id: string; name: string; nameKey: string; sort: number };
+  categories: { id: string; name: string; nameKey: string; sort: number; importNo: Generated<number> };
   sarees: {
     id: string;
     sku: string;
@@ -103,6 +104,12 @@ export interface Tables {
     /** Null for the fabric's own. */
     hsn: string | null;
     gstRate: number | null;
+    /** The import that added it, or 0. It is hidden while this is above the `import` counter. */
+    importNo: Generated<number>;
+    /** How the file that added it knew it. */
+    importKey: string | null;
+    /** The stock that a file last gave for it. */
+    importedStock: number | null;
     active: Bit;
     createdAt: Instant;
   };
@@ -113,6 +120,34 @@ export interface Tables {
   saree_photos: { id: string; sareeId: string; position: number; placeholder: string };
   /** The file names of an imported catalogue's photo links, as `photoNameKey` gives them. */
   photo_names: { name: string; sareeId: string; position: number };
+  imports: {
+    id: string;
+    fileName: string;
+    status: ImportStatus;
+    layout: Json;
+    columns: Json;
+    summary: Json | null;
+    problem: string | null;
+    done: Generated<number>;
+    total: number;
+    /** The last row written in the present status. */
+    throughRow: Generated<number>;
+    /** The one run that may work on it, and when that last did. */
+    runId: string | null;
+    workedAt: Instant | null;
+    actorId: string | null;
+    createdAt: Instant;
+  };
+  import_cells: { importId: string; part: number; createdAt: Instant; lines: Json };
+  import_rows: {
+    importId: string;
+    row: number;
+    outcome: ImportOutcome;
+    assumes: Bit;
+    /** The status in which it is written, if it has anything to write. */
+    step: 'adding' | 'changing' | null;
+    planned: Json;
+  };
   stock_moves: {
     id: string;
     sareeId: string;

@@ -15,7 +15,6 @@ export async function serveWebApp(app: FastifyInstance, webDir: string, config: 
   const policy = webAppPolicy(existsSync(page) ? readFileSync(page, 'utf8') : '', config);
   await app.register(serveStatic, { root: webDir, serve: false, preCompressed: true, cacheControl: false });
 
-  app.get('/', (_request, reply) => reply.redirect('/app/'));
   app.get('/app', (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
     const path = request.params['*'];

@@ -1,3 +1,7 @@
 export { ensureCategory } from './categories';
-export { addSaree } from './edit-sarees';
+export { addSaree, setOccasions, skuKeyOf } from './edit-sarees';
 export { catalogHandlers } from './handlers';
+export { isPublished, publishImport, unpublishedImportNo } from './published';
+export { listCategories } from './categories';
+export { listSarees } from './list-sarees';
+export { sareeById } from './read-sarees';

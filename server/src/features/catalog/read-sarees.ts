@@ -5,6 +5,7 @@ import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
 import { found } from '../../core/refusal';
 import { photosOf } from '../photos';
+import { isPublished } from './published';
 
 const listedColumns = [
   'id',
@@ -24,7 +25,7 @@ const listedColumns = [
   'createdAt',
 ] as const;
 
-export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns);
+export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns).where(isPublished);
 
 export async function toListed(
   db: Db,
@@ -48,6 +49,8 @@ export async function toListed(
 }
 
 export async function sareeById(db: Db, id: string): Promise<Saree> {
-  const row = found(await selectListed(db).select('description').where('id', '=', id).executeTakeFirst());
-  return { ...found((await toListed(db, [row]))[0]), description: row.description };
+  const row = found(
+    await selectListed(db).select(['description', 'hsn', 'gstRate']).where('id', '=', id).executeTakeFirst(),
+  );
+  return { ...row, ...found((await toListed(db, [row]))[0]) };
 }

@@ -2,6 +2,7 @@ import type { Booking, SareeLine } from '@home-saree/domain/contract';
 import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
 import { sumOf } from '@home-saree/domain/rules/money';
 import type { Db } from '../../core/db/database';
+import { isPublished } from '../catalog';
 import { withFirstPhoto } from '../photos';
 
 const suggested = 6;
@@ -42,6 +43,7 @@ export async function suggestionsFor(db: Db, booking: Booking): Promise<SareeLin
     preferredSareeIds.length > 0 ? await sarees.where('id', 'in', preferredSareeIds).execute() : [];
 
   let fitting = sarees
+    .where(isPublished)
     .where('active', '=', 1)
     .where('inStock', '=', 1)
     // Packing what another visit wishes for would only make a clash.

@@ -9,6 +9,7 @@ import type { Db } from '../../core/db/database';
 import { printed } from '../../core/pages/printed';
 import { Qr } from '../../core/pages/qr';
 import { Refusal } from '../../core/refusal';
+import { isPublished } from '../catalog';
 import { shopSettings } from '../shop';
 
 // The common A4 sheet of 24 labels, each 63.5 by 33.9 mm.
@@ -24,7 +25,7 @@ export async function labelSheet(
   db: Db,
   { sareeId, category, addedFrom }: Parsed<'GET /tags/labels', 'query'>,
 ) {
-  let sarees = db.selectFrom('sarees');
+  let sarees = db.selectFrom('sarees').where(isPublished);
   sarees = sareeId
     ? sarees.where('id', '=', sareeId)
     : sarees.where('inStock', '=', 1).where('active', '=', 1);

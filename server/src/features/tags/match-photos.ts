@@ -1,6 +1,7 @@
 import { photoNameKey } from '@home-saree/domain/rules/photo-names';
 import type { Db } from '../../core/db/database';
 import { groupBy } from '../../core/group-by';
+import { isPublished } from '../catalog';
 import { withFirstPhoto } from '../photos';
 
 const columns = ['sarees.id as sareeId', 'sku', 'skuKey', 'sarees.name', 'pricePaise', 'stock'] as const;
@@ -10,7 +11,7 @@ export async function sareesTagged(db: Db, skuKeys: string[]) {
   if (skuKeys.length === 0) return [];
   return withFirstPhoto(
     db,
-    await db.selectFrom('sarees').select(columns).where('skuKey', 'in', skuKeys).execute(),
+    await db.selectFrom('sarees').select(columns).where('skuKey', 'in', skuKeys).where(isPublished).execute(),
   );
 }
 
@@ -38,6 +39,7 @@ export async function matchPhotos(db: Db, names: string[]) {
         .innerJoin('sarees', 'sarees.id', 'photo_names.sareeId')
         .select([...columns, 'photo_names.name as key', 'position'])
         .where('photo_names.name', 'in', keys)
+        .where(isPublished)
         .execute(),
     ),
     (row) => row.key,

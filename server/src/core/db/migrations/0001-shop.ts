@@ -1,11 +1,11 @@
 import { PostgresAdapter, sql, type Kysely } from 'kysely';
 
 // Only SQL that SQLite and PostgreSQL both accept. Instants are ISO text, and yes or no is 1 or 0.
-const schema = (byteOrder: string) => `
+const schema = (byteOrder: string, keyOnly: string) => `
 create table settings (key text primary key, value text not null);
 create table counters (name text primary key, value bigint not null);
 insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0),
-  ('complaint', 0), ('staff', 0), ('settings', 0), ('code', 0);
+  ('complaint', 0), ('staff', 0), ('settings', 0), ('code', 0), ('import', 0);
 
 create table users (
   id text primary key, phone text ${byteOrder} not null unique, name text not null, role text not null,
@@ -40,7 +40,10 @@ create table addresses (
 );
 create index addresses_user on addresses ("userId");
 
-create table categories (id text primary key, name text not null, "nameKey" text not null unique, sort bigint not null);
+create table categories (
+  id text primary key, name text not null, "nameKey" text not null unique, sort bigint not null,
+  "importNo" bigint not null default 0
+);
 create table sarees (
   id text primary key, sku text not null, "skuKey" text not null unique, name text not null,
   "categoryId" text not null references categories (id), fabric text not null, weave text not null,
@@ -48,18 +51,20 @@ create table sarees (
   description text not null, "pricePaise" bigint not null, stock bigint not null default 0 check (stock >= 0),
   "inStock" bigint generated always as (case when stock > 0 then 1 else 0 end) stored,
   "soldOut" bigint generated always as (case when stock > 0 then 0 else 1 end) stored,
-  hsn text, "gstRate" bigint, active bigint not null, "createdAt" text not null
+  hsn text, "gstRate" bigint,
+  "importNo" bigint not null default 0, "importKey" text, "importedStock" bigint,
+  active bigint not null, "createdAt" text not null
 );
-create index sarees_newest on sarees ("inStock", id);
-create index sarees_dearest on sarees ("inStock", "pricePaise", id);
-create index sarees_cheapest on sarees ("soldOut", "pricePaise", id);
-create index sarees_category on sarees ("categoryId", "inStock", id);
+create index sarees_newest on sarees ("inStock", id, "importNo");
+create index sarees_dearest on sarees ("inStock", "pricePaise", id, "importNo");
+create index sarees_cheapest on sarees ("soldOut", "pricePaise", id, "importNo");
+create index sarees_category on sarees ("categoryId", "inStock", id, "importNo");
 create table saree_occasions (
   "sareeId" text not null references sarees (id), occasion text not null, primary key ("sareeId", occasion)
 );
 create table saree_terms (
   term text ${byteOrder} not null, "sareeId" text not null references sarees (id), primary key (term, "sareeId")
-);
+) ${keyOnly};
 create index saree_terms_saree on saree_terms ("sareeId", term);
 create table search_words (term text ${byteOrder} primary key);
 create table saree_photos (
@@ -71,6 +76,24 @@ create table photo_names (
   name text not null, "sareeId" text not null references sarees (id), position bigint not null,
   primary key (name, "sareeId")
 );
+create index photo_names_saree on photo_names ("sareeId", position);
+
+create table imports (
+  id text primary key, "fileName" text not null, status text not null, layout text not null, columns text not null,
+  summary text, problem text, done bigint not null default 0, total bigint not null,
+  "throughRow" bigint not null default 0, "runId" text, "workedAt" text, "actorId" text references users (id),
+  "createdAt" text not null
+);
+create table import_cells (
+  "importId" text not null, part bigint not null, "createdAt" text not null, lines text not null,
+  primary key ("importId", part)
+);
+create table import_rows (
+  "importId" text not null, "row" bigint not null, outcome text not null, assumes bigint not null, step text,
+  planned text not null, primary key ("importId", "row")
+);
+create index import_rows_outcome on import_rows ("importId", outcome, "row");
+create index import_rows_step on import_rows ("importId", step, "row");
 
 create table stock_moves (
   id text primary key, "sareeId" text not null references sarees (id), qty bigint not null check (qty > 0),
@@ -250,5 +273,7 @@ create index idempotency_keys_age on idempotency_keys ("createdAt")
 export async function up(db: Kysely<unknown>): Promise<void> {
   // A search by prefix is a range, which needs the plain order that SQLite uses already.
   const byteOrder = db.getExecutor().adapter instanceof PostgresAdapter ? 'collate "C"' : '';
-  for (const statement of schema(byteOrder).split(';')) await sql.raw(statement).execute(db);
+  // SQLite would otherwise keep each row twice: in the table, and in the index of its key.
+  const keyOnly = byteOrder ? '' : 'without rowid';
+  for (const statement of schema(byteOrder, keyOnly).split(';')) await sql.raw(statement).execute(db);
 }
