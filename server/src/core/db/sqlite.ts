@@ -49,8 +49,6 @@ class Adapter extends SqliteAdapter {
 }
 
 function connect(file: string, Driver: typeof SqliteDriver) {
-  const connection = new Sqlite(file, { timeout: 10_000 });
-function connect(file: string, Driver: typeof SqliteDriver): Kysely<Tables> {
   const connection = new Sqlite(file, { timeout: busyMs });
   connection.pragma('journal_mode = WAL');
   // The default under WAL can lose the last commits in a power cut.
