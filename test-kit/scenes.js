@@ -128,6 +128,12 @@ export function scenes(send) {
     await (await operator()).post('/demo/clock', { now: instant });
   }
 
+  /** Moves the clock so far that the staff's sessions may run out, so they sign in afresh. */
+  async function leapTo(now) {
+    await (await operator()).post('/demo/clock', { now });
+    staff.operator = staff.stylist = undefined;
+  }
+
   /** Confirmed, packed and given to the demo's stylist. */
   async function assignedBooking(her, { sarees, ...fields } = {}) {
     const desk = await operator();
@@ -146,7 +152,7 @@ export function scenes(send) {
   }
 
   return {
-    ...{ anyone, caller, signIn, operator, stylist, shopper, newPhone, now, clockTo },
+    ...{ anyone, caller, signIn, operator, stylist, shopper, newPhone, now, clockTo, leapTo },
     ...{ saree, slot, pay, order, paidOrder, booking, confirmedBooking, assignedBooking, visitInProgress },
   };
 }

@@ -131,8 +131,8 @@ test('a visit gets a receipt, a challan for each trip, an invoice, and a credit 
 
 test('numbers have no gaps or repeats under a rush, with refusals among it, and start again on 1 April', async () => {
   const shop = await testShop();
+  await shop.leapTo('2027-03-31T18:29:59Z');
   const [desk, saree] = [await shop.operator(), await shop.saree({ stock: 20 })];
-  await desk.post('/demo/clock', { now: '2027-03-31T18:29:59Z' });
   const sales = (
     await Promise.allSettled(Array.from({ length: 30 }, () => counterSale(shop, saree)))
   ).flatMap(({ value }) => value ?? []);

@@ -134,6 +134,7 @@ export const imports = {
     photoOf: 'It adds a photo to row {{row}}.',
     parent: 'Its variations are imported, each as a saree.',
     regularPrice: 'It has no sale price, so the regular price is used.',
+    notOnSale: 'It comes in as not on sale, so shoppers will not see it.',
     unread: '{{field}} “{{value}}” was not understood, so it is not used.',
     matchedByName: 'It was matched to {{sku}} by its name.',
     stockGone: 'The file says {{inFile}} in stock, but {{gone}} left the rack (sold, packed or written off).',

@@ -1,5 +1,6 @@
 import type { ImportField } from '@home-saree/domain/rules/imports';
 import { blouseIn, colourIn, fabricIn, labelled, lengthIn, occasionsIn, weaveIn } from '../reading/from-text';
+import { note } from '../reading/listing';
 import type { Draft } from '../reading/read-listing';
 import type { PlannedRow } from './planned-row';
 
@@ -50,6 +51,7 @@ export function planAddition(draft: Draft, importKey: string, freeTag: () => str
       assume('blouseIncluded', false),
     active: stated.active ?? true,
   };
+  if (!saree.active) notes.push(note('notOnSale'));
   const addition = { description, photoNames, importKey, importedStock: stated.stock ?? null };
   return {
     row,

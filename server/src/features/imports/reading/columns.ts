@@ -52,7 +52,8 @@ export function sourceOf(headings: string[]): ImportSource {
 
 /** `isFilled` lets a column with values win over an empty one of a likelier name. */
 export function recogniseColumns(headings: string[], isFilled: (column: number) => boolean = () => true) {
-  const ignored = ignoredIn[sourceOf(headings)];
+  const source = sourceOf(headings);
+  const ignored = ignoredIn[source];
   const keys = headings.map((heading) => (foreignMoney.test(heading) ? '' : headingKey(heading)));
   const columns: ImportColumns = {};
   for (const field of importFields) {
@@ -68,7 +69,7 @@ export function recogniseColumns(headings: string[], isFilled: (column: number) 
     if (column !== undefined) columns[field] = column;
   }
   // A stock book often calls the name "Description".
-  if (columns.name === undefined && columns.description !== undefined) {
+  if (source === 'sheet' && columns.name === undefined && columns.description !== undefined) {
     columns.name = columns.description;
     delete columns.description;
   }
