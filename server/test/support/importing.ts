@@ -35,7 +35,10 @@ export async function importingShop() {
   const catalogue = async () => (await desk.get('/sarees?limit=100&includeInactive=true')).items;
   const tagged = async (sku) =>
     desk.get(`/sarees/${(await catalogue()).find((saree) => saree.sku === sku).id}`);
-  const sell = async (saree) => shop.paidOrder(await shop.shopper(), { sarees: [saree] });
+  async function sell(saree) {
+    const her = await shop.shopper();
+    await shop.pay(her, 'order', (await shop.order(her, { sarees: [saree] })).id, { method: 'card' });
+  }
 
   return { ...shop, desk, upload, download, settled, preview, apply, importFile, catalogue, tagged, sell };
 }

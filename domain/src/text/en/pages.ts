@@ -39,7 +39,6 @@ export const pages = {
     needPhone: 'Give your 10-digit mobile number, which the payment service asks for.',
     upi: 'Pay by UPI',
     card: 'Pay by card or net banking',
-    upiLimit: 'One UPI payment can be up to ₹1,00,000. Pay a part, or use a card or net banking.',
     checking: 'Checking your payment of {{amount}}',
     checkingHelp: 'Please do not pay again. This page updates by itself.',
     pretend: 'This is a demo, so no money moves. Choose what the bank says.',

@@ -1,6 +1,6 @@
 import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { mobilePattern, normalisePhone } from '@home-saree/domain/rules/patterns';
-import { onlineMethods, upiLimitPaise } from '@home-saree/domain/rules/payments';
+import { onlineMethods } from '@home-saree/domain/rules/payments';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
 import { t } from '@home-saree/domain/text';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -115,10 +115,9 @@ function sendChecking(shop: Shop, reply: FastifyReply, token: string, payment: R
   });
 }
 
-function problemOf({ amount, phone, method }: Form): string | undefined {
+function problemOf({ amount, phone }: Form): string | undefined {
   const paise = parseRupees(amount);
   if (!paise || !Number.isSafeInteger(paise)) return t('visits.record.needAmount');
-  if (method === 'upi' && paise > upiLimitPaise) return t('pages.bill.upiLimit');
   return mobilePattern.test(normalisePhone(phone)) ? undefined : t('pages.bill.needPhone');
 }
 
