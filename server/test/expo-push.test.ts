@@ -38,6 +38,23 @@ test.each([
   expect(await herToken()).toBe(pushToken);
 });
 
+test('the web app does not stop pushes to her phones, and no device is told twice', async () => {
+  const { expo, shop, her, buy } = await pushScene();
+  const tabletToken = 'ExponentPushToken[her-tablet]';
+  const [tablet, browser] = [await shop.signIn(her.user.phone), await shop.signIn(her.user.phone)];
+  await tablet.patch('/me', { pushToken: tabletToken });
+  await browser.patch('/me', { pushToken: 'local:her-browser' });
+  const { events } = await shop.listen(browser.token);
+  await buy();
+  await tablet.post('/auth/sign-out');
+  await buy();
+
+  expect(expo.accepted.map(({ to }) => to).sort()).toEqual([tabletToken, token, token]);
+  await expect
+    .poll(() => events.flatMap(({ push }) => push?.title ?? []))
+    .toEqual(['Order 1001 is confirmed', 'Order 1002 is confirmed']);
+});
+
 test('the longest offer still fits a push, on the quiet channel', async () => {
   const { expo, shop } = await pushScene();
   await (await shop.operator()).post('/offers', { title: 'प'.repeat(200), body: 'स'.repeat(1_000) });

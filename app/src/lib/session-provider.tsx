@@ -22,7 +22,7 @@ function StayInStep({ session: { token, user } }: { session: Session }) {
     if (profile) updateUser(profile);
   }, [profile]);
 
-  // Pushes go to the device that she opened last. The query retries this once she is online.
+  // The query retries this once she is online.
   useQuery({
     queryKey: ['push-token'],
     queryFn: async () => api('PATCH /me', { body: { pushToken: await devicePushToken() } }),

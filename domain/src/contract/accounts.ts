@@ -11,6 +11,7 @@ export const User = v.object({
   name: v.string(),
   role: v.picklist(roles),
   offersOptIn: v.boolean(),
+  /** That of the session that asks. Each of her devices has its own. */
   pushToken: MaybeText,
   createdAt: v.string(),
 });

@@ -7,11 +7,13 @@ const isValid = (token: string) => /^(local:|Expo(nent)?PushToken\[)/.test(token
 export function localPush(live: LiveHub): PushSender {
   return {
     async send(messages) {
-      live.publish(
+      // One broadcast reaches all of her open apps, however many tokens she has.
+      const notifications = new Map(
         messages
           .filter(({ token }) => isValid(token))
-          .map(({ userId, push }) => ({ type: 'push', userId, push })),
+          .map((message) => [message.push.notificationId, message]),
       );
+      live.publish([...notifications.values()].map(({ userId, push }) => ({ type: 'push', userId, push })));
       const invalidTokens = messages.map(({ token }) => token).filter((token) => !isValid(token));
       return { invalidTokens, tickets: [], problems: [] };
     },

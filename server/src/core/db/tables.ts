@@ -49,9 +49,6 @@ export interface Tables {
     name: string;
     role: Role;
     offersOptIn: Generated<Bit>;
-    pushToken: string | null;
-    /** Pushes stop when the session that gave the token ends. */
-    pushSessionId: string | null;
     /** The row outlives the account, emptied, because its sales point to it. */
     deletedAt: Instant | null;
     createdAt: Instant;
@@ -59,6 +56,8 @@ export interface Tables {
   /** Each word of each name, in lower case, for finding people. */
   name_words: { word: string; userId: string };
   sessions: { id: string; userId: string; expiresAt: Instant };
+  /** One for each of her devices. It ends with the session that gave it. */
+  push_tokens: { token: string; sessionId: string };
   sign_in_codes: {
     phone: string;
     codeHash: string | null;

@@ -1,29 +1,29 @@
 import type { accountRoutes } from '@home-saree/domain/contract';
 import { staffRoles } from '@home-saree/domain/rules/roles';
+import type { Db } from '../../core/db/database';
 import { wholeList } from '../../core/db/paged';
 import { bit } from '../../core/db/tables';
-import type { Tx } from '../../core/db/transact';
 import type { Caller, Handlers } from '../../core/http/handlers';
+import { setPushToken } from './push-token';
 import { setName, toUser } from './users';
 
-async function setPushToken(tx: Tx, caller: Caller, pushToken: string | null): Promise<void> {
-  // A phone that changes hands must stop getting the last owner's pushes.
-  if (pushToken)
-    await tx.updateTable('users').set({ pushToken: null }).where('pushToken', '=', pushToken).execute();
-  await tx
-    .updateTable('users')
-    .set({ pushToken, pushSessionId: caller.sessionId })
-    .where('id', '=', caller.id)
-    .execute();
+async function profileOf(db: Db, { id, sessionId }: Caller) {
+  return toUser(
+    await db
+      .selectFrom('users')
+      .leftJoin('push_tokens', (join) => join.on('sessionId', '=', sessionId))
+      .selectAll('users')
+      .select('token as pushToken')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(),
+  );
 }
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
-  'GET /me': async ({ db, caller }) =>
-    toUser(await db.selectFrom('users').selectAll().where('id', '=', caller.id).executeTakeFirstOrThrow()),
+  'GET /me': ({ db, caller }) => profileOf(db, caller),
 
   'PATCH /me': ({ write, caller, body: { name, offersOptIn, pushToken } }) =>
     write(async (tx) => {
-      if (pushToken !== undefined) await setPushToken(tx, caller, pushToken);
       if (name !== undefined) await setName(tx, caller.id, name);
       if (offersOptIn !== undefined) {
         await tx
@@ -32,13 +32,12 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
           .where('id', '=', caller.id)
           .execute();
       }
+      if (pushToken !== undefined) await setPushToken(tx, caller.sessionId, pushToken);
       if (name !== undefined || offersOptIn !== undefined) {
         tx.changed('me', { userIds: [caller.id] });
         tx.changed(caller.role === 'shopper' ? 'offers' : 'staff', { desk: true });
       }
-      return toUser(
-        await tx.selectFrom('users').selectAll().where('id', '=', caller.id).executeTakeFirstOrThrow(),
-      );
+      return profileOf(tx, caller);
     }),
 
   'GET /staff': async ({ db }) =>

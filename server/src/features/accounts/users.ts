@@ -4,8 +4,8 @@ import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 
-export function toUser(row: Row<'users'>): User {
-  return { ...row, offersOptIn: row.offersOptIn === 1 };
+export function toUser(row: Row<'users'> & { pushToken?: string | null }): User {
+  return { pushToken: null, ...row, offersOptIn: row.offersOptIn === 1 };
 }
 
 export const nameWords = (name: string) => [...new Set(name.toLowerCase().match(/[\p{L}\p{M}]+/gu))];

@@ -17,12 +17,6 @@ export async function openSession(tx: Tx, user: Row<'users'>, secret: string): P
 
 export async function revokeSession(tx: Tx, { id, sessionId }: Caller): Promise<void> {
   await tx.deleteFrom('sessions').where('id', '=', sessionId).execute();
-  await tx
-    .updateTable('users')
-    .set({ pushToken: null })
-    .where('id', '=', id)
-    .where('pushSessionId', '=', sessionId)
-    .execute();
   tx.publish({ type: 'revoke', userId: id, sessionId });
 }
 

@@ -11,11 +11,7 @@ async function followUp(shop: Shop, { invalidTokens, tickets, problems }: PushRe
   if (invalidTokens.length === 0 && tickets.length === 0) return;
   await shop.transact(async (tx) => {
     if (invalidTokens.length > 0)
-      await tx
-        .updateTable('users')
-        .set({ pushToken: null })
-        .where('pushToken', 'in', invalidTokens)
-        .execute();
+      await tx.deleteFrom('push_tokens').where('token', 'in', invalidTokens).execute();
     const runAt = after(tx.now, receiptWaitMinutes, 'minute');
     if (tickets.length > 0) await enqueue(tx, 'push_receipts', { tickets, sentAt }, { bulk: true, runAt });
   });
@@ -28,7 +24,8 @@ export function pushJob(shop: Shop): JobRunners['push'] {
     const rows = await db
       .selectFrom('notifications')
       .innerJoin('users', 'users.id', 'notifications.userId')
-      .innerJoin('sessions', 'sessions.id', 'users.pushSessionId')
+      .innerJoin('sessions', 'sessions.userId', 'users.id')
+      .innerJoin('push_tokens', 'push_tokens.sessionId', 'sessions.id')
       .select([
         'notifications.id as notificationId',
         'notifications.userId',
@@ -36,15 +33,13 @@ export function pushJob(shop: Shop): JobRunners['push'] {
         'title',
         'body',
         'path',
-        'pushToken',
+        'token',
       ])
       .where('notifications.id', 'in', notificationIds)
       .where('sessions.expiresAt', '>', clock.now())
       .where((eb) => eb('kind', '!=', 'offer').or('offersOptIn', '=', 1))
       .execute();
-    const messages = rows.flatMap(({ userId, pushToken, ...content }) =>
-      pushToken ? [{ userId, token: pushToken, push: content }] : [],
-    );
+    const messages = rows.map(({ userId, token, ...content }) => ({ userId, token, push: content }));
     if (messages.length === 0) return 'done';
 
     await followUp(shop, await push.send(messages), clock.now());

@@ -69,13 +69,7 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await tx
     .updateTable('users')
     // A phone must be unique, and her own is freed for a new account.
-    .set({
-      phone: sql`'deleted ' || id`,
-      offersOptIn: 0,
-      pushToken: null,
-      pushSessionId: null,
-      deletedAt: tx.now,
-    })
+    .set({ phone: sql`'deleted ' || id`, offersOptIn: 0, deletedAt: tx.now })
     .where('id', '=', userId)
     .execute();
   tx.publish({ type: 'revoke', userId });

@@ -9,10 +9,8 @@ insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('off
 
 create table users (
   id text primary key, phone text ${byteOrder} not null unique, name text not null, role text not null,
-  "offersOptIn" bigint not null default 0, "pushToken" text, "pushSessionId" text, "createdAt" text not null,
-  "deletedAt" text
+  "offersOptIn" bigint not null default 0, "createdAt" text not null, "deletedAt" text
 );
-create unique index users_push_token on users ("pushToken") where "pushToken" is not null;
 create index users_role on users (role, "offersOptIn", id);
 
 create table name_words (
@@ -23,6 +21,9 @@ create index name_words_user on name_words ("userId", word);
 create table sessions (id text primary key, "userId" text not null references users (id), "expiresAt" text not null);
 create index sessions_user on sessions ("userId");
 create index sessions_expiry on sessions ("expiresAt");
+create table push_tokens (
+  token text primary key, "sessionId" text not null unique references sessions (id) on delete cascade
+);
 
 create table sign_in_codes (phone text primary key, "codeHash" text, "sentAt" text, guesses bigint not null default 0);
 create table sign_in_events (kind text not null, phone text not null, ip text not null, at text not null);
