@@ -86,6 +86,7 @@ test('a suitcase, from the wish list to a paid balance', async ({ shop, open }) 
   await expect(heading(her, 'Your visit is confirmed')).toBeVisible();
 
   const desk = await openAs(open, 'Operator', { size: 'laptop' });
+  await link(desk, 'Visits').click();
   await openRow(desk, 1001);
   for (const { name } of [kept, sentBack]) await button(desk, `Pack ${name}`).click();
   await expect(shown(desk, '2 of 10')).toBeVisible();

@@ -31,7 +31,7 @@ test('the README’s pictures', async ({ shop, open }) => {
       slotId: (await shop.slot({ inDays: 4 + index })).id,
     });
   }
-  const atDesk = await open(`/desk?open=${visit.id}`, { as: desk, size: 'laptop' });
+  const atDesk = await open(`/desk/visits?open=${visit.id}`, { as: desk, size: 'laptop' });
   await sharp(await picture(atDesk, '6 of 10'))
     .webp({ quality: 85 })
     .toFile(file('desk'));
