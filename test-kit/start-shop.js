@@ -51,5 +51,5 @@ export async function startShop({ empty = true, dataDir, port = 0, env, request,
 
   const audit = () => execFileSync(process.execPath, [cli, 'audit', '--data', dir], { encoding: 'utf8' });
 
-  return { url, dataDir: dir, stop, audit, ...scenes(sender(url, request)) };
+  return { url, pid: server.pid, dataDir: dir, stop, audit, ...scenes(sender(url, request)) };
 }

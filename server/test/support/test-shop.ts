@@ -39,6 +39,9 @@ export async function testShop({
   env = {},
   seeding = 'empty',
   audited = true,
+  config = {},
+  logLevel = 'silent',
+  webDir = undefined,
 } = {}) {
   const dir = freshFolder();
   const database = await freshDatabase(dir);
@@ -49,7 +52,7 @@ export async function testShop({
   const [smsLog, refundCalls] = [[], []];
   const provider = { ...localPayments(), ...payments };
   const server = await buildApp({
-    ...{ database, images, clock, live, geocoder, logLevel: 'silent' },
+    ...{ database, images, clock, live, geocoder, logLevel, webDir },
     sms: sms ?? localSms((line) => smsLog.push(line)),
     push: push(live),
     payments: {
@@ -63,6 +66,7 @@ export async function testShop({
       ...readConfig({ REQUESTS_PER_MINUTE: '100000', ...env }),
       secret: randomUUID(),
       demo: { phones: demoPhones },
+      ...config,
     },
   });
   await addDemo(server, clock, seeding);
@@ -100,6 +104,7 @@ export async function testShop({
   return {
     ...kit,
     ...{ http, database, images, audit, wait, listen, smsLog, refundCalls, stockOf, bookedIn, titlesFor },
+    url,
     catchUp: server.catchUp,
   };
 }
