@@ -138,14 +138,16 @@ export type SareeQuery = v.InferOutput<typeof SareeQuery>;
 
 const CategoryFields = v.object({ name: Name, sort: v.optional(whole(0, 1_000_000)) });
 
+const browsing = { access: roles, catalogOnly: true } as const;
+
 export const catalogRoutes = {
-  'GET /categories': { access: roles, query: v.object(pageQuery(limits.pageRows)), reply: page(Category) },
+  'GET /categories': { ...browsing, query: v.object(pageQuery(limits.pageRows)), reply: page(Category) },
   'POST /categories': { access: ['operator'], body: CategoryFields, reply: Category },
   'PATCH /categories/:id': { access: ['operator'], body: v.partial(CategoryFields), reply: Category },
   'DELETE /categories/:id': { access: ['operator'], reply: Done },
-  'GET /sarees': { access: roles, query: SareeQuery, reply: page(ListedSaree) },
-  'GET /sarees/:id': { access: roles, reply: Saree },
-  'GET /sarees/:id/alternatives': { access: roles, reply: page(ListedSaree) },
+  'GET /sarees': { ...browsing, query: SareeQuery, reply: page(ListedSaree) },
+  'GET /sarees/:id': { ...browsing, reply: Saree },
+  'GET /sarees/:id/alternatives': { ...browsing, reply: page(ListedSaree) },
   'POST /sarees': { access: ['operator'], body: NewSaree, reply: Saree },
   'PATCH /sarees/:id': { access: ['operator'], body: SareeChanges, reply: Saree },
   'POST /sarees/:id/images': { access: ['operator'], upload: true, reply: Saree },

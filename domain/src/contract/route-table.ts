@@ -7,6 +7,8 @@ export interface Route {
   body?: v.GenericSchema;
   /** The body is a multipart form with one field, `file`. */
   upload?: true;
+  /** The reply depends on nothing but the URL, the role, the sarees and the categories, so the server keeps it. */
+  catalogOnly?: true;
   /** Fields that the schema does not declare are never sent. */
   reply: v.GenericSchema;
 }

@@ -1,16 +1,35 @@
-import type { Tx } from './transact';
+import type { Db, Writer } from './database';
+import { only, prepared } from './prepared';
 
-/** The row stays locked until commit, so this also makes writers of one kind take turns. A step of 0 does only that. */
-export async function nextNumber(
-  tx: Tx,
-  name: 'record' | 'tag' | 'category' | 'import' | 'offer' | 'complaint' | 'staff' | 'settings' | 'code',
-  { step = 1 } = {},
-): Promise<number> {
-  const { value } = await tx
+/** `catalog` rises with every commit that changes a saree or a category, and is always the last row locked. */
+type Counter =
+  | 'record'
+  | 'tag'
+  | 'category'
+  | 'import'
+  | 'offer'
+  | 'complaint'
+  | 'staff'
+  | 'settings'
+  | 'code'
+  | 'catalog';
+
+const raise = prepared((db: Writer, name: Counter, step: number) =>
+  db
     .updateTable('counters')
     .set((eb) => ({ value: eb('value', '+', step) }))
     .where('name', '=', name)
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
+    .returning('value'),
+);
+const read = prepared((db: Db, name: Counter) =>
+  db.selectFrom('counters').select('value').where('name', '=', name),
+);
+
+/** The row stays locked until commit, so this also makes writers of one kind take turns. A step of 0 does only that. */
+export async function nextNumber(tx: Writer, name: Counter, { step = 1 } = {}): Promise<number> {
+  return only(await raise(tx, name, step)).value;
+}
+
+export async function lastNumber(db: Db, name: Counter): Promise<number> {
+  return only(await read(db, name)).value;
 }

@@ -1,9 +1,12 @@
-import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration, type Transaction } from 'kysely';
 import * as shop from './migrations/0001-shop';
 import type { Tables } from './tables';
 
 /** Anything that can be read from. A transaction is one too. */
-export type Db = Pick<Kysely<Tables>, 'selectFrom'>;
+export type Db = Pick<Kysely<Tables>, 'selectFrom' | 'executeQuery' | 'getExecutor'>;
+
+/** What a prepared write is built on. It lacks a transaction's time and actor, which must be passed as values. */
+export type Writer = Db & Pick<Kysely<Tables>, 'insertInto' | 'updateTable' | 'deleteFrom'>;
 
 /** The other processes that use the same database. */
 export interface Peers {
@@ -15,8 +18,10 @@ export interface Peers {
 
 export interface Database {
   reads: Db;
-  /** Used only to open transactions. */
+  /** For migrations. Everything else writes through `transaction`. */
   writes: Kysely<Tables>;
+  /** It settles once the work is on disk, or undone. */
+  transaction<Result>(work: (tx: Transaction<Tables>) => Promise<Result>): Promise<Result>;
   /** Only PostgreSQL has them: a SQLite shop has one server. */
   peers?: Peers;
   /** Reads that all see one moment. */

@@ -42,6 +42,7 @@ export function openPostgres(connectionString: string): Postgres {
   return {
     reads: db,
     writes: db,
+    transaction: (work) => db.transaction().execute(work),
     peers: postgresPeers(settings),
     snapshot: (read) => atOneMoment.execute(read),
     unlessBusy: (name, work) =>

@@ -12,6 +12,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import { setTimeout } from 'node:timers/promises';
 import type { Database } from './database';
+import { groupCommits } from './group-commits';
 import type { Tables } from './tables';
 
 const pagesPerTurn = 200;
@@ -31,6 +32,13 @@ class WritingDriver extends SqliteDriver {
         if (!isBusy || performance.now() > giveUpAt) throw error;
       }
     }
+  }
+
+  // After some errors SQLite has already rolled back, and saying so would hide the error that matters.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    await super.rollbackTransaction(connection).catch((error: Error) => {
+      if (!error.message.includes('no transaction is active')) throw error;
+    });
   }
 }
 
@@ -71,7 +79,7 @@ function connect(file: string, Driver: typeof SqliteDriver) {
     },
   });
   // Kysely closes only a connection that it has used.
-  return { db, close: () => db.destroy().then(database.close) };
+  return { db, connection, close: () => db.destroy().then(database.close) };
 }
 
 async function copyFile(from: string, to: string, stop?: AbortSignal): Promise<void> {
@@ -105,12 +113,13 @@ export function isSqliteInUse(file: string): boolean {
 }
 
 export function openSqlite(file: string): Database {
-  const { db: writes, close: closeWrites } = connect(file, WritingDriver);
+  const { db: writes, connection, close: closeWrites } = connect(file, WritingDriver);
   // Reads have a connection of their own, so they never wait for a transaction.
   const { db: reads, close: closeReads } = connect(file, SqliteDriver);
   return {
     reads,
     writes,
+    transaction: groupCommits(writes, connection),
     snapshot: (read) => reads.transaction().execute(read),
     unlessBusy: (_name, work) => work(),
     copyTo: (copy, stop) => copyFile(file, copy, stop),

@@ -3,6 +3,7 @@ import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Transaction } from 'kysely';
 import type { Audience, Broadcast, LiveHub } from '../live/hub';
 import type { Clock } from '../ports';
+import { nextNumber } from './counters';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -22,11 +23,14 @@ export type Tx = Transaction<Tables> & {
 
 export type Transact = <Result>(work: (tx: Tx) => Promise<Result>, actorId?: string) => Promise<Result>;
 
+const changesCatalog = (broadcast: Broadcast) =>
+  broadcast.type === 'changed' && (broadcast.topic === 'sarees' || broadcast.topic === 'categories');
+
 export function transactor(database: Database, clock: Clock, live: LiveHub, onJobs: () => void): Transact {
   return async (work, actorId) => {
     const broadcasts: Broadcast[] = [];
     let hasJobs = false;
-    const result = await database.writes.transaction().execute(async (transaction) => {
+    const result = await database.transaction(async (transaction) => {
       const tx: Tx = Object.assign(transaction, {
         now: clock.now(),
         actorId: actorId ?? null,
@@ -37,6 +41,7 @@ export function transactor(database: Database, clock: Clock, live: LiveHub, onJo
       });
       const outcome = await work(tx);
       hasJobs = tx.hasJobs;
+      if (broadcasts.some(changesCatalog)) await nextNumber(tx, 'catalog');
       // Part of the commit, so that other servers hear of it even if this one dies a moment later.
       if (broadcasts.length > 0) await database.peers?.tell(JSON.stringify(broadcasts), transaction);
       return outcome;

@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { limits } from '@home-saree/domain/rules/limits';
 import Fastify, { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Clock } from '../ports';
 import { Refusal } from '../refusal';
 import type { Config } from '../shop';
@@ -30,7 +30,7 @@ export async function createServer(clock: Clock, config: Config, logLevel: strin
   const app = Fastify({
     logger: loggerOptions(logLevel),
     logController: new LogController({ disableRequestLogging: true }),
-    genReqId: () => randomBytes(4).toString('hex'),
+    genReqId: () => randomUUID().slice(0, 8),
     bodyLimit: limits.jsonBytes,
     trustProxy: config.trustedProxies ?? false,
     forceCloseConnections: 'idle',

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import type { Tx } from '../db/transact';
 import { Refusal } from '../refusal';
 import type { Shop } from '../shop';
+import { catalogCache } from './catalog-cache';
 import type { Authenticate, Call, Caller, Handlers } from './handlers';
 import { once } from './idempotency';
 import { readUpload } from './read-upload';
@@ -56,6 +57,8 @@ export function routeServer(app: FastifyInstance, shop: Shop, authenticate: Auth
     keyGenerator: (request) => request.caller?.id ?? request.ip,
   });
 
+  const cached = catalogCache(shop.db);
+
   async function admit({ access }: Route, request: FastifyRequest) {
     if (access === 'public') return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -77,10 +80,15 @@ export function routeServer(app: FastifyInstance, shop: Shop, authenticate: Auth
         // Before the body is read, so that a stranger cannot make the server parse one.
         onRequest: (request) => admit(route, request),
         handler: async (request, reply) => {
-          const answer = await handle(callOf(shop, key, request) as Call<RouteKey>);
+          const answer = async () =>
+            v.parse(route.reply, await handle(callOf(shop, key, request) as Call<RouteKey>));
           reply.header('cache-control', 'no-store');
-          if (route.reply !== Download) return v.parse(route.reply, answer);
-          const { name, bytes } = v.parse(Download, answer);
+          if (route.catalogOnly) {
+            const body = await cached(`${request.caller?.role} ${request.url}`, answer);
+            return reply.type('application/json; charset=utf-8').send(body);
+          }
+          if (route.reply !== Download) return answer();
+          const { name, bytes } = (await answer()) as v.InferOutput<typeof Download>;
           return reply.header('content-disposition', `attachment; filename="${name}"`).send(bytes);
         },
       });

@@ -1,4 +1,5 @@
 import type { Instant } from '@home-saree/domain/rules/india-time';
+import { insertMany } from '../db/insert-many';
 import type { Tx } from '../db/transact';
 import { newId } from '../ids';
 import type { PushTicket } from '../ports';
@@ -21,9 +22,8 @@ export async function enqueue<Kind extends keyof Jobs>(
   payload: Jobs[Kind],
   { bulk = false, runAt = tx.now } = {},
 ): Promise<void> {
-  await tx
-    .insertInto('outbox')
-    .values({ id: newId(), kind, payload: JSON.stringify(payload), priority: bulk ? 1 : 0, runAt })
-    .execute();
+  await insertMany(tx, 'outbox', [
+    { id: newId(), kind, payload: JSON.stringify(payload), priority: bulk ? 1 : 0, runAt },
+  ]);
   tx.hasJobs = true;
 }

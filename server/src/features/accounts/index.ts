@@ -1,2 +1,2 @@
 export { accountHandlers } from './handlers';
-export { ensureUser, lockUser, nameWords, setName, toUser } from './users';
+export { ensureUser, lockUser, nameWords, setName, toUser, userById } from './users';

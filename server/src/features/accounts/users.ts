@@ -1,5 +1,7 @@
 import type { User } from '@home-saree/domain/contract';
 import type { Role } from '@home-saree/domain/rules/roles';
+import type { Db, Writer } from '../../core/db/database';
+import { only, prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
@@ -7,6 +9,10 @@ import { newId } from '../../core/ids';
 export function toUser(row: Row<'users'> & { pushToken?: string | null }): User {
   return { pushToken: null, ...row, offersOptIn: row.offersOptIn === 1 };
 }
+
+const selectUser = prepared((db: Db, id: string) => db.selectFrom('users').selectAll().where('id', '=', id));
+
+export const userById = async (db: Db, id: string) => only(await selectUser(db, id));
 
 export const nameWords = (name: string) => [...new Set(name.toLowerCase().match(/[\p{L}\p{M}]+/gu))];
 
@@ -33,13 +39,11 @@ export async function ensureUser(
   return tx.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirstOrThrow();
 }
 
+const selectLocked = prepared((db: Writer, id: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).where('deletedAt', 'is', null).forNoKeyUpdate(),
+);
+
 /** Makes one person's writes take turns, for rules that count her rows. */
-export function lockUser(tx: Tx, id: string): Promise<Row<'users'> | undefined> {
-  return tx
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+export async function lockUser(tx: Tx, id: string): Promise<Row<'users'> | undefined> {
+  return (await selectLocked(tx, id))[0];
 }

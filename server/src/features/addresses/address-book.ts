@@ -3,22 +3,25 @@ import { pointOf } from '@home-saree/domain/rules/eta';
 import { limits } from '@home-saree/domain/rules/limits';
 import type { SlotKind } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
 import { lockUser } from '../accounts';
 import { requireServed } from './service-areas';
 
-/** The default first, then the newest. */
-export async function addressesOf(db: Db, userId: string): Promise<Address[]> {
-  const rows = await db
+const selectAddresses = prepared((db: Db, userId: string) =>
+  db
     .selectFrom('addresses')
     .selectAll()
     .where('userId', '=', userId)
     .orderBy('isDefault', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
-  return rows.map((row) => ({ ...row, isDefault: row.isDefault === 1 }));
+    .orderBy('id', 'desc'),
+);
+
+/** The default first, then the newest. */
+export async function addressesOf(db: Db, userId: string): Promise<Address[]> {
+  return (await selectAddresses(db, userId)).map((row) => ({ ...row, isDefault: row.isDefault === 1 }));
 }
 
 async function ownAddress(db: Db, userId: string, id: string): Promise<Address> {

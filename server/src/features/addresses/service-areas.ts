@@ -1,10 +1,13 @@
 import type { SlotKind } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import { Refusal } from '../../core/refusal';
 
-export function serviceArea(db: Db, pin: string) {
-  return db.selectFrom('service_areas').selectAll().where('pin', '=', pin).executeTakeFirst();
-}
+const selectArea = prepared((db: Db, pin: string) =>
+  db.selectFrom('service_areas').selectAll().where('pin', '=', pin),
+);
+
+export const serviceArea = async (db: Db, pin: string) => (await selectArea(db, pin))[0];
 
 /** Without a kind, either service will do. */
 export async function requireServed(db: Db, pin: string, kind?: SlotKind) {

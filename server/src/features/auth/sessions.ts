@@ -1,6 +1,8 @@
-import { after } from '@home-saree/domain/rules/india-time';
+import { after, type Instant } from '@home-saree/domain/rules/india-time';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { randomUUID } from 'node:crypto';
+import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import type { Authenticate, Caller } from '../../core/http/handlers';
@@ -20,6 +22,15 @@ export async function revokeSession(tx: Tx, { id, sessionId }: Caller): Promise<
   tx.publish({ type: 'revoke', userId: id, sessionId });
 }
 
+const selectCaller = prepared((db: Db, sessionId: string, now: Instant) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.role', 'sessions.id as sessionId', 'sessions.expiresAt'])
+    .where('sessions.id', '=', sessionId)
+    .where('sessions.expiresAt', '>', now),
+);
+
 /** The token only names a session. Whether that still stands, and her role, are read on every request. */
 export function authenticator({ db, clock, config }: Shop): Authenticate {
   const verify = createVerifier({ key: config.secret, algorithms: ['HS256'] });
@@ -35,12 +46,6 @@ export function authenticator({ db, clock, config }: Shop): Authenticate {
   return async (token) => {
     const sessionId = sessionIdOf(token);
     if (!sessionId) return undefined;
-    return db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'users.role', 'sessions.id as sessionId', 'sessions.expiresAt'])
-      .where('sessions.id', '=', sessionId)
-      .where('sessions.expiresAt', '>', clock.now())
-      .executeTakeFirst();
+    return (await selectCaller(db, sessionId, clock.now()))[0];
   };
 }

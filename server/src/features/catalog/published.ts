@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { nextNumber } from '../../core/db/counters';
+import { lastNumber, nextNumber } from '../../core/db/counters';
 import type { Db } from '../../core/db/database';
 import type { Tx } from '../../core/db/transact';
 
@@ -10,12 +10,7 @@ import type { Tx } from '../../core/db/transact';
 export const isPublished = sql<boolean>`"importNo" <= (select value from counters where name = 'import')`;
 
 export async function unpublishedImportNo(db: Db): Promise<number> {
-  const { value } = await db
-    .selectFrom('counters')
-    .select('value')
-    .where('name', '=', 'import')
-    .executeTakeFirstOrThrow();
-  return value + 1;
+  return (await lastNumber(db, 'import')) + 1;
 }
 
 export async function publishImport(tx: Tx): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ListedSaree, Saree } from '@home-saree/domain/contract';
 import { occasions, photoPath } from '@home-saree/domain/rules/sarees';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
 import { found } from '../../core/refusal';
@@ -27,6 +28,13 @@ const listedColumns = [
 
 export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns).where(isPublished);
 
+const selectOccasions = prepared((db: Db, ids: string[]) =>
+  db.selectFrom('saree_occasions').selectAll().where('sareeId', 'in', ids),
+);
+const selectWhole = prepared((db: Db, id: string) =>
+  selectListed(db).select(['description', 'hsn', 'gstRate']).where('id', '=', id),
+);
+
 export async function toListed(
   db: Db,
   rows: Pick<Row<'sarees'>, (typeof listedColumns)[number]>[],
@@ -34,10 +42,7 @@ export async function toListed(
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.id);
   const photos = await photosOf(db, ids);
-  const tags = groupBy(
-    await db.selectFrom('saree_occasions').selectAll().where('sareeId', 'in', ids).execute(),
-    (tag) => tag.sareeId,
-  );
+  const tags = groupBy(await selectOccasions(db, ids), (tag) => tag.sareeId);
   return rows.map((row) => ({
     ...row,
     active: row.active === 1,
@@ -49,8 +54,6 @@ export async function toListed(
 }
 
 export async function sareeById(db: Db, id: string): Promise<Saree> {
-  const row = found(
-    await selectListed(db).select(['description', 'hsn', 'gstRate']).where('id', '=', id).executeTakeFirst(),
-  );
+  const row = found((await selectWhole(db, id))[0]);
   return { ...row, ...found((await toListed(db, [row]))[0]) };
 }

@@ -5,7 +5,7 @@ import { bit, type Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import type { PaymentResult } from '../../core/ports';
 import { notify, type Notice } from '../notifications';
-import { oweRefund, type Bill } from '../payments';
+import { changePayment, oweRefund, type Bill } from '../payments';
 
 const refundNotices: Partial<Record<RefundReason, Notice>> = {
   out_of_stock: 'orderSoldOut',
@@ -19,7 +19,7 @@ async function reportMismatch(
   mismatchPaise: number,
 ): Promise<void> {
   if (payment.mismatchPaise === mismatchPaise) return;
-  await tx.updateTable('payments').set({ mismatchPaise }).where('id', '=', payment.id).execute();
+  await changePayment(tx, payment.id, { mismatchPaise });
   const operators = await tx.selectFrom('users').select('id').where('role', '=', 'operator').execute();
   await notify(
     tx,
@@ -42,18 +42,17 @@ export async function applyResult(
   result: PaymentResult,
 ): Promise<void> {
   if (payment.state === 'authorised' || payment.state === 'refunded') return;
-  const update = tx.updateTable('payments').where('id', '=', payment.id);
 
   if (result.outcome === 'failure') {
     if (payment.state === 'refused') return;
-    await update.set({ state: 'refused' }).execute();
+    await changePayment(tx, payment.id, { state: 'refused' });
     return bill.changed();
   }
   if (result.amountPaise !== payment.amountPaise)
     return reportMismatch(tx, bill, payment, result.amountPaise);
 
   const refundReason = await bill.accept(payment);
-  await update.set({ state: 'authorised', applied: bit(!refundReason), checkAt: null }).execute();
+  await changePayment(tx, payment.id, { state: 'authorised', applied: bit(!refundReason), checkAt: null });
   bill.changed();
   if (!refundReason) return;
   await oweRefund(tx, payment, payment.amountPaise, refundReason);

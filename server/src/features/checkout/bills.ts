@@ -5,7 +5,7 @@ import type { Tx } from '../../core/db/transact';
 import type { Caller } from '../../core/http/handlers';
 import { found } from '../../core/refusal';
 import { lockBalanceBill, lockDepositBill, visibleBookings } from '../bookings';
-import { lockOrderBill, visibleOrders } from '../orders';
+import { lockOrderBill, visibleOrder } from '../orders';
 import { paymentById, type Bill } from '../payments';
 
 interface Owner {
@@ -28,10 +28,7 @@ export async function lockPayment(tx: Tx, id: string, caller?: Caller) {
 
 export async function visiblePayment(db: Db, id: string, caller: Caller): Promise<Row<'payments'>> {
   const payment = await paymentById(db, id);
-  const owner =
-    payment.ownerType === 'order'
-      ? visibleOrders(db, caller).where('id', '=', payment.ownerId)
-      : visibleBookings(db, caller).where('id', '=', payment.ownerId);
-  found(await owner.executeTakeFirst());
+  if (payment.ownerType === 'order') await visibleOrder(db, payment.ownerId, caller);
+  else found(await visibleBookings(db, caller).where('id', '=', payment.ownerId).executeTakeFirst());
   return payment;
 }

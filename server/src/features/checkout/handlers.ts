@@ -3,6 +3,7 @@ import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { isPhoneApp } from '@home-saree/domain/rules/upi-apps';
 import type { Row } from '../../core/db/tables';
 import type { Handlers } from '../../core/http/handlers';
+import { userById } from '../accounts';
 import { paymentById, refundById, toPayment, toRefund } from '../payments';
 import { visiblePayment } from './bills';
 import { openPayment } from './open-payment';
@@ -18,11 +19,7 @@ export const checkoutHandlers: Handlers<typeof paymentRoutes> = {
   async 'POST /payments'({ shop, db, write, caller, body }) {
     const id = await write((tx) => openPayment(tx, body, caller));
     const { ownerType, ownerId, device, upiApp } = body;
-    const { phone } = await db
-      .selectFrom('users')
-      .select('phone')
-      .where('id', '=', caller.id)
-      .executeTakeFirstOrThrow();
+    const { phone } = await userById(db, caller.id);
     const returnTo = (isPhoneApp(device) ? 'homesaree:/' : '/app') + screenPaths.pay(ownerType, ownerId);
     return toAttempt(await startAtProvider(shop, id, { phone, device, upiApp }, returnTo));
   },

@@ -8,7 +8,7 @@ import type { Tx } from '../../core/db/transact';
 import type { Caller } from '../../core/http/handlers';
 import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
-import type { Bill } from '../payments';
+import { addPayment, paymentsOf, type Bill } from '../payments';
 import { applyResult } from './apply-result';
 import { lockBill } from './bills';
 
@@ -33,7 +33,7 @@ async function checkLimits(
 ): Promise<void> {
   if (isOnline(method) && amountPaise < leastOnlinePaise) throw new Refusal('online_minimum');
   if (method === 'upi' && amountPaise > upiLimitPaise) throw new Refusal('upi_limit');
-  const earlier = await tx.selectFrom('payments').selectAll().where('ownerId', '=', ownerId).execute();
+  const earlier = await paymentsOf(tx, [ownerId]);
   // Parts that were paid are not tries, and whoever has the bill's link cannot use up hers.
   const attempts = earlier.filter(
     (payment) =>
@@ -53,22 +53,18 @@ async function insertPayment(tx: Tx, bill: Bill, asked: NewPayment): Promise<Row
   const amountPaise = await amountToAsk(bill, asked);
   await checkLimits(tx, asked, amountPaise);
   bill.changed();
-  return tx
-    .insertInto('payments')
-    .values({
-      id: newId(),
-      ownerType,
-      ownerId,
-      amountPaise,
-      method,
-      providerRef: reference ?? '',
-      state: 'pending',
-      checkAt: after(tx.now, firstCheckSeconds, 'second'),
-      actorId: tx.actorId,
-      createdAt: tx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return addPayment(tx, {
+    id: newId(),
+    ownerType,
+    ownerId,
+    amountPaise,
+    method,
+    providerRef: reference ?? '',
+    state: 'pending',
+    checkAt: after(tx.now, firstCheckSeconds, 'second'),
+    actorId: tx.actorId,
+    createdAt: tx.now,
+  });
 }
 
 /** Money that is already in hand: it is recorded and applied in one step. */

@@ -6,7 +6,7 @@ import type { Tx } from '../../core/db/transact';
 import type { PaymentResult } from '../../core/ports';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
-import { paymentById, type Bill } from '../payments';
+import { changePayment, paymentById, type Bill } from '../payments';
 import { applyResult } from './apply-result';
 import { lockPayment } from './bills';
 import { startedOf, type Started } from './start-at-provider';
@@ -59,11 +59,9 @@ async function withdrawIfUnwanted(tx: Tx, bill: Bill, payment: Row<'payments'>):
   await applyResult(tx, bill, payment, { outcome: 'failure' });
   const started = startedOf(payment);
   if (!started?.checkout) return false;
-  await tx
-    .updateTable('payments')
-    .set({ checkout: JSON.stringify({ returnTo: started.returnTo } satisfies Started) })
-    .where('id', '=', payment.id)
-    .execute();
+  await changePayment(tx, payment.id, {
+    checkout: JSON.stringify({ returnTo: started.returnTo } satisfies Started),
+  });
   return true;
 }
 
@@ -72,11 +70,7 @@ async function poll(shop: Shop, id: string): Promise<void> {
   const isWithdrawn = await shop.transact(async (tx) => {
     const { bill, payment } = await lockPayment(tx, id);
     if (!payment.checkAt) return false;
-    await tx
-      .updateTable('payments')
-      .set({ checkAt: nextCheck(payment, tx.now) })
-      .where('id', '=', id)
-      .execute();
+    await changePayment(tx, id, { checkAt: nextCheck(payment, tx.now) });
     const known = answer === 'no_answer' ? undefined : answer;
     if (known) await applyResult(tx, bill, payment, known);
     return known?.outcome !== 'success' && withdrawIfUnwanted(tx, bill, await paymentById(tx, id));

@@ -4,7 +4,7 @@ import type { Row } from '../../core/db/tables';
 import type { Payer } from '../../core/ports';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
-import { paymentById } from '../payments';
+import { changePayment, paymentById } from '../payments';
 import { applyResult } from './apply-result';
 import { lockPayment } from './bills';
 
@@ -43,11 +43,9 @@ export async function startAtProvider(
       throw new Refusal('provider_unavailable');
     });
   return shop.transact((tx) =>
-    tx
-      .updateTable('payments')
-      .set({ providerRef, checkout: JSON.stringify({ ...started, returnTo } satisfies Started) })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(),
+    changePayment(tx, id, {
+      providerRef,
+      checkout: JSON.stringify({ ...started, returnTo } satisfies Started),
+    }),
   );
 }

@@ -6,7 +6,7 @@ import { startsWith } from '../../core/db/starts-with';
 import type { Caller } from '../../core/http/handlers';
 import { nameWords } from '../accounts';
 import { toBookings, visibleBookings } from '../bookings';
-import { toOrders, visibleOrders } from '../orders';
+import { ordersOf, toOrders } from '../orders';
 
 const shown = 20;
 
@@ -56,7 +56,7 @@ export async function find(db: Db, typed: string, caller: Caller, now: Instant) 
   return {
     people: people.slice(0, shown),
     hasMorePeople: people.length > shown,
-    orders: await toOrders(db, await visibleOrders(db).where('number', '=', number).execute(), caller),
+    orders: await toOrders(db, await ordersOf(db).where('number', '=', number).execute(), caller),
     bookings: await toBookings(
       db,
       await visibleBookings(db).where('number', '=', number).execute(),

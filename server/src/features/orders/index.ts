@@ -2,4 +2,4 @@ export { expireOrders } from './cancel-order';
 export { orderHandlers } from './handlers';
 export { lockOrderBill } from './order-bill';
 export { placeOrder } from './place-order';
-export { listOrders, orderById, toOrders, visibleOrders } from './read-orders';
+export { listOrders, orderById, toOrders, ordersOf, visibleOrder } from './read-orders';

@@ -2,28 +2,30 @@ import { orderTransitions, whyOrderRefuses, type OrderEvent } from '@home-saree/
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { formatSlot, t } from '@home-saree/domain/text';
 import type { Updateable } from 'kysely';
+import type { Writer } from '../../core/db/database';
+import { only, prepared } from '../../core/db/prepared';
 import type { Row, Tables } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, refuseIf } from '../../core/refusal';
 import { notify, type Notice, type NoticeValues, type Subject } from '../notifications';
 import { appendHistory, slotTime } from '../records';
 import { accountForAbsent } from '../stock';
-import { visibleOrders, type Viewer } from './read-orders';
+import { onlyOf, ordersOf, selectLines, type Viewer } from './read-orders';
 
 export type OrderRow = Row<'orders'>;
 
+const selectLocked = prepared((db: Writer, id: string, userId: string | undefined) =>
+  ordersOf(db, userId).where('id', '=', id).forNoKeyUpdate(),
+);
+const updateOrder = prepared((db: Writer, id: string, changes: Updateable<Tables['orders']>) =>
+  db.updateTable('orders').set(changes).where('id', '=', id).returningAll(),
+);
+
 export async function lockOrder(tx: Tx, id: string, viewer?: Viewer): Promise<OrderRow> {
-  return found(await visibleOrders(tx, viewer).where('id', '=', id).forNoKeyUpdate().executeTakeFirst());
+  return found((await selectLocked(tx, id, onlyOf(viewer)))[0]);
 }
 
-export function linesOf(tx: Tx, order: OrderRow) {
-  return tx
-    .selectFrom('order_lines')
-    .selectAll()
-    .where('orderId', '=', order.id)
-    .orderBy('position')
-    .execute();
-}
+export const linesOf = (tx: Tx, order: OrderRow) => selectLines(tx, [order.id]);
 
 export const orderSubject = ({ id }: OrderRow): Subject => ({
   kind: 'order',
@@ -51,12 +53,7 @@ export async function stepOrder(
   refuseIf(whyOrderRefuses(order, event, tx.now));
   const rule = orderTransitions[event];
   const status = 'to' in rule ? rule.to[0] : order.status;
-  const next = await tx
-    .updateTable('orders')
-    .set({ ...changes, status })
-    .where('id', '=', order.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const next = only(await updateOrder(tx, order.id, { ...changes, status }));
   await appendHistory(tx, order.id, { event, status, note });
   if (event === 'ship' || event === 'hand_over') {
     await accountForAbsent(

@@ -2,7 +2,12 @@ import type { NewOrder } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees, noDelivery, orderTotals, shareOut } from '@home-saree/domain/rules/money';
 import { whyOrderRefuses, type Channel } from '@home-saree/domain/rules/order-status';
+import type { Insertable } from 'kysely';
 import { nextNumber } from '../../core/db/counters';
+import type { Writer } from '../../core/db/database';
+import { insertMany } from '../../core/db/insert-many';
+import { only, prepared } from '../../core/db/prepared';
+import type { Tables } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { Refusal, refuseIf } from '../../core/refusal';
@@ -21,6 +26,10 @@ interface Purchase extends Pick<NewOrder, 'lines' | 'expectedTotalPaise'> {
   discountPaise?: number;
 }
 
+const insertOrder = prepared((db: Writer, order: Insertable<Tables['orders']>) =>
+  db.insertInto('orders').values(order).returningAll(),
+);
+
 /** An unpaid order holds neither stock nor a place in its slot. */
 export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
   const { channel, userId, addressId, slotId, discountPaise = 0 } = asked;
@@ -38,9 +47,8 @@ export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
     throw new Refusal('total_changed', { total: formatRupees(totals.totalPaise) });
   }
 
-  const order = await tx
-    .insertInto('orders')
-    .values({
+  const order = only(
+    await insertOrder(tx, {
       ...totals,
       id: newId(),
       number: await nextNumber(tx, 'record'),
@@ -51,17 +59,17 @@ export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
       slotId: slot?.id,
       startsAt: slot?.startsAt ?? tx.now,
       createdAt: tx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    }),
+  );
   const discounts = shareOut(
     discountPaise,
     lines.map((line) => line.pricePaise * line.qty),
   );
-  await tx
-    .insertInto('order_lines')
-    .values(lines.map((line, index) => ({ ...line, orderId: order.id, discountPaise: discounts[index] })))
-    .execute();
+  await insertMany(
+    tx,
+    'order_lines',
+    lines.map((line, index) => ({ ...line, orderId: order.id, discountPaise: discounts[index] })),
+  );
   await appendHistory(tx, order.id, { event: 'create', status: order.status });
   orderChanged(tx, order);
   return order;

@@ -1,4 +1,5 @@
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import { found, Refusal } from '../../core/refusal';
 import { shortageOf, type Pieces } from '../stock';
 
@@ -8,18 +9,20 @@ export function mergeLines(lines: Pieces[]): Pieces[] {
   return [...quantities].map(([sareeId, qty]) => ({ sareeId, qty }));
 }
 
+const selectPrices = prepared((db: Db, ids: string[]) =>
+  db
+    .selectFrom('sarees')
+    .select(['id', 'sku', 'name', 'pricePaise', 'stock', 'active'])
+    .where('id', 'in', ids),
+);
+
 /** Merges repeated sarees, and prices each from the catalogue if it can be sold now. */
 export async function priceLines(db: Db, asked: Pieces[]) {
   const lines = mergeLines(asked);
-  const sarees = await db
-    .selectFrom('sarees')
-    .select(['id', 'sku', 'name', 'pricePaise', 'stock', 'active'])
-    .where(
-      'id',
-      'in',
-      lines.map((line) => line.sareeId),
-    )
-    .execute();
+  const sarees = await selectPrices(
+    db,
+    lines.map((line) => line.sareeId),
+  );
 
   return lines.map(({ sareeId, qty }, position) => {
     const saree = found(sarees.find(({ id }) => id === sareeId));

@@ -3,6 +3,7 @@ import { activeOrderStatuses, type OrderStatus } from '@home-saree/domain/rules/
 import { placesLeft } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
 import { paged } from '../../core/db/paged';
+import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
 import type { Caller } from '../../core/http/handlers';
@@ -13,21 +14,30 @@ import { historyOf, peopleById, recordOrdering, slotsById } from '../records';
 
 export type Viewer = Pick<Caller, 'id' | 'role'>;
 
-/** With no viewer, the shop itself is looking. */
-export function visibleOrders(db: Db, viewer?: Viewer) {
+/** Whose orders she may see, if not everyone's. With no viewer, the shop itself is looking. */
+export const onlyOf = (viewer?: Viewer) => (!viewer || viewer.role === 'operator' ? undefined : viewer.id);
+
+export function ordersOf(db: Db, userId?: string) {
   const orders = db.selectFrom('orders').selectAll();
-  return !viewer || viewer.role === 'operator' ? orders : orders.where('userId', '=', viewer.id);
+  return userId === undefined ? orders : orders.where('userId', '=', userId);
 }
+
+const selectOrder = prepared((db: Db, id: string, userId: string | undefined) =>
+  ordersOf(db, userId).where('id', '=', id),
+);
+
+export async function visibleOrder(db: Db, id: string, viewer: Viewer): Promise<Row<'orders'>> {
+  return found((await selectOrder(db, id, onlyOf(viewer)))[0]);
+}
+
+export const selectLines = prepared((db: Db, orderIds: string[]) =>
+  db.selectFrom('order_lines').selectAll().where('orderId', 'in', orderIds).orderBy('position'),
+);
 
 export async function toOrders(db: Db, rows: Row<'orders'>[], viewer: Viewer): Promise<Order[]> {
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.id);
-  const lines = await db
-    .selectFrom('order_lines')
-    .selectAll()
-    .where('orderId', 'in', ids)
-    .orderBy('position')
-    .execute();
+  const lines = await selectLines(db, ids);
   const linesOf = groupBy(lines, (line) => line.orderId);
   const photos = await photosOf(
     db,
@@ -60,13 +70,11 @@ export async function toOrders(db: Db, rows: Row<'orders'>[], viewer: Viewer): P
 }
 
 export async function orderById(db: Db, id: string, viewer: Viewer): Promise<Order> {
-  return found(
-    (await toOrders(db, await visibleOrders(db, viewer).where('id', '=', id).execute(), viewer))[0],
-  );
+  return found((await toOrders(db, [await visibleOrder(db, id, viewer)], viewer))[0]);
 }
 
 export async function listOrders(db: Db, query: Parsed<'GET /orders', 'query'>, viewer: Viewer) {
-  let orders = visibleOrders(db, viewer);
+  let orders = ordersOf(db, onlyOf(viewer));
   if (query.userId) orders = orders.where('userId', '=', query.userId);
   if (query.status) orders = orders.where('status', '=', query.status);
   if (query.active !== undefined)

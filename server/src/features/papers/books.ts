@@ -1,5 +1,6 @@
 import { indiaDate } from '@home-saree/domain/rules/india-time';
 import type { BookEntry } from '@home-saree/domain/rules/payments';
+import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 
@@ -14,5 +15,5 @@ export async function enterInBooks(
   const rows = Object.entries(amounts)
     .filter(([, paise]) => paise !== 0)
     .map(([entry, paise]) => ({ id: newId(), ownerId, day, entry: entry as BookEntry, paymentId, paise }));
-  if (rows.length > 0) await tx.insertInto('books').values(rows).execute();
+  await insertMany(tx, 'books', rows);
 }

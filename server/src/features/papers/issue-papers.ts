@@ -1,6 +1,8 @@
 import { creditTax, splitTax, taxClassOf } from '@home-saree/domain/rules/gst';
 import { netPaise, shareOut, sumOf } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
+import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found } from '../../core/refusal';
@@ -16,17 +18,16 @@ import {
 
 type Sold = Pick<Row<'order_lines'>, 'sareeId' | 'sku' | 'name' | 'qty' | 'pricePaise' | 'discountPaise'>;
 
+const selectTaxFacts = prepared((db: Db, ids: string[]) =>
+  db.selectFrom('sarees').select(['id', 'fabric', 'hsn', 'gstRate']).where('id', 'in', ids),
+);
+
 /** Each saree's HSN and rate are read now, and stay on the paper. A shop with no GSTIN charges no tax. */
 async function goodsLines(tx: Tx, sold: Sold[], { seller, isInterState }: Parties): Promise<PaperLine[]> {
-  const sarees = await tx
-    .selectFrom('sarees')
-    .select(['id', 'fabric', 'hsn', 'gstRate'])
-    .where(
-      'id',
-      'in',
-      sold.map((line) => line.sareeId),
-    )
-    .execute();
+  const sarees = await selectTaxFacts(
+    tx,
+    sold.map((line) => line.sareeId),
+  );
   return sold.map((line) => {
     const { sareeId, sku, name, qty, pricePaise, discountPaise } = line;
     const taxClass = taxClassOf(found(sarees.find(({ id }) => id === sareeId)));

@@ -4,9 +4,13 @@ import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { sumOf } from '@home-saree/domain/rules/money';
 import { stateNamed, stateOfGstin, type State } from '@home-saree/domain/rules/states';
 import { addressLine } from '@home-saree/domain/text';
+import type { Writer } from '../../core/db/database';
+import { insertMany } from '../../core/db/insert-many';
+import { only, prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
+import { userById } from '../accounts';
 import { shopSettings } from '../shop';
 
 export interface PaperLine extends Tax {
@@ -58,9 +62,7 @@ export async function partiesOf(tx: Tx, owner: Owner): Promise<Parties> {
   const { name, legalName, address, phone, gstin, ...shop } = await shopSettings.read(tx);
   const state = gstin ? stateOfGstin(gstin) : stateNamed(shop.state);
   const home = owner.addressSnapshot ? (JSON.parse(owner.addressSnapshot) as AddressSnapshot) : undefined;
-  const shopper =
-    owner.userId &&
-    (await tx.selectFrom('users').select('name').where('id', '=', owner.userId).executeTakeFirst());
+  const shopper = owner.userId && (await userById(tx, owner.userId));
   const placeOfSupply = (home && stateNamed(home.state)) ?? state;
   return {
     seller: { name, legalName, address, phone, gstin, state },
@@ -81,20 +83,22 @@ const prefixes: Record<PaperKind, string> = {
   receipt: 'RV',
 };
 
-/** The number is taken in the transaction that issues the paper, so a rollback leaves no gap. */
-export async function issue(tx: Tx, kind: PaperKind, owner: Owner, content: PaperContent): Promise<void> {
-  const series = `${prefixes[kind]}/${financialYear(tx.now)}`;
-  const { value: serial } = await tx
+const nextInSeries = prepared((db: Writer, series: string) =>
+  db
     .insertInto('counters')
     .values({ name: series, value: 1 })
     .onConflict((conflict) =>
       conflict.column('name').doUpdateSet((eb) => ({ value: eb('counters.value', '+', 1) })),
     )
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  await tx
-    .insertInto('documents')
-    .values({
+    .returning('value'),
+);
+
+/** The number is taken in the transaction that issues the paper, so a rollback leaves no gap. */
+export async function issue(tx: Tx, kind: PaperKind, owner: Owner, content: PaperContent): Promise<void> {
+  const series = `${prefixes[kind]}/${financialYear(tx.now)}`;
+  const { value: serial } = only(await nextInSeries(tx, series));
+  await insertMany(tx, 'documents', [
+    {
       ...taxBy((part) => sumOf(content.lines, (line) => line[part])),
       id: newId(),
       kind,
@@ -105,8 +109,8 @@ export async function issue(tx: Tx, kind: PaperKind, owner: Owner, content: Pape
       userId: owner.userId,
       issuedOn: indiaDate(tx.now),
       content: JSON.stringify(content),
-    })
-    .execute();
+    },
+  ]);
   tx.changed('documents', {
     userIds: [owner.userId, 'stylistId' in owner ? owner.stylistId : null],
     desk: true,

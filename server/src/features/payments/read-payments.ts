@@ -1,5 +1,6 @@
 import type { Payment, Refund } from '@home-saree/domain/contract';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
 import { found } from '../../core/refusal';
@@ -11,8 +12,18 @@ export const toPayment = (row: Row<'payments'>): Payment => ({
 });
 export const toRefund = (row: Row<'refunds'>): Refund => ({ ...row, byHand: row.byHand === 1 });
 
+const selectPayment = prepared((db: Db, id: string) =>
+  db.selectFrom('payments').selectAll().where('id', '=', id),
+);
+export const paymentsOf = prepared((db: Db, ownerIds: string[]) =>
+  db.selectFrom('payments').selectAll().where('ownerId', 'in', ownerIds).orderBy('id'),
+);
+const refundsOf = prepared((db: Db, ownerIds: string[]) =>
+  db.selectFrom('refunds').selectAll().where('ownerId', 'in', ownerIds).orderBy('id'),
+);
+
 export async function paymentById(db: Db, id: string): Promise<Row<'payments'>> {
-  return found(await db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst());
+  return found((await selectPayment(db, id))[0]);
 }
 
 export async function refundById(db: Db, id: string): Promise<Row<'refunds'>> {
@@ -21,14 +32,8 @@ export async function refundById(db: Db, id: string): Promise<Row<'refunds'>> {
 
 /** A look-up of each record's payments and refunds, oldest first. */
 export async function moneyOf(db: Db, ownerIds: string[]) {
-  const payments = groupBy(
-    await db.selectFrom('payments').selectAll().where('ownerId', 'in', ownerIds).orderBy('id').execute(),
-    (row) => row.ownerId,
-  );
-  const refunds = groupBy(
-    await db.selectFrom('refunds').selectAll().where('ownerId', 'in', ownerIds).orderBy('id').execute(),
-    (row) => row.ownerId,
-  );
+  const payments = groupBy(await paymentsOf(db, ownerIds), (row) => row.ownerId);
+  const refunds = groupBy(await refundsOf(db, ownerIds), (row) => row.ownerId);
   return (ownerId: string) => ({
     payments: payments(ownerId).map(toPayment),
     refunds: refunds(ownerId).map(toRefund),

@@ -3,6 +3,7 @@ import { limits } from '@home-saree/domain/rules/limits';
 import { photoPath, photoWidths, type PhotoSize } from '@home-saree/domain/rules/sarees';
 import { basename } from 'node:path/posix';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Tx } from '../../core/db/transact';
 import { groupBy } from '../../core/group-by';
 import { newId } from '../../core/ids';
@@ -22,16 +23,18 @@ async function removeFiles(images: ImageStore, photoId: string): Promise<void> {
   await Promise.all(photoFileNames(photoId).map((name) => images.remove(name)));
 }
 
-/** A look-up of each saree's photos, in order. */
-export async function photosOf(db: Db, sareeIds: string[]): Promise<(sareeId: string) => Photo[]> {
-  if (sareeIds.length === 0) return () => [];
-  const rows = await db
+const selectPhotos = prepared((db: Db, sareeIds: string[]) =>
+  db
     .selectFrom('saree_photos')
     .select(['id', 'sareeId', 'placeholder'])
     .where('sareeId', 'in', sareeIds)
-    .orderBy('position')
-    .execute();
-  return groupBy(rows, (row) => row.sareeId);
+    .orderBy('position'),
+);
+
+/** A look-up of each saree's photos, in order. */
+export async function photosOf(db: Db, sareeIds: string[]): Promise<(sareeId: string) => Photo[]> {
+  if (sareeIds.length === 0) return () => [];
+  return groupBy(await selectPhotos(db, sareeIds), (row) => row.sareeId);
 }
 
 export async function withFirstPhoto<Line extends { sareeId: string }>(db: Db, lines: Line[]) {

@@ -1,8 +1,8 @@
 import { unpaidMinutes } from '@home-saree/domain/rules/cutoffs';
 import { after, type Instant } from '@home-saree/domain/rules/india-time';
 import { limits } from '@home-saree/domain/rules/limits';
-import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
 import { lockUser } from '../accounts';
@@ -13,11 +13,15 @@ type RecordTable = keyof typeof unpaidStatus;
 const unpaid = (db: Db, table: RecordTable) => db.selectFrom(table).where('status', '=', unpaidStatus[table]);
 const oldestLive = (now: Instant) => after(now, -unpaidMinutes, 'minute');
 
+const selectLive = prepared((db: Db, userId: string, since: Instant) => {
+  const hers = (table: RecordTable) =>
+    unpaid(db, table).select('id').where('userId', '=', userId).where('createdAt', '>', since);
+  return hers('orders').unionAll(hers('bookings'));
+});
+
 export async function checkUnpaidLimit(tx: Tx, userId: string): Promise<void> {
   found(await lockUser(tx, userId));
-  const count = (table: RecordTable) =>
-    countRows(unpaid(tx, table).where('userId', '=', userId).where('createdAt', '>', oldestLive(tx.now)));
-  if ((await count('orders')) + (await count('bookings')) >= limits.unpaidRecords) {
+  if ((await selectLive(tx, userId, oldestLive(tx.now))).length >= limits.unpaidRecords) {
     throw new Refusal('unpaid_limit', { limit: limits.unpaidRecords });
   }
 }

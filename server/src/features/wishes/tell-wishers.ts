@@ -1,11 +1,12 @@
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
+import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Tx } from '../../core/db/transact';
 import { notify } from '../notifications';
 
 /** Coming visits that asked for one of these sarees and have not had it packed. */
-async function waitingWishes(tx: Tx, sareeIds: string[]) {
-  if (sareeIds.length === 0) return [];
-  return tx
+const selectWaiting = prepared((db: Db, sareeIds: string[]) =>
+  db
     .selectFrom('booking_wishes as wish')
     .innerJoin('bookings', 'bookings.id', 'wish.bookingId')
     .innerJoin('sarees', 'sarees.id', 'wish.sareeId')
@@ -15,9 +16,11 @@ async function waitingWishes(tx: Tx, sareeIds: string[]) {
     .select(['bookings.id', 'bookings.number', 'bookings.userId', 'sarees.name', 'sarees.stock'])
     .where('wish.sareeId', 'in', sareeIds)
     .where('bookings.status', 'in', ['confirmed', 'assigned'])
-    .where('piece.sareeId', 'is', null)
-    .execute();
-}
+    .where('piece.sareeId', 'is', null),
+);
+
+const waitingWishes = async (tx: Tx, sareeIds: string[]) =>
+  sareeIds.length === 0 ? [] : selectWaiting(tx, sareeIds);
 
 /** Their availability changed without a sale, as when one goes into another suitcase. */
 export async function refreshWishers(tx: Tx, sareeIds: string[]): Promise<void> {

@@ -5,7 +5,7 @@ const schema = (byteOrder: string, keyOnly: string) => `
 create table settings (key text primary key, value text not null);
 create table counters (name text primary key, value bigint not null);
 insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('offer', 0),
-  ('complaint', 0), ('staff', 0), ('settings', 0), ('code', 0), ('import', 0);
+  ('complaint', 0), ('staff', 0), ('settings', 0), ('code', 0), ('import', 0), ('catalog', 0);
 
 create table users (
   id text primary key, phone text ${byteOrder} not null unique, name text not null, role text not null,

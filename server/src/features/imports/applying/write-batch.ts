@@ -71,9 +71,9 @@ export async function writeBatch(tx: Tx, record: Row<'imports'>, batchRows: numb
       rows.flatMap(({ change }) => change ?? []),
       reason,
     );
+    tx.changed('sarees', 'everyone');
+    tx.changed('categories', 'everyone');
     return progress;
   }
-  tx.changed('sarees', 'everyone');
-  tx.changed('categories', 'everyone');
   return { status: 'done' };
 }
