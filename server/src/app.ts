@@ -32,7 +32,7 @@ import { paperHandlers } from './features/papers';
 import { privacyHandlers } from './features/privacy';
 import { removePhotoJob, servePhotos } from './features/photos';
 import { setUpHandlers } from './features/set-up';
-import { shopHandlers } from './features/shop';
+import { healthHandlers, shopHandlers } from './features/shop';
 import { shortlistHandlers } from './features/shortlist';
 import { extendPattern, slotHandlers } from './features/slots';
 import { stockHandlers } from './features/stock';
@@ -100,6 +100,7 @@ export async function buildApp({ database, logLevel, webDir, ...parts }: AppPart
   await hearPeers(app, database, shop.live);
   const serve = routeServer(app, shop, authenticate);
   handlers.forEach(serve);
+  serve(healthHandlers(database));
   serve(monthCloseHandlers(database));
   const importer = backgroundTask((stop) => runImports(shop, stop), app.log);
   serve(importHandlers(importer.run));

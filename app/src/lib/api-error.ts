@@ -3,6 +3,14 @@ import { t } from '@home-saree/domain/text';
 
 type ApiErrorCode = RefusalCode | 'offline' | 'unreachable';
 
+const unansweredCodes: ApiErrorCode[] = [
+  'offline',
+  'unreachable',
+  'server_error',
+  'disk_full',
+  'database_unavailable',
+];
+
 /** Its message is ready to show. Recognise it by `code`, never by its text. */
 export class ApiError extends Error {
   constructor(
@@ -15,7 +23,7 @@ export class ApiError extends Error {
 
   /** The server may or may not have acted, so a retry must carry the same idempotency key. */
   get isUnanswered(): boolean {
-    return this.code === 'offline' || this.code === 'unreachable' || this.code === 'server_error';
+    return unansweredCodes.includes(this.code);
   }
 }
 

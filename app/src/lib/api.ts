@@ -1,6 +1,6 @@
 import type { PathParams, RefusalBody, Reply, RouteKey, Sent } from '@home-saree/domain/contract';
 import { serverUrl } from '@/platform/server-url';
-import { offlineError, refusalError, unreachableError } from './api-error';
+import { hasCode, offlineError, refusalError, unreachableError } from './api-error';
 import { followServerClock } from './clock';
 import { isReallyOnline, shopAnswersAtom } from './connection';
 import { sessionAtom } from './session-state';
@@ -74,11 +74,14 @@ export async function api<Key extends RouteKey>(key: Key, ...[input]: ApiArgs<Ke
   if (!(await isReallyOnline())) throw offlineError();
   const token = store.get(sessionAtom)?.token;
   const answer = await send(key, (input ?? {}) as AnyInput, token);
-  store.set(shopAnswersAtom, answer !== undefined);
-  if (!answer) throw unreachableError();
-  if (answer.ok) return answer.content as Reply<Key>;
+  if (answer?.ok) {
+    store.set(shopAnswersAtom, true);
+    return answer.content as Reply<Key>;
+  }
 
-  const error = refusalError((answer.content as RefusalBody).error);
+  const error = answer ? refusalError((answer.content as RefusalBody).error) : unreachableError();
+  // A server without its database has nothing to say, so what is on screen may be old.
+  store.set(shopAnswersAtom, !hasCode(error, 'unreachable', 'database_unavailable'));
   if (error.code === 'signed_out') markEnded(token);
   throw error;
 }

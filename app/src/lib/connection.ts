@@ -7,7 +7,7 @@ const deviceOnlineAtom = atom(true);
 /** The demo's Go offline switch: loopback still answers in airplane mode. */
 export const pretendOfflineAtom = atom(false);
 export const onlineAtom = atom((get) => get(deviceOnlineAtom) && !get(pretendOfflineAtom));
-/** False from a request that got no answer until one that does. */
+/** False from a request that got no answer, or found the database away, until one that fares better. */
 export const shopAnswersAtom = atom(true);
 
 export function useOnline(): boolean {

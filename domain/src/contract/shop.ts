@@ -29,6 +29,7 @@ const MapTiles = v.object({ url: v.string(), credit: v.string() });
 export type MapTiles = v.InferOutput<typeof MapTiles>;
 
 export const shopRoutes = {
+  /** It is refused, with 503, while the database is out of reach or the disk is full. */
   'GET /health': {
     access: 'public',
     reply: v.object({ ok: v.literal(true), demo: v.boolean(), now: v.string() }),

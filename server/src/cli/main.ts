@@ -2,7 +2,7 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { fileURLToPath } from 'node:url';
 import { version } from '../../../package.json';
-import { CommandError } from './command-error';
+import { messageOf } from './command-error';
 import type { DemoOptions } from './demo';
 import type { InitOptions } from './init';
 import type { ServeOptions } from './serve';
@@ -80,8 +80,6 @@ command('audit', 'check that the money, stock and slots add up').action(async (o
 try {
   await program.parseAsync();
 } catch (error) {
-  // System errors, such as a folder that cannot be written, name their own cause.
-  const isExpected = error instanceof CommandError || (error instanceof Error && 'syscall' in error);
-  console.error(isExpected ? error.message : error);
+  console.error(messageOf(error) ?? error);
   process.exit(1);
 }

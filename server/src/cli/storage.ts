@@ -4,6 +4,7 @@ import { s3Images } from '../adapters/s3-images';
 import { appliedMigrations, migrations, type Database } from '../core/db/database';
 import { openPostgres } from '../core/db/postgres';
 import { openSqlite } from '../core/db/sqlite';
+import { outageOf } from '../core/outage';
 import { CommandError, reasonOf } from './command-error';
 import { BucketSettings, readEnvironment, StorageSettings } from './live-settings';
 import { parseSettings } from './parse-settings';
@@ -49,7 +50,7 @@ export async function reach<Opened extends Database>(name: string, open: () => O
     );
   } catch (error) {
     await database?.close();
-    throw error instanceof CommandError
+    throw error instanceof CommandError || outageOf(error) === 'disk_full'
       ? error
       : new CommandError(`${name} could not be read: ${reasonOf(error)}`);
   }

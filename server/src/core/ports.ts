@@ -92,4 +92,6 @@ export interface ImageStore {
   has(name: string): Promise<boolean>;
   remove(name: string): Promise<void>;
   names(): Promise<string[]>;
+  /** Fails if there is none for another photo. A bucket always has room. */
+  checkRoom?(): Promise<void>;
 }

@@ -30,6 +30,8 @@ const statuses: Partial<Record<RefusalCode, number>> = {
   server_error: 500,
   code_not_sent: 503,
   provider_unavailable: 503,
+  disk_full: 503,
+  database_unavailable: 503,
 };
 
 /** An expected failure. Thrown inside a transaction, it undoes everything. */

@@ -107,6 +107,7 @@ export const imports = {
     overtaken: 'Another import has changed the catalogue since this file was checked. Check it again.',
     tagTaken:
       'Tag code {{sku}} was given to another saree meanwhile, so nothing was imported. Check it again.',
+    noRoom: "The server's disk filled up, so nothing was imported. Make room, then check it again.",
     broke: 'Something went wrong at our end, so nothing was imported. Check it again.',
     otherSheets: 'Only the sheet “{{sheet}}” was read. Import {{others}} as files of their own.',
   },

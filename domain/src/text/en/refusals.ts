@@ -9,6 +9,9 @@ export const refusals = {
   forbidden: 'Your account is not allowed to do this.',
   key_reused: 'This Idempotency-Key was used for a different request. Send a new key.',
   server_error: 'Something went wrong at our end. Please try again. Reference: {{requestId}}',
+  disk_full:
+    "The shop's server has run out of disk space, so this could not be saved. Please try again later.",
+  database_unavailable: 'The shop cannot reach its records just now. Please try again in a moment.',
 
   code_too_soon: 'A code is on its way. You can ask for another in {{seconds}} s.',
   code_send_limit: 'Too many codes have been asked for. Please try later.',

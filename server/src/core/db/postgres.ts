@@ -1,8 +1,10 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { Outage } from '../outage';
 import { copyFromSqlite, copyToSqlite } from './copy-tables';
 import type { Database } from './database';
 import { listenerName, postgresPeers } from './postgres-peers';
+import { postgresPool } from './postgres-pool';
 import type { Tables } from './tables';
 
 export interface Postgres extends Database {
@@ -10,11 +12,6 @@ export interface Postgres extends Database {
   replaceWith(file: string): Promise<void>;
   isServed(): Promise<boolean>;
 }
-
-// A machine that vanishes then loses its locks in a minute. The usual wait is over two hours.
-const noticeDeadPeers = CompiledQuery.raw(
-  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3',
-);
 
 export function openPostgres(connectionString: string): Postgres {
   // These arrive as strings otherwise. Every amount and count here fits a JavaScript number.
@@ -28,15 +25,8 @@ export function openPostgres(connectionString: string): Postgres {
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   };
-  const pool = new pg.Pool({ ...settings, types });
-  // A broken connection fails its query and leaves the pool. With no listeners, it would also end the process.
-  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool,
-      onCreateConnection: async (connection) => void (await connection.executeQuery(noticeDeadPeers)),
-    }),
-  });
+  const pool = postgresPool({ ...settings, types });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const atOneMoment = db.transaction().setIsolationLevel('repeatable read');
 
   return {
@@ -61,6 +51,10 @@ export function openPostgres(connectionString: string): Postgres {
         select pid from pg_stat_activity where datname = current_database() and application_name = ${listenerName}
       `.execute(db);
       return rows.length > 0;
+    },
+    async checkHealth() {
+      await sql`select 1`.execute(db);
+      if (pool.isFull()) throw new Outage('disk_full');
     },
     // PostgreSQL enforces its constraints on every write and has no built-in check to run.
     integrityProblems: async () => [],

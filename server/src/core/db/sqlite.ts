@@ -10,7 +10,9 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { dirname } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { checkDiskRoom } from '../outage';
 import type { Database } from './database';
 import { groupCommits } from './group-commits';
 import type { Tables } from './tables';
@@ -123,6 +125,7 @@ export function openSqlite(file: string): Database {
     snapshot: (read) => reads.transaction().execute(read),
     unlessBusy: (_name, work) => work(),
     copyTo: (copy, stop) => copyFile(file, copy, stop),
+    checkHealth: () => checkDiskRoom(dirname(file)),
     async integrityProblems() {
       const damage = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(reads);
       const orphans = await sql<{ table: string; rowid: number }>`pragma foreign_key_check`.execute(reads);

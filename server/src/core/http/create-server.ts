@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { limits } from '@home-saree/domain/rules/limits';
 import Fastify, { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import { outageOf } from '../outage';
 import type { Clock } from '../ports';
 import { Refusal } from '../refusal';
 import type { Config } from '../shop';
@@ -17,7 +18,8 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('unreadable', { problem: error.message });
   request.log.error(error);
-  return new Refusal('server_error', { requestId: request.id });
+  const outage = outageOf(error);
+  return outage ? new Refusal(outage) : new Refusal('server_error', { requestId: request.id });
 }
 
 /** Fastify with the shop's limits, in which every reply has the shop's time and every error one shape. */

@@ -2,6 +2,7 @@ import { busyStatuses, writingStatuses } from '@home-saree/domain/rules/imports'
 import { after } from '@home-saree/domain/rules/india-time';
 import { td } from '@home-saree/domain/text/desk';
 import { newId } from '../../core/ids';
+import { outageOf } from '../../core/outage';
 import { writeBatch } from './applying/write-batch';
 import { checkImport } from './check-import';
 import { createImport, startApplying } from './import-records';
@@ -33,7 +34,11 @@ async function givingUpOnError(run: Run, work: () => Promise<void>): Promise<voi
     await work();
   } catch (error) {
     if (error instanceof Superseded) return;
-    const problem = td('imports.problems.broke');
+    const outage = outageOf(error);
+    // Its claim lapses, and it is taken up where it stopped.
+    if (outage === 'database_unavailable') throw error;
+    // Undoing it gives back the room that it took.
+    const problem = td(outage === 'disk_full' ? 'imports.problems.noRoom' : 'imports.problems.broke');
     await run.step(async (_tx, { status, done }) => {
       if (status === 'checking') return { status: 'failed', problem };
       return {

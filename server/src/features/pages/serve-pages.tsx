@@ -1,7 +1,9 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import { t } from '@home-saree/domain/text';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { outageOf } from '../../core/outage';
+import { sendPage } from '../../core/pages/web-page';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { serveBillPage } from './bill-page';
@@ -12,6 +14,18 @@ import { serveSareePage } from './saree-page';
 import { serveShortlistPage } from './shortlist-page';
 
 const formsPerMinute = 60;
+
+/** It goes without the shop's name, which is in the database. */
+function sendOutagePage(reply: FastifyReply, { status, message }: Refusal) {
+  const title = t('pages.trouble');
+  const body = (
+    <main class="narrow">
+      <h1>{title}</h1>
+      <p>{message}</p>
+    </main>
+  );
+  return sendPage(reply.code(status), { title, body, isSecret: true });
+}
 
 /** The pages that open with no app and no account. None runs a script. */
 export async function servePages(app: FastifyInstance, shop: Shop): Promise<void> {
@@ -30,7 +44,12 @@ export async function servePages(app: FastifyInstance, shop: Shop): Promise<void
       if (request.url.includes('%00')) throw new Refusal('not_found');
     });
 
-    pages.setErrorHandler((error, _request, reply) => {
+    pages.setErrorHandler((error, request, reply) => {
+      const outage = outageOf(error);
+      if (outage) {
+        request.log.error(error);
+        return sendOutagePage(reply, new Refusal(outage));
+      }
       if (!(error instanceof Refusal)) throw error;
       const [title, help] =
         error.code === 'not_found'

@@ -8,6 +8,7 @@ import type { Tx } from '../../core/db/transact';
 import { groupBy } from '../../core/group-by';
 import { newId } from '../../core/ids';
 import { enqueue, type JobRunners } from '../../core/outbox/jobs';
+import { outageOf } from '../../core/outage';
 import type { ImageStore } from '../../core/ports';
 import { found, Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
@@ -52,8 +53,9 @@ export async function withFirstPhoto<Line extends { sareeId: string }>(db: Db, l
 export async function addPhoto(shop: Shop, sareeId: string, bytes: Buffer): Promise<void> {
   const { files, placeholder } = await encodePhoto(bytes);
   const id = newId();
+  const writes = sizes.map((size) => shop.images.put(fileName(id, size), files[size]));
   try {
-    await Promise.all(sizes.map((size) => shop.images.put(fileName(id, size), files[size])));
+    await Promise.all(writes);
     await shop.transact(async (tx) => {
       found((await lockSarees(tx, [sareeId]))[0]);
       const position = (await photosOf(tx, [sareeId]))(sareeId).length;
@@ -64,8 +66,9 @@ export async function addPhoto(shop: Shop, sareeId: string, bytes: Buffer): Prom
       if (position === 0) tx.changed('categories', 'everyone');
     });
   } catch (error) {
+    await Promise.allSettled(writes);
     // After any other failure the row may have committed, and then it needs its files.
-    if (error instanceof Refusal) await removeFiles(shop.images, id);
+    if (error instanceof Refusal || outageOf(error) === 'disk_full') await removeFiles(shop.images, id);
     throw error;
   }
 }

@@ -2,12 +2,7 @@ import type { shopRoutes } from '@home-saree/domain/contract';
 import type { Handlers } from '../../core/http/handlers';
 import { shopSettings } from './shop-settings';
 
-export const shopHandlers: Handlers<typeof shopRoutes> = {
-  'GET /health': async ({ shop }) => ({
-    ok: true,
-    demo: shop.config.demo !== undefined,
-    now: shop.clock.now(),
-  }),
+export const shopHandlers: Handlers<Omit<typeof shopRoutes, 'GET /health'>> = {
   'GET /shop': async ({ shop, db, caller }) => ({
     ...(await shopSettings.read(db)),
     ...(caller.role === 'shopper' && { discountCapPaise: 0 }),

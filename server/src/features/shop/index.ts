@@ -1,2 +1,3 @@
 export { shopHandlers } from './handlers';
+export { healthHandlers } from './health';
 export { shopSettings } from './shop-settings';
