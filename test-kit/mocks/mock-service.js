@@ -4,6 +4,7 @@ import Fastify from 'fastify';
  * An outside service on a free local port. `requests` lists what it was asked, as `{ route, headers, body }`.
  * `failNext(route, fault)` spoils the next call of a route, such as 'POST /pg/orders'. A fault is a reply
  * `{ status, body, headers }`, or 'hang', or 'lose reply', which does the work and then drops the connection.
+ * It can also be a function, which is awaited just before the work is done.
  */
 export async function mockService(addRoutes) {
   const app = Fastify({ forceCloseConnections: true });
@@ -14,6 +15,7 @@ export async function mockService(addRoutes) {
     const index = faults.findIndex((each) => each.route === route);
     if (index < 0) return;
     const [{ fault }] = faults.splice(index, 1);
+    if (typeof fault === 'function') return void (await fault());
     if (fault === 'hang') return reply.hijack();
     if (fault === 'lose reply') return void (request.losesReply = true);
     return reply

@@ -12,9 +12,15 @@ import { freshFolder } from './places';
 for (const name of settingNames) Reflect.deleteProperty(process.env, name);
 
 /** Runs the built command to its end. */
-export function run(...args: string[]): Promise<{ status: number; stdout: string; stderr: string }> {
+export const run = (...args: string[]) => runUnder([process.execPath], ...args);
+
+/** `node` is the command line that starts Node. */
+export function runUnder(
+  [program, ...node]: string[],
+  ...args: string[]
+): Promise<{ status: number; stdout: string; stderr: string }> {
   return new Promise((done) => {
-    const child = execFile(process.execPath, [cliPath, ...args], (_error, stdout, stderr) =>
+    const child = execFile(program, [...node, cliPath, ...args], (_error, stdout, stderr) =>
       done({ status: child.exitCode, stdout, stderr }),
     );
   });

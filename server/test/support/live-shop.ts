@@ -46,8 +46,9 @@ export async function liveShop(extraSettings = {}) {
     return { url, send, deliver, ...scenes(sendAsInDemo) };
   }
 
-  async function serve(dataDir = dir) {
-    const child = spawn(process.execPath, [cliPath, 'serve', '--port', '0', '--data', dataDir]);
+  async function serve(dataDir = dir, node = [process.execPath]) {
+    const [program, ...args] = [...node, cliPath, 'serve', '--port', '0', '--data', dataDir];
+    const child = spawn(program, args);
     const exited = once(child, 'close').then(([code]) => code);
     const stop = (signal = 'SIGTERM') => child.kill(signal) && exited;
     onTestFinished(() => stop('SIGKILL'));
