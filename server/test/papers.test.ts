@@ -37,7 +37,7 @@ test('₹999 including 2.5% + 2.5% adds up to ₹999.00', async () => {
     },
   ]);
   expect(await textOf(desk, papers[0])).toMatch(
-    /GSTIN 29AAAAA0000A1ZY.*Tax invoice.*Karnataka \(29\).*5007 1 pcs 951.42 23.79 2.5% 23.79 2.5% 999.00/,
+    /GSTIN 29AAAAA0000A1ZY.*Tax invoice.*Karnataka \(29\).*CGST 2.5% SGST 2.5%.*5007 1 pc 951.42 23.79 23.79 999.00/,
   );
 });
 
@@ -57,7 +57,23 @@ test('another state pays IGST, the fee follows the goods’ rates, and cancellin
   const tax = { taxablePaise: 3_586_62, cgstPaise: 0, sgstPaise: 0, igstPaise: 512_38, totalPaise: 4_099_00 };
   const [invoice, note] = await papersOf(her, order);
   expect([invoice, note]).toMatchObject([tax, { ...tax, kind: 'credit_note', number: 'CN/2627/000001' }]);
-  expect(await textOf(her, note)).toMatch(/Tamil Nadu \(33\).*Against INV\/2627\/000001.*5208.*6211/);
+  expect(await textOf(her, note)).toMatch(
+    /Tamil Nadu \(33\).*Against INV\/2627\/000001.*5208.* 50.00 5% .*6211.* 450.00 18% /,
+  );
+});
+
+test('a counter sale’s invoice can name its buyer, whose state then decides the tax', async () => {
+  const shop = await testShop();
+  const [desk, saree] = [await shop.operator(), await shop.saree({ pricePaise: 63_000_00 })];
+  const billTo = { recipient: 'Saroja Raman', line1: '8, Luz Church Road', city: 'Chennai', pin: '600004' };
+  await expect(counterSale(shop, saree, { billTo: { ...billTo, pin: '999999' } })).rejects.toThrow(
+    'state_needed',
+  );
+  const [invoice] = await papersOf(desk, await counterSale(shop, saree, { billTo }));
+  expect(invoice).toMatchObject({ taxablePaise: 60_000_00, cgstPaise: 0, igstPaise: 3_000_00 });
+  expect(await textOf(desk, invoice)).toContain(
+    'Saroja Raman 8, Luz Church Road, Chennai, Tamil Nadu 600004 Place of supply: Tamil Nadu (33)',
+  );
 });
 
 test('an issued paper never changes, and a shop with no GSTIN gets plain bills', async () => {
@@ -118,7 +134,9 @@ test('a visit gets a receipt, a challan for each trip, an invoice, and a credit 
     'credit_note 1000',
     'credit_note 11400',
   ]);
-  expect(await textOf(her, papers[3])).toContain('Paid by the deposit 499.00 Balance 59,501.00');
+  expect(await textOf(her, papers[3])).toContain(
+    'Paid by the deposit 499.00 To be paid at the visit 59,501.00',
+  );
 
   for (const outsider of [await shop.shopper(), stylist]) {
     for (const { id } of papers)

@@ -26,10 +26,19 @@ const saleFields = {
   expectedTotalPaise: Paise,
   ...moneyInHand,
 };
+/** For the invoice alone, so the PIN need not be a served one. */
+const BillTo = v.pick(AddressFields, ['recipient', 'line1', 'city', 'state', 'pin']);
+export type BillTo = v.InferOutput<typeof BillTo>;
+
 const NewSale = v.variant(
   'channel',
   [
-    v.object({ channel: v.literal('counter'), userId: v.optional(Id), ...saleFields }),
+    v.object({
+      channel: v.literal('counter'),
+      userId: v.optional(Id),
+      billTo: v.optional(BillTo),
+      ...saleFields,
+    }),
     v.object({ channel: v.literal('phone'), userId: Id, addressId: Id, slotId: Id, ...saleFields }),
   ],
   'must be counter or phone',

@@ -19,6 +19,9 @@ export const noDelivery = { deliveryFeePaise: 0, freeDeliveryFromPaise: 0 };
 /** The law bars taking ₹2 lakh or more in cash against one bill. */
 export const cashBarPaise = 2_00_000_00;
 
+/** From this amount, a tax invoice has to give the buyer's name and address. */
+export const namedBuyerFromPaise = 50_000_00;
+
 export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => number): number {
   return items.reduce((total, item) => total + amount(item), 0);
 }

@@ -17,6 +17,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SegmentedTabs } from '@/ui/segmented-tabs';
+import { useBillTo } from './bill-to';
 import { CallerAddress, useCallerAddress } from './caller-address';
 import { CallerPicker, useCaller } from './caller-picker';
 import { useMoneyInHand } from './money-in-hand';
@@ -41,6 +42,7 @@ export function SaleScreen() {
   const isDelivered = channel === 'phone';
   const discountPaise = discount.trim() ? parseRupees(discount) : 0;
   const totals = orderTotals(lines, isDelivered && shop ? shop : noDelivery, discountPaise);
+  const billTo = useBillTo(caller, totals.totalPaise);
 
   /** The sale, or what it still lacks. */
   function ready(): NewSale | string {
@@ -48,9 +50,11 @@ export function SaleScreen() {
     if (discountPaise === undefined || discountPaise >= totals.subtotalPaise)
       return td('counter.badDiscount');
     if (isDelivered && !caller) return td('counter.needShopper');
+    if (!isDelivered && billTo.missing) return billTo.missing;
     if (!money.body) return money.missing;
     const sale = { ...money.body, lines, discountPaise, expectedTotalPaise: totals.totalPaise };
-    if (!isDelivered || !caller) return { ...sale, channel: 'counter', userId: caller?.id };
+    if (!isDelivered || !caller)
+      return { ...sale, channel: 'counter', userId: caller?.id, billTo: billTo.body };
     if (!address.addressId) return td('counter.needAddress');
     if (!slot) return t('checkout.needSlot');
     return { ...sale, channel, userId: caller.id, addressId: address.addressId, slotId: slot.id };
@@ -97,6 +101,7 @@ export function SaleScreen() {
       />
       <SaleLines lines={lines} setLines={setLines} />
       <CallerPicker caller={caller} optional={!isDelivered} />
+      {!isDelivered && billTo.fields}
       {isDelivered && caller && <CallerAddress caller={caller} {...address} />}
       {isDelivered && (
         <Section title={t('orders.slot')}>

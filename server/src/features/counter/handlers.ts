@@ -4,6 +4,7 @@ import { addAddress, withState } from '../addresses';
 import { bookingById, createBooking, waiveDeposit } from '../bookings';
 import { takePayment } from '../checkout';
 import { orderById, placeOrder } from '../orders';
+import { billingAddress } from './billing-address';
 import { find } from './find';
 import { ensureShopper, lockShopper, shopperById, unlockSignIn } from './shoppers';
 
@@ -24,13 +25,18 @@ export const counterHandlers: Handlers<typeof counterRoutes> = {
       return shopperById(tx, params.id, tx.now);
     }),
 
-  'POST /desk/sales': ({ write, caller, body: { method, reference, ...sale } }) =>
-    write(async (tx) => {
-      if (sale.userId) await lockShopper(tx, sale.userId);
-      const { id } = await placeOrder(tx, sale);
+  async 'POST /desk/sales'({ shop, write, caller, body: { method, reference, ...sale } }) {
+    const billTo = sale.channel === 'counter' && sale.billTo && (await withState(shop.geocoder, sale.billTo));
+    return write(async (tx) => {
+      const shopper = sale.userId ? await lockShopper(tx, sale.userId) : undefined;
+      const { id } = await placeOrder(tx, {
+        ...sale,
+        billedAt: billTo ? billingAddress(billTo, shopper) : undefined,
+      });
       await takePayment(tx, { ownerType: 'order', ownerId: id, method, reference });
       return orderById(tx, id, caller);
-    }),
+    });
+  },
 
   'POST /desk/bookings': ({ write, caller, body: { userId, method, reference, ...asked } }) =>
     write(async (tx) => {

@@ -1,4 +1,4 @@
-import type { NewOrder } from '@home-saree/domain/contract';
+import type { AddressSnapshot, NewOrder } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees, noDelivery, orderTotals, shareOut } from '@home-saree/domain/rules/money';
 import { whyOrderRefuses, type Channel } from '@home-saree/domain/rules/order-status';
@@ -22,6 +22,8 @@ interface Purchase extends Pick<NewOrder, 'lines' | 'expectedTotalPaise'> {
   channel: Channel;
   userId?: string;
   addressId?: string;
+  /** At the counter, the address for the invoice. */
+  billedAt?: AddressSnapshot;
   slotId?: string;
   discountPaise?: number;
 }
@@ -35,7 +37,8 @@ export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
   const { channel, userId, addressId, slotId, discountPaise = 0 } = asked;
   const by = channel === 'app' ? 'shopper' : 'staff';
   if (userId && by === 'shopper') await checkUnpaidLimit(tx, userId);
-  const address = userId && addressId && (await snapshotAddress(tx, userId, addressId, 'delivery'));
+  const address =
+    userId && addressId ? await snapshotAddress(tx, userId, addressId, 'delivery') : asked.billedAt;
   const lines = await priceLines(tx, asked.lines);
   const slot = slotId ? await chooseSlot(tx, { slotId, kind: 'delivery', by }) : undefined;
 

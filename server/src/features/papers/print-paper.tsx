@@ -9,9 +9,15 @@ import { contentOf, type PaperContent, type PaperLine } from './paper';
 
 type Paper = Row<'documents'> & PaperContent;
 
-const style = `
+/** The foot of each page says whose it is, since a long paper runs to several. */
+const styleOf = (number: string) => `
+@page { @bottom-right { content: "${number} · ${td('printed.page')} " counter(page); font: 8.5pt system-ui, sans-serif; color: #444 } }
+header h2 { font-size: 13pt; color: #000 }
+table { font-size: 9.5pt }
+td + td, th + th { padding-left: 2.4mm }
 section + section { break-before: page }
 small { display: block; color: #444; font-size: 8.5pt }
+tbody.sums { break-inside: avoid; break-before: avoid }
 tbody.sums td { border: 0; font-weight: 600 }
 .sign { margin-top: 10mm; text-align: right; break-inside: avoid }
 .sign small { margin-top: 14mm }`;
@@ -28,7 +34,7 @@ function notesOf({ kind, seller, placeOfSupply, invoice, reason, payment, ewayBi
     invoice && td('printed.against', { number: invoice.number, date: dateOf(invoice.issuedOn) }),
     reason && td(`printed.reasons.${reason}`),
     kind === 'challan' && td('printed.onApproval'),
-    kind === 'challan' && seller.gstin && td('printed.ewayBill', { number: ewayBill ?? '____________' }),
+    kind === 'challan' && seller.gstin && td('printed.ewayBill', { number: ewayBill ?? '_'.repeat(24) }),
     payment &&
       `${td('printed.receivedBy', { method: t(`words.method.${payment.method}`) })} ${payment.providerRef}`,
     payment && seller.gstin && td('printed.noTaxYet'),
@@ -48,6 +54,10 @@ function Lines({ paper }: { paper: Paper }) {
   const isTaxed = paper.seller.gstin !== null && kind !== 'receipt';
   const taxes = paper.isInterState ? (['igstPaise'] as const) : (['cgstPaise', 'sgstPaise'] as const);
   const parts: (keyof Tax)[] = isTaxed ? ['taxablePaise', ...taxes, 'totalPaise'] : ['totalPaise'];
+  const rateOf = (line: PaperLine, part: keyof Tax) =>
+    taxes.some((tax) => tax === part) ? `${line.gstRate / taxes.length}%` : '';
+  // One rate for the whole paper goes in the heading, which halves each line's height.
+  const typical = lines.every((line) => line.gstRate === lines[0]?.gstRate) ? lines[0] : undefined;
   const leading = isTaxed ? 3 : 2;
   const sum = (label: string, paise: number) => (
     <tr>
@@ -64,7 +74,7 @@ function Lines({ paper }: { paper: Paper }) {
           <th class="figure">{kind !== 'receipt' && td('printed.columns.qty')}</th>
           {parts.map((part) => (
             <th key={part} class="figure">
-              {td(`printed.columns.${part}`)}
+              {[td(`printed.columns.${part}`), typical && rateOf(typical, part)].filter(Boolean).join(' ')}
             </th>
           ))}
         </tr>
@@ -81,11 +91,11 @@ function Lines({ paper }: { paper: Paper }) {
                 {line.hsn}
               </td>
             )}
-            <td class="figure">{line.qty > 0 && td('printed.pieces', { qty: line.qty })}</td>
+            <td class="figure">{line.qty > 0 && td('printed.pieces', { count: line.qty })}</td>
             {parts.map((part) => (
               <td key={part} class="figure">
                 {amount(line[part])}
-                {taxes.some((tax) => tax === part) && <small>{`${line.gstRate / taxes.length}%`}</small>}
+                {!typical && <small>{rateOf(line, part)}</small>}
               </td>
             ))}
           </tr>
@@ -116,7 +126,7 @@ function Sheet({ paper, copy }: { paper: Paper; copy?: string }) {
           <h1>{seller.name}</h1>
           <p>{seller.legalName}</p>
           <p>{seller.address}</p>
-          <p>{seller.phone && formatPhone(seller.phone)}</p>
+          <p>{seller.phone && td('printed.phone', { phone: formatPhone(seller.phone) })}</p>
           {seller.gstin && (
             <p>
               {[
@@ -170,6 +180,6 @@ export function printPaper(row: Row<'documents'>): string {
   return printed(
     paper.number.replaceAll('/', '-'),
     paper.kind === 'challan' ? copies : <Sheet paper={paper} />,
-    style,
+    styleOf(paper.number),
   );
 }
