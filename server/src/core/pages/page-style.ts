@@ -24,13 +24,16 @@ img { display: block; width: 100%; aspect-ratio: 3 / 4; height: auto; object-fit
 .blank { aspect-ratio: 3 / 4; background: var(--line) }
 .grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(42%, 220px), 1fr)); gap: 24px 12px;
   margin: 16px 0; padding: 0; list-style: none }
+.grid li { display: flex; flex-direction: column }
 .grid a { color: inherit; text-decoration: none }
 .grid p { margin: 6px 0 0; font-size: 15px; line-height: 1.3 }
 .grid b { display: block }
+.grid small { margin: auto 0 0 }
 .gone img { opacity: .45 }
 .pair { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr)); gap: 8px 40px; align-items: start }
 .strip { display: flex; gap: 8px; overflow-x: auto; scroll-snap-type: x mandatory }
 .strip img { flex: none; width: min(88%, 440px); scroll-snap-align: start }
+.strip img:only-child { width: min(100%, 440px) }
 .figure { font-size: 28px; font-weight: 600 }
 .notice { padding: 12px 16px; border-left: 3px solid var(--primary); background: var(--soft) }
 label { display: block; font-weight: 600; font-size: 15px; margin-top: 12px }

@@ -1,6 +1,6 @@
 import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { mobilePattern, normalisePhone } from '@home-saree/domain/rules/patterns';
-import { onlineMethods } from '@home-saree/domain/rules/payments';
+import { onlineMethods, upiLimitPaise } from '@home-saree/domain/rules/payments';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
 import { t } from '@home-saree/domain/text';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -63,6 +63,7 @@ function sendBill(shop: Shop, reply: FastifyReply, booking: BookingRow, notice?:
                 value={typed?.amount ?? formatRupees(duePaise).slice(1)}
               />
             </label>
+            {duePaise > upiLimitPaise && !typed && <small>{t('refusals.upi_limit')}</small>}
             <label>
               {t('pages.bill.phone')}
               <input name="phone" type="tel" autocomplete="tel" required value={typed?.phone} />

@@ -57,7 +57,12 @@ async function sareesOf(db: Db, userId: string) {
     .where('active', '=', 1)
     .orderBy('position')
     .execute();
-  return withFirstPhoto(db, rows);
+  const marked = rows.map((row) => ({ ...row, isGone: row.stock === 0 && !row.packedFor }));
+  // Those that can still be chosen come first.
+  return withFirstPhoto(
+    db,
+    marked.toSorted((a, b) => Number(a.isGone) - Number(b.isGone)),
+  );
 }
 
 async function earlierChoice(db: Db, voterId = ''): Promise<Choice | undefined> {
@@ -104,8 +109,7 @@ async function sendShortlist(
         </p>
         {hasVoted && <a href="?again">{t('pages.shortlist.someoneElse')}</a>}
         <ul class="grid">
-          {sarees.map(({ sareeId, name, pricePaise, stock, packedFor, votes, photo }, index) => {
-            const isGone = stock === 0 && !packedFor;
+          {sarees.map(({ sareeId, name, pricePaise, isGone, votes, photo }, index) => {
             const picture = <Picture photo={photo} alt={t('pages.shortlist.larger')} isFirst={index < 4} />;
             return (
               <li key={sareeId} class={isGone ? 'gone' : undefined}>

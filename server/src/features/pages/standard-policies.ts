@@ -34,7 +34,7 @@ You can cancel in the app until the order is shipped, for a full refund.
 Cancel at least 6 hours before the visit and the {deposit} deposit is refunded in full. After that it is not. You can change the time twice, until 6 hours before. If we cancel, or do not come, we always refund the deposit.
 
 # Returns and exchanges
-We take back a saree that is defective, is not as described, or came late. Choose Get help on the order or visit, or call {phone}. We refund what you paid for that saree. For an exchange, we refund one saree and sell you the other.
+We take back a saree that is defective, is not as described, or came late. Choose Get help on the order or visit, or call {phone}. We refund what you paid for that saree, but not a delivery fee. For an exchange, we refund one saree and sell you the other.
 
 # How you are refunded
 A payment by UPI, card or net banking goes back the way that it came, and can take a few days to show at your bank. Any other payment is refunded by the shop directly.`,
@@ -43,9 +43,13 @@ A payment by UPI, card or net banking goes back the way that it came, and can ta
 
 # What we hold, and why
 Your mobile number, to sign you in and to reach you.
+
 Your name and addresses, with a map pin if you set one, to deliver and to visit.
+
 Your orders, visits, payments and complaints, to serve you and to keep our accounts.
+
 Your family shortlist, with the first names that voters give.
+
 A token for your phone, to send notifications. We send offers only if you switch them on, and you can switch them off at any time.
 
 # Who else sees it
