@@ -46,6 +46,9 @@ test('the checklist follows the shop itself', async () => {
   const shop = await testShop();
   const desk = await shop.operator();
   expect((await desk.get('/desk/checklist')).done).toEqual(['shop', 'areas', 'staff']);
+  await desk.patch('/shop', { grievanceOfficer: '' });
+  expect((await desk.get('/desk/checklist')).done).toEqual(['areas', 'staff']);
+  await desk.patch('/shop', { grievanceOfficer: 'Kavitha Reddy, Proprietor' });
   await shop.paidOrder(await shop.shopper());
   expect((await desk.get('/desk/checklist')).done).toEqual([
     'shop',

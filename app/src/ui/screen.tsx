@@ -24,6 +24,8 @@ interface ScreenProps extends ScreenHeaderProps {
   onRefresh?: () => unknown;
   /** A tab bar sits below and already clears the home indicator. */
   aboveTabs?: boolean;
+  /** A detail with its own header is open, which on a phone takes the place of this one. */
+  covered?: boolean;
 }
 
 export function Screen(props: ScreenProps) {
@@ -55,7 +57,7 @@ export function Screen(props: ScreenProps) {
       ]}
     >
       <KeyboardFrame>
-        {!wide && header}
+        {!wide && !props.covered && header}
         {scroll ? (
           <ScrollView
             // A page of plain text must still scroll from the keyboard.

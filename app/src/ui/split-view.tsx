@@ -34,7 +34,7 @@ export function SplitView({ list, detail, detailTitle, onClose }: SplitViewProps
         <View role="region" aria-label={detailTitle} style={wide ? styles.beside : StyleSheet.absoluteFill}>
           <Row gap="xs" style={[styles.header, wide && styles.wideHeader]}>
             {!wide && <IconButton icon={ArrowLeft} label={t('ui.back')} onPress={onClose} />}
-            <Text variant="heading" level={2} style={styles.fill}>
+            <Text variant="heading" level={wide ? 2 : 1} style={styles.fill}>
               {detailTitle}
             </Text>
             {wide && <IconButton icon={X} label={t('ui.close')} onPress={onClose} />}

@@ -4,7 +4,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { formatSlot, t } from '@home-saree/domain/text';
 import { AddressMap, AddressSummary } from '@/features/addresses';
-import { GetHelp } from '@/features/help';
+import { Complaints, GetHelp } from '@/features/help';
 import { Papers } from '@/features/papers';
 import { BookingTimeline, MoneyHistory } from '@/features/records';
 import { Button } from '@/ui/button';
@@ -25,6 +25,7 @@ function Story({ booking }: { booking: Booking }) {
   return (
     <>
       <BookingHeadline booking={booking} />
+      <Complaints ownerId={booking.id} />
       {status === 'on_the_way' && addressSnapshot && (
         <AddressMap
           address={addressSnapshot}

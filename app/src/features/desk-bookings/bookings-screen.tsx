@@ -48,7 +48,13 @@ const columns: Column<Booking>[] = [
 function Suitcase({ booking }: { booking: Booking }) {
   if (bookingAllows(booking.status, 'pack')) return <PackSuitcase booking={booking} />;
   if (isFinished(booking)) return <BookingBill booking={booking} />;
-  return booking.status !== 'cancelled' && <SuitcaseContents booking={booking} forStaff />;
+  if (booking.status === 'cancelled') return null;
+  return (
+    <>
+      <SuitcaseContents booking={booking} forStaff />
+      <Challan booking={booking} />
+    </>
+  );
 }
 
 function BookingDetail({ booking }: { booking: Booking }) {
@@ -72,7 +78,6 @@ function BookingDetail({ booking }: { booking: Booking }) {
       )}
       <BookingBrief booking={booking} />
       <Suitcase booking={booking} />
-      <Challan booking={booking} />
       <ShopperSection record={booking} />
       <MoneyAndLog record={booking} />
     </>

@@ -15,6 +15,7 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { SuitcaseMeter } from '@/ui/suitcase-meter';
 import { Text } from '@/ui/text';
+import { Challan } from './challan';
 
 export function PackSuitcase({ booking }: { booking: Booking }) {
   const { id, pieces, wishes, packedSareeIds, preferredSareeIds } = booking;
@@ -105,6 +106,7 @@ export function PackSuitcase({ booking }: { booking: Booking }) {
             </PickRow>
           ))}
       </Stack>
+      <Challan booking={booking} />
       {offered
         .filter(({ lines }) => !isFull && lines.length > 0)
         .map(({ title, lines }) => (

@@ -64,7 +64,7 @@ export function FindScreen() {
     staleTime: 0,
   });
   return (
-    <Screen title={td('shell.sections.find')} width="full" scroll={false}>
+    <Screen title={td('shell.sections.find')} width="full" covered={id !== ''} scroll={false}>
       <SplitView
         detailTitle={opened.data?.name || td('counter.shopper')}
         detail={

@@ -75,7 +75,7 @@ export function ClosingScreen() {
   const query = useQuery({ ...custodyQuery, select: byStylist });
   const opened = query.data?.find(({ id }) => id === openId);
   return (
-    <Screen title={td('shell.sections.closing')} width="full" scroll={false}>
+    <Screen title={td('shell.sections.closing')} width="full" covered={Boolean(opened)} scroll={false}>
       <SplitView
         detailTitle={opened?.name ?? ''}
         detail={

@@ -10,35 +10,41 @@ import { useDownload } from '@/lib/use-download';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
-import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 
 export function MonthClose() {
+  const [open, setOpen] = useState(false);
   const [monthsAgo, setMonthsAgo] = useState(1);
   const month = inIndia(useNow()).subtract(monthsAgo, 'month');
   const download = useDownload(() =>
     api('GET /reports/month', { query: { month: month.format('YYYY-MM') } }),
   );
   return (
-    <Section title={td('month.title')} detail={td('month.help')}>
-      <Row gap="none">
-        <IconButton
-          icon={ChevronLeft}
-          label={td('slots.pattern.lastMonth')}
-          onPress={() => setMonthsAgo(monthsAgo + 1)}
-        />
-        <Button
-          variant="secondary"
-          icon={FileSpreadsheet}
-          label={td('month.download', { month: month.format('MMM YYYY') })}
-          {...download}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={td('slots.pattern.nextMonth')}
-          disabled={monthsAgo === 0}
-          onPress={() => setMonthsAgo(monthsAgo - 1)}
-        />
-      </Row>
-    </Section>
+    <>
+      <Button
+        variant="quiet"
+        icon={FileSpreadsheet}
+        label={td('month.title')}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title={td('month.title')}>
+        <Text>{td('month.help')}</Text>
+        <Row gap="none">
+          <IconButton
+            icon={ChevronLeft}
+            label={td('slots.pattern.lastMonth')}
+            onPress={() => setMonthsAgo(monthsAgo + 1)}
+          />
+          <Button grow label={td('month.download', { month: month.format('MMM YYYY') })} {...download} />
+          <IconButton
+            icon={ChevronRight}
+            label={td('slots.pattern.nextMonth')}
+            disabled={monthsAgo === 0}
+            onPress={() => setMonthsAgo(monthsAgo - 1)}
+          />
+        </Row>
+      </Sheet>
+    </>
   );
 }

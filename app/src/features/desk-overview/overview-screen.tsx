@@ -74,10 +74,16 @@ export function OverviewScreen() {
     placeholderData: keepPreviousData,
   });
   return (
-    <Screen title={td('shell.sections.overview')} width="wide" onRefresh={query.refetch}>
+    <Screen
+      title={td('shell.sections.overview')}
+      width="wide"
+      actions={<MonthClose />}
+      onRefresh={query.refetch}
+    >
       <ChipGroup
         label={td('today.overview.period')}
         hideLabel
+        scroll
         options={[7, 30, 90].map((count) => ({ value: count, label: td('today.overview.days', { count }) }))}
         value={days}
         onChange={setDays}
@@ -90,7 +96,6 @@ export function OverviewScreen() {
             </Section>
             <Columns aside={<NeverKept neverKept={overview.neverKept} />} asideWidth={460}>
               <Visits stylists={overview.stylists} />
-              <MonthClose />
             </Columns>
           </>
         )}

@@ -17,6 +17,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { shopQuery } from '@/lib/queries';
 import { Icon } from '@/ui/icon';
@@ -45,11 +46,29 @@ const sections = [
   { name: 'account', path: '/staff-account', icon: UserRound },
 ] as const;
 
+/** The section that each page without a link of its own belongs to. */
+const parents: Record<string, string> = {
+  '/desk/book': '/desk/visits',
+  '/desk/sale': '/desk/orders',
+  '/desk/import': '/desk/sarees',
+  '/desk/photos': '/desk/sarees',
+  '/desk/pattern': '/desk/slots',
+  '/desk/pages': '/desk/shop',
+};
+
 /** A sidebar on a laptop, and a strip that scrolls sideways on a phone. */
 export function DeskLayout() {
   const styles = useStyles();
   const { wide } = useLayout();
   const pathname = usePathname();
+  const current = parents[pathname] ?? pathname;
+  const strip = useRef<ScrollView>(null);
+  const [lefts, setLefts] = useState<Record<string, number>>({});
+  const left = lefts[current] ?? 0;
+  // The open section stays in view, with the end of the one before it.
+  useEffect(() => {
+    if (!wide) strip.current?.scrollTo({ x: Math.max(0, left - 2 * touchTarget), animated: false });
+  }, [left, wide]);
   const shopName = useQuery(shopQuery).data?.name;
   return (
     <View style={[styles.fill, wide && styles.beside]}>
@@ -62,15 +81,16 @@ export function DeskLayout() {
             </Text>
           </View>
         )}
-        <ScrollView horizontal={!wide} showsHorizontalScrollIndicator={false}>
+        <ScrollView ref={strip} horizontal={!wide} showsHorizontalScrollIndicator={false}>
           {sections.map(({ name, path, icon }) => {
-            const tone = path === pathname ? 'primary' : 'text';
+            const tone = path === current ? 'primary' : 'text';
             return (
               <Pressable
                 key={name}
                 href={path}
-                aria-current={path === pathname}
-                style={[styles.link, path === pathname && styles.current]}
+                aria-current={path === current}
+                onLayout={({ nativeEvent: { layout } }) => setLefts((all) => ({ ...all, [path]: layout.x }))}
+                style={[styles.link, path === current && styles.current]}
               >
                 <Icon icon={icon} size={20} tone={tone} />
                 <Text variant="label" tone={tone}>

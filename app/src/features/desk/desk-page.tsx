@@ -55,6 +55,7 @@ export function DeskPage<Item extends { id: string }>(props: DeskPageProps<Item>
         </>
       }
       width="full"
+      covered={Boolean(detail)}
       scroll={false}
     >
       <SplitView

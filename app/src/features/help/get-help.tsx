@@ -12,13 +12,19 @@ import { Field } from '@/ui/field';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 
+const waiting = () => (
+  <Text variant="label" tone="warning">
+    {t('help.waiting')}
+  </Text>
+);
+
 /** `unanswered` draws what stands in place of a reply. */
 export function Complaints({
   ownerId,
-  unanswered,
+  unanswered = waiting,
 }: {
   ownerId: string;
-  unanswered: (complaint: Complaint) => ReactNode;
+  unanswered?: (complaint: Complaint) => ReactNode;
 }) {
   return useQuery(apiList('GET /complaints', { query: { ownerId } })).data?.map((complaint) => (
     <Panel key={complaint.id} tone="sunken" gap="xs">
@@ -48,14 +54,6 @@ export function GetHelp({ ownerId }: { ownerId: string }) {
   const isReady = message.trim() && [...message].length <= limits.noteChars;
   return (
     <>
-      <Complaints
-        ownerId={ownerId}
-        unanswered={() => (
-          <Text variant="label" tone="warning">
-            {t('help.waiting')}
-          </Text>
-        )}
-      />
       <Button variant="quiet" icon={LifeBuoy} label={t('help.action')} onPress={() => setAsking(true)} />
       <ConfirmDialog
         open={asking}

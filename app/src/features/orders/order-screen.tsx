@@ -6,7 +6,7 @@ import { formatMoment, formatSlot, t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { AddressSummary } from '@/features/addresses';
-import { GetHelp } from '@/features/help';
+import { Complaints, GetHelp } from '@/features/help';
 import { Papers } from '@/features/papers';
 import { MoneyHistory, OrderAmounts, OrderLines, OrderTimeline } from '@/features/records';
 import { apiQuery } from '@/lib/queries';
@@ -32,6 +32,7 @@ function Progress({ order }: { order: Order }) {
           <Text tone="muted">{t(`orders.why.${why}`)}</Text>
         )}
       </Stack>
+      <Complaints ownerId={order.id} />
       <OrderTimeline order={order} />
       <Section title={t('orders.sarees')}>
         <OrderLines lines={order.lines} linked />

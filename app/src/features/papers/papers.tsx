@@ -8,6 +8,7 @@ import { api } from '@/lib/api';
 import { apiList } from '@/lib/queries';
 import { usePrint } from '@/lib/use-print';
 import { sharePage } from '@/platform/print';
+import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { Row } from '@/ui/row';
@@ -24,11 +25,12 @@ function PaperRow({ paper: { id, kind, number, issuedOn, totalPaise } }: { paper
       detail={[number, formatDay(issuedOn, 'D MMM YYYY'), formatRupees(totalPaise)].join(' · ')}
       trailing={
         <Row gap="none">
-          <IconButton
+          <Button
+            variant="quiet"
             icon={Printer}
-            label={t('papers.print', { name })}
-            disabled={print.busy}
-            onPress={print.onPress}
+            label={t('papers.open')}
+            aria-label={t('papers.print', { name })}
+            {...print}
           />
           {sharePage && (
             <IconButton

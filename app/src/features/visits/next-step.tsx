@@ -12,6 +12,7 @@ import { useOnline } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { HandOver } from './hand-over';
 import { RecordPayment } from './record-payment';
 import { positionMissingAtom, useRunningTripId } from './use-trip';
 import { useTakeStep } from './use-visits';
@@ -63,11 +64,10 @@ function BigButton({ visit }: { visit: Booking }) {
     case 'awaiting_balance':
       return <RecordPayment visit={visit} method="cash" atDoor />;
     case 'completed':
-      return (
-        <Notice
-          tone="success"
-          message={t(visit.keptSareeIds.length > 0 ? 'visits.handOver' : 'visits.nothingKept')}
-        />
+      return visit.keptSareeIds.length > 0 ? (
+        <HandOver />
+      ) : (
+        <Notice tone="success" message={t('visits.nothingKept')} />
       );
     default:
       return <Notice message={t(`words.bookingStatus.${visit.status}`)} />;

@@ -26,7 +26,10 @@ export const today = {
     progress: '{{done}} of {{total}} done',
     hide: 'Hide',
     done: 'Done',
-    shop: { title: 'Shop details', help: 'Name, phone, address and charges.' },
+    shop: {
+      title: 'Shop details',
+      help: 'Give your phone, address and grievance officer, and check the GSTIN and charges.',
+    },
     areas: { title: 'Where you go', help: 'Paste your PINs, or pick a city.' },
     staff: { title: 'Your stylists', help: 'Add them by mobile number. You can also go on visits yourself.' },
     slots: { title: 'Your week', help: 'Set the hours once, and slots make themselves.' },

@@ -6,7 +6,8 @@ export const papers = {
     challan: 'Delivery challan',
     receipt: 'Deposit receipt',
   },
-  print: 'Print or save {{name}}',
+  open: 'Open',
+  print: 'Open {{name}}, to print or save it',
   share: 'Share {{name}}',
   depositLine: 'Deposit, in advance, toward sarees to be chosen at home',
 } as const;

@@ -81,7 +81,8 @@ export async function toBookings(
       discountPaise: sumOf(kept, (piece) => piece.discountPaise),
       duePaise: duePaiseOf(row),
       payPath: row.payToken && row.status === 'awaiting_balance' ? pagePaths.bill(row.payToken) : null,
-      stylistName: stylist ? firstName(stylist.name) : null,
+      // The desk may have two stylists of one first name.
+      stylistName: stylist ? (viewer.role === 'operator' ? stylist.name : firstName(stylist.name)) : null,
       etaMin: etaOf(row, addressSnapshot, now),
     };
   });

@@ -5,7 +5,7 @@ import { shopSettings } from '../shop';
 
 /** Worked out from the shop itself, so that it can never be ticked wrongly. */
 export async function doneSteps(db: Db, now: Instant) {
-  const { phone, address, state } = await shopSettings.read(db);
+  const { phone, address, state, grievanceOfficer } = await shopSettings.read(db);
   const any = await db
     .selectFrom('counters')
     .select((eb) => [
@@ -23,6 +23,6 @@ export async function doneSteps(db: Db, now: Instant) {
     ])
     .limit(1)
     .executeTakeFirstOrThrow();
-  const evidence = { ...any, shop: phone && address && state };
+  const evidence = { ...any, shop: phone && address && state && grievanceOfficer };
   return setUpSteps.filter((step) => evidence[step]);
 }
