@@ -12,6 +12,8 @@ export const newLedger = (sarees) => ({
   /** By order or booking: its history as last acknowledged, and the status in which it must end. */
   histories: new Map(),
   endings: new Map(),
+  /** The ids of all payments, paid or not. */
+  attempts: new Set(),
   /** By payment, in paise. */
   payments: new Map(),
   refunds: new Map(),
@@ -83,6 +85,8 @@ export async function expectAllAccountedFor({ dir, cashfree }, server, load) {
   const records = await expectNothingLost(desk, ledger);
   expect(byId(records, ({ status }) => status)).toEqual(Object.fromEntries(ledger.endings));
   expect(paymentsIn(records)).toEqual(Object.fromEntries(ledger.payments));
+  const attempts = records.flatMap(({ payments }) => payments.map(({ id }) => id));
+  expect(attempts.sort()).toEqual([...ledger.attempts].sort());
   expectEachRefundOnce(cashfree, records, ledger);
   for (const { id, stock } of ledger.sarees) {
     expect((await desk.get(`/sarees/${id}`)).stock).toBe(

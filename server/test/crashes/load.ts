@@ -53,6 +53,7 @@ export async function startLoad({ cashfree }, server) {
   const { as, deliver, setbacks } = patientClient(server, ending.signal, (answer) => {
     ledger.writes += 1;
     if (answer.history) ledger.histories.set(answer.id, answer.history);
+    if (answer.ownerType) ledger.attempts.add(answer.id);
     progress.emit('write');
   });
   let isWindingDown = false;
