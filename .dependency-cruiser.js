@@ -10,7 +10,8 @@ export default {
     forbid('server-never-meets-app', { path: '^server/' }, { path: '^app/' }),
     forbid(
       'features-meet-through-their-index',
-      { path: '^((?:app|server)/src/features)/([^/]+)/' },
+      // Like the routes, the list of screens names their files.
+      { path: '^((?:app|server)/src/features)/([^/]+)/', pathNot: 'signed-in-screens\\.ts$' },
       { path: '^$1/[^/]+/', pathNot: ['^$1/$2/', '^$1/[^/]+/index\\.ts$'] },
     ),
 

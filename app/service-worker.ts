@@ -22,6 +22,11 @@ registerRoute(
   }),
 );
 addRoute();
+// Code and fonts that only some people need, such as the desk's. Their names change with their contents.
+registerRoute(
+  ({ url }) => /^\/app\/(_expo|assets)\//.test(url.pathname),
+  new CacheFirst({ cacheName: 'on-demand', plugins: [new ExpirationPlugin({ maxEntries: 20 })] }),
+);
 registerRoute(
   ({ url }) => url.pathname.startsWith('/photos/'),
   new CacheFirst({

@@ -5,6 +5,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { createRequire } from 'node:module';
 import { join, relative, resolve, sep } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { finishWebPage } from './web-page.js';
 
 export const buildDir = resolve(process.env.BUILD_DIR ?? 'dist');
 
@@ -55,23 +56,31 @@ export function bundleServer() {
 
 /** Done once here, so that the server only has to pick the file. */
 function compress(dir) {
-  for (const file of filesUnder(dir).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+  for (const file of filesUnder(dir).filter((name) => /\.(html|js|css|ttf)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(
       `${file}.br`,
-      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }),
     );
     writeFileSync(`${file}.gz`, gzipSync(bytes));
   }
 }
 
+const urlOf = (dir, file) => `/app/${relative(dir, file).replaceAll(sep, '/')}`;
+
+/** The worker keeps these only for those who use them. */
+const notForEveryone = /\/(metadata\.json$|demo\.html$|desk-screens-)/;
+
 function bundleServiceWorker(dir) {
   const files = filesUnder(dir)
-    .filter((file) => !file.endsWith('metadata.json'))
     .map((file) => ({
-      url: `/app/${relative(dir, file).replaceAll(sep, '/')}`,
-      revision: createHash('sha1').update(readFileSync(file)).digest('hex'),
-    }));
+      url: urlOf(dir, file),
+      // With a revision the worker would download again what the page has just fetched.
+      revision: /[0-9a-f]{32}/.test(urlOf(dir, file))
+        ? null
+        : createHash('sha1').update(readFileSync(file)).digest('hex'),
+    }))
+    .filter(({ url }) => !notForEveryone.test(url));
   return build({
     entryPoints: ['app/service-worker.ts'],
     outfile: join(dir, 'sw.js'),
@@ -91,20 +100,25 @@ export function bundleWebApp() {
     'app/index.ts',
     'app/service-worker.ts',
     'app/app.config.ts',
+    'app/metro.config.js',
+    'app/unused-on-web.js',
+    'app/page',
+    'scripts/web-page.js',
   ];
   return whenStale('web', inputs, async () => {
     console.error('Building the app. This takes about a minute.');
+    const dir = join(buildDir, 'web');
     const expo = createRequire(resolve('app/package.json')).resolve('expo/bin/cli');
-    execFileSync(
-      process.execPath,
-      [expo, 'export', '--platform', 'web', '--output-dir', join(buildDir, 'web')],
-      {
-        cwd: 'app',
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-        stdio: ['ignore', 'pipe', 'inherit'],
-      },
+    execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', dir], {
+      cwd: 'app',
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    await finishWebPage(
+      dir,
+      filesUnder(dir).map((file) => urlOf(dir, file)),
     );
-    await bundleServiceWorker(join(buildDir, 'web'));
-    compress(join(buildDir, 'web'));
+    await bundleServiceWorker(dir);
+    compress(dir);
   });
 }

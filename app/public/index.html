@@ -38,6 +38,12 @@
       #root {
         display: flex;
       }
+      #first-paint {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+      }
       /* The router hides the screens behind with display: none, in which a list measures zero and loses its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
@@ -48,11 +54,5 @@
   <body>
     <noscript>Home Saree needs JavaScript. Turn it on in your browser's settings, then reload.</noscript>
     <div id="root"></div>
-    <script>
-      // After the first screen has loaded. Without the worker the app still runs, but only online.
-      addEventListener('load', () =>
-        navigator.serviceWorker?.register('/app/sw.js', { scope: '/app' }).catch(() => {}),
-      );
-    </script>
   </body>
 </html>

@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/notifications/notifications-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('NotificationsScreen');

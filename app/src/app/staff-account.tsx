@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/features/account/account-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AccountScreen');

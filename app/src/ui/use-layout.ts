@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { space } from './tokens';
 
-const wideFrom = 900;
+export const wideFrom = 900;
 
 export function useLayout() {
   const { width, fontScale } = useWindowDimensions();

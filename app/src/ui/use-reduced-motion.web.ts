@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-const preference = window.matchMedia('(prefers-reduced-motion: reduce)');
+// Absent while the build draws the first screen in Node.
+const preference = globalThis.matchMedia?.('(prefers-reduced-motion: reduce)');
 
 // react-native-web keys its listeners by their source text, so two subscribers would remove each other.
 function subscribe(onChange: () => void) {

@@ -1,1 +1,3 @@
-export { ShopLayout as default } from '@/features/shell/shop-layout';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ShopLayout');

@@ -1,1 +1,3 @@
-export { CartScreen as default } from '@/features/cart/cart-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('CartScreen');

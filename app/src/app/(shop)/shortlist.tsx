@@ -1,1 +1,3 @@
-export { ShortlistScreen as default } from '@/features/shortlist/shortlist-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ShortlistScreen');

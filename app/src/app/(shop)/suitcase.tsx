@@ -1,1 +1,3 @@
-export { SuitcaseScreen as default } from '@/features/suitcase/suitcase-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('SuitcaseScreen');

@@ -1,1 +1,3 @@
-export { StylistLayout as default } from '@/features/visits/stylist-layout';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('StylistLayout');

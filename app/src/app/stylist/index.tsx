@@ -1,1 +1,3 @@
-export { TodayScreen as default } from '@/features/visits/today-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('TodayScreen');

@@ -4,16 +4,20 @@ import { useDeferredValue, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoStrip } from '@/features/demo';
-import { PushListener } from '@/features/notifications';
-import { StepSender } from '@/features/step-queue';
+import { signedIn, useSignedInCode } from '@/features/signed-in';
 import { useUser } from '@/lib/session-state';
+import { clearFirstPaint } from '@/platform/page';
+import { QueryView } from '@/ui/query-view';
 import { makeStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/use-layout';
-import { Masthead } from './masthead';
 import { OfflineBanner } from './offline-banner';
 import { RoleGuard } from './role-guard';
 import { StackLayout } from './stack-layout';
 import { usePageTitle } from './use-page-title';
+
+const Masthead = signedIn('Masthead');
+const PushListener = signedIn('PushListener');
+const StepSender = signedIn('StepSender');
 
 /** What surrounds every screen. It is mounted afresh for each account. */
 export function AppFrame() {
@@ -22,8 +26,11 @@ export function AppFrame() {
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   const belowStatusBar = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+  const code = useSignedInCode(Boolean(user));
+  const ready = !user || Boolean(code.data);
   usePageTitle();
   useEffect(() => hideSplash(), []);
+  useEffect(() => user && clearFirstPaint(), [user]);
 
   // A navigator that replaces another in one render inherits its screens. After a render without one it
   // starts from sign-in, whose guard sends the new account to its own first screen.
@@ -32,9 +39,14 @@ export function AppFrame() {
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <DemoStrip />
-      {wide && user?.role === 'shopper' && <Masthead />}
+      {ready && wide && user?.role === 'shopper' && <Masthead />}
       <OfflineBanner />
-      {navigating && (
+      {!ready && (
+        <QueryView query={code} inset>
+          {() => null}
+        </QueryView>
+      )}
+      {ready && navigating && (
         <View role="main" style={styles.frame}>
           <SafeAreaInsetsContext value={belowStatusBar}>
             <StackLayout

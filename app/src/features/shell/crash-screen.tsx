@@ -4,6 +4,7 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
+import { clearFirstPaint } from '@/platform/page';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -11,6 +12,7 @@ import { Stack } from '@/ui/stack';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   useEffect(() => hideSplash(), []);
+  useEffect(clearFirstPaint, []);
 
   function goHome() {
     router.replace('/');

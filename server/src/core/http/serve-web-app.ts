@@ -11,7 +11,8 @@ const hashedName = /[.-][0-9a-f]{32}\b/;
 /** The exported Expo app, under /app. */
 export async function serveWebApp(app: FastifyInstance, webDir: string, config: Config): Promise<void> {
   // A build of the server alone has no page.
-  const page = join(webDir, 'index.html');
+  const pageName = config.demo ? 'demo.html' : 'index.html';
+  const page = join(webDir, pageName);
   const policy = webAppPolicy(existsSync(page) ? readFileSync(page, 'utf8') : '', config);
   await app.register(serveStatic, { root: webDir, serve: false, preCompressed: true, cacheControl: false });
 
@@ -20,7 +21,7 @@ export async function serveWebApp(app: FastifyInstance, webDir: string, config: 
     const path = request.params['*'];
     if (path.includes('\0')) throw new Refusal('not_found');
     // A path with no file ending is a screen, which the app's own router draws.
-    const file = extname(path) ? path : 'index.html';
+    const file = extname(path) ? path : pageName;
     reply.header('cache-control', hashedName.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
     // Its scope has to reach /app itself, which is not beneath /app/.
     if (file === 'sw.js') reply.header('service-worker-allowed', '/app');

@@ -1,1 +1,3 @@
-export { TabsLayout as default } from '@/features/shell/tabs-layout';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('TabsLayout');

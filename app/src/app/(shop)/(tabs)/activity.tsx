@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '@/features/activity/activity-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ActivityScreen');

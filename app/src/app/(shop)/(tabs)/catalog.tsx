@@ -1,1 +1,3 @@
-export { CatalogScreen as default } from '@/features/catalog/catalog-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('CatalogScreen');

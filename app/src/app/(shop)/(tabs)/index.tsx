@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/features/home/home-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('HomeScreen');

@@ -1,1 +1,3 @@
-export { WishListScreen as default } from '@/features/wish-list/wish-list-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('WishListScreen');

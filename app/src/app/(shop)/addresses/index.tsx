@@ -1,1 +1,3 @@
-export { AddressesScreen as default } from '@/features/addresses/addresses-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AddressesScreen');

@@ -1,1 +1,3 @@
-export { AddressScreen as default } from '@/features/addresses/address-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AddressScreen');

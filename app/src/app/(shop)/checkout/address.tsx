@@ -1,1 +1,3 @@
-export { AddressPickScreen as default } from '@/features/checkout/address-pick-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AddressPickScreen');

@@ -1,1 +1,3 @@
-export { SlotPickScreen as default } from '@/features/checkout/slot-pick-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('SlotPickScreen');

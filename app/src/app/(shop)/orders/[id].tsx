@@ -1,1 +1,3 @@
-export { OrderScreen as default } from '@/features/orders/order-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('OrderScreen');

@@ -1,1 +1,3 @@
-export { SareeScreen as default } from '@/features/saree-detail/saree-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('SareeScreen');

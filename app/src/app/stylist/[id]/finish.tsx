@@ -1,1 +1,3 @@
-export { KeptSareesScreen as default } from '@/features/visits/kept-sarees-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('KeptSareesScreen');

@@ -1,1 +1,3 @@
-export { VisitScreen as default } from '@/features/visits/visit-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('VisitScreen');

@@ -1,1 +1,3 @@
-export { BookingScreen as default } from '@/features/bookings/booking-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('BookingScreen');

@@ -1,1 +1,3 @@
-export { RescheduleScreen as default } from '@/features/bookings/reschedule-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('RescheduleScreen');

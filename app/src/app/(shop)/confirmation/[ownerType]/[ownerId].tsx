@@ -1,1 +1,3 @@
-export { ConfirmationScreen as default } from '@/features/payments/confirmation-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ConfirmationScreen');

@@ -1,1 +1,3 @@
-export { PaymentScreen as default } from '@/features/payments/payment-screen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('PaymentScreen');

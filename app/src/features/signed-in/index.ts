@@ -1,0 +1,1 @@
+export { signedIn, useSignedInCode } from './signed-in';

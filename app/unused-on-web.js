@@ -1,0 +1,28 @@
+// Metro bundles whatever a library's index file names. The web app never runs these parts, so its release
+// build gets an empty module for each. A rule that stops matching after an upgrade only costs bytes.
+const unused = [
+  {
+    // Libraries take all of react-native-web by its index. Our own imports bypass that, and so this rule.
+    from: /react-native-web\/dist\/index\.js$/,
+    parts:
+      /\/exports\/(CheckBox|Clipboard|FlatList|ImageBackground|LayoutAnimation|PanResponder|Picker|ProgressBar|SectionList|Switch|Touchable\w*|VirtualizedList|YellowBox)\//,
+  },
+  // Lists are FlashLists.
+  { from: /\/Animated\/Animated\.js$/, parts: /\/Animated(Flat|Section)List\.js$/ },
+  { from: /\/flash-list\/dist\/index\.js$/, parts: /\/benchmark\/|\/AnimatedFlashList\.js$/ },
+  // No drawing takes a press.
+  { from: /\/react-native-svg\//, parts: /\/SvgTouchableMixin\.js$/ },
+  // Screens draw their own headers, and the tab bar is ours.
+  {
+    from: /\/expo-router\//,
+    parts:
+      /\/elements\/(Badge|Button|PlatformPressable|Header\/Header(BackButton|Background|Button|Title)?)\.js$|\/BottomTabItem\.js$|\/stack-utils\/(toolbar\/|StackSearchBar)/,
+  },
+  // The sitemap is turned off, and only iOS previews links.
+  { from: /\/expo-router\//, parts: /\/(Sitemap|useSitemap|LinkWithPreview|HrefPreview)\.js$/ },
+];
+
+const slashed = (path) => path.replaceAll('\\', '/');
+
+exports.isUnusedOnWeb = (importer, file) =>
+  unused.some(({ from, parts }) => from.test(slashed(importer)) && parts.test(slashed(file)));
