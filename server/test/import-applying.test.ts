@@ -9,7 +9,7 @@ const many = (count, price = 900) =>
     ...Array.from({ length: count }, (_, n) => `M-${n},Ikat ${n},${price},Ikats`),
   );
 
-test('importing again makes no duplicates, and what was sold stays sold', async () => {
+test('known fault woocommerce/woocommerce#23257: a Tamil name, lakhs, paise, tag 0042 and a total import twice, and sold stays sold', async () => {
   const shop = await importingShop();
   const file = csv(
     'Tag,Name,Price,Stock',
@@ -50,12 +50,34 @@ test('a file’s count adds only pieces that the shop never had, even if one sel
   expect(ledger.at(-1)).toMatchObject({ qty: 2, reason: 'Import of sarees.csv', by: shop.desk.user.name });
 });
 
+test('a lower count that takes a piece still with the stylist marks it as missing', async () => {
+  const shop = await importingShop();
+  const saree = await shop.saree({ sku: 'A', name: 'Ikat', stock: 2 });
+  const visit = await shop.visitInProgress(await shop.shopper(), { sarees: [saree] });
+  await (await shop.stylist()).post(`/bookings/${visit.id}/finish`, { keptSareeIds: [] });
+  async function placesAfter(stock) {
+    await shop.importFile(csv('Tag,Name,Price,Stock', `A,Ikat,4000,${stock}`));
+    const { places } = await shop.desk.get(`/desk/whereabouts/${saree.id}`);
+    return places.map(({ qty, place }) => `${qty} ${place}`);
+  }
+  expect([await placesAfter(1), await placesAfter(0)]).toEqual([['1 returning'], ['1 missing']]);
+});
+
 test('only what a row states is changed, and the preview shows before and after', async () => {
   const shop = await importingShop();
   await shop.importFile(csv('Tag,Name,Price', 'A,Red silk,900'));
-  await shop.desk.patch(`/sarees/${(await shop.tagged('A')).id}`, { colour: 'Maroon', sku: 'A-1' });
-  const { rows } = await shop.importFile(csv('Tag,Name,Price,Colour,Category', 'A,Red patola,950,,Patolas'));
-  expect(rows).toMatchObject([{ changed: ['name', 'price', 'category'], before: { pricePaise: 900_00 } }]);
+  await shop.desk.patch(`/sarees/${(await shop.tagged('A')).id}`, {
+    colour: 'Maroon',
+    sku: 'A-1',
+    hsn: '5208',
+  });
+  const { rows } = await shop.importFile(
+    csv('Tag,Name,Price,Colour,Category,HSN,GST', 'A,Red patola,950,,Patolas,,12'),
+  );
+  expect(rows).toMatchObject([
+    { changed: ['name', 'price', 'category', 'gstRate'], before: { pricePaise: 900_00 } },
+  ]);
+  expect(await shop.tagged('A-1')).toMatchObject({ hsn: '5208', gstRate: 12 });
   const patolas = (await shop.desk.get('/categories')).items.find(({ name }) => name === 'Patolas');
   expect((await shop.desk.get('/sarees?q=patola')).items).toMatchObject([
     { sku: 'A-1', colour: 'Maroon', pricePaise: 950_00, categoryId: patolas.id },
@@ -90,6 +112,8 @@ test.for(['csv', 'xlsx'])(
       name: '=HYPERLINK("x")',
       description: '- one\n- <b>two</b>, "three"',
       occasions: [],
+      colour: 'constructor',
+      weave: 'a_x000D_ \ufffd',
     });
     await shop.saree({
       sku: '+91',
@@ -98,9 +122,17 @@ test.for(['csv', 'xlsx'])(
       pricePaise: 1150_10,
       lengthM: 6.25,
       active: false,
+      hsn: '62063000',
+      gstRate: 18,
     });
     await shop.sell(
-      await shop.saree({ name: 'Wedding Banarasi', fabric: 'other', stock: 2, blouseIncluded: true }),
+      await shop.saree({
+        name: 'Wedding Banarasi',
+        fabric: 'other',
+        stock: 2,
+        blouseIncluded: true,
+        gstRate: 0,
+      }),
     );
     const exported = await shop.download(`/imports/export?format=${format}`);
     if (format === 'csv')
@@ -122,7 +154,7 @@ test.for(['csv', 'xlsx'])(
 test('the template has a column for each field, and its example is not imported', async () => {
   const shop = await importingShop();
   const { columns, skipped } = await shop.preview(await shop.download('/imports/template'));
-  expect([Object.keys(columns).length, skipped]).toEqual([14, [[2, 'This is the template’s example.']]]);
+  expect([Object.keys(columns).length, skipped]).toEqual([16, [[2, 'This is the template’s example.']]]);
 });
 
 test('shoppers see none of an import or all of it, and another import waits', async () => {

@@ -1,7 +1,8 @@
-import { Zip, ZipDeflate, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import { workbookOf } from '../../test-kit/workbooks.js';
 import { csv, importingShop } from './support/importing';
 
 const saying = (words) => expect.stringContaining(words);
@@ -20,6 +21,7 @@ test('a sheet reads the same however it was saved', async () => {
     'UTF-16 with tabs': iconv.encode(saved('\t'), 'utf-16le', { addBOM: true }),
     'a byte-order mark': `\ufeff${saved(',')}`,
     'semicolons and decimal commas': saved(';').replace('1150.1', '1.150,10'),
+    'an exponent': saved(',').replace('1150.1', '1.15010E+03'),
     'a title and empty rows': `Stock list, January\n\n${saved(',', '\n,,,\n')}\n\n`,
     'a workbook with a cover sheet': await writeWorkbook([
       { sheet: 'Notes', data: [['Ask Meena'], ['about the silks']] },
@@ -30,6 +32,44 @@ test('a sheet reads the same however it was saved', async () => {
     expect((await shop.preview(content)).sarees, how).toMatchObject([
       { sku: '0042', name, pricePaise: 1150_10, stock: 1200 },
     ]);
+});
+
+test.each(['utf-8', 'windows-1252'])(
+  'one apostrophe at the end of a long %s file is read right',
+  async (encoding) => {
+    const shop = await importingShop();
+    const prose = 'This is the saree for the wedding and it is woven in the south of India. '.repeat(60);
+    const text = csv('Name,Price,Description', ...Array(60).fill(`Ikat,900,${prose}`), 'Weaver’s own,900,');
+    expect((await shop.preview(iconv.encode(text, encoding))).sarees.at(-1).name).toBe('Weaver’s own');
+  },
+);
+
+test('HSN and GST are read as they are written, and a rate that is not one is not used', async () => {
+  const shop = await importingShop();
+  const { rows } = await shop.preview(
+    csv(
+      'Name,Price,GST (₹),HSN/SAC,GST %',
+      'Ikat,240,12,5007 20 10,5%',
+      'Blouse,3000,0,6206.30,0.18',
+      'Mul,900,45,,',
+      'Linen,900,45,53,2.5',
+    ),
+  );
+  expect(rows).toMatchObject([
+    { saree: { hsn: '50072010', gstRate: 5 }, notes: [] },
+    { saree: { hsn: '620630', gstRate: 18 }, notes: [saying('18% GST')] },
+    { saree: { hsn: null, gstRate: null }, notes: [] },
+    { saree: { hsn: null, gstRate: null }, notes: [saying('“53”'), saying('“2.5”')] },
+  ]);
+});
+
+test('a price that is not what the shopper pays is not taken for one', async () => {
+  const shop = await importingShop();
+  const headings = 'Name,Price (excl. GST),Selling price (wholesale),Rate (per metre),Price ($)';
+  expect((await shop.preview(csv(headings, 'Ikat,1000,800,190,12'))).problem).toContain('never guessed');
+  expect(
+    (await shop.preview(csv(`${headings},Price incl. GST`, 'Ikat,1000,800,190,12,1050'))).sarees,
+  ).toMatchObject([{ pricePaise: 1050_00 }]);
 });
 
 test('a price is never guessed, and each skipped row says why', async () => {
@@ -49,6 +89,7 @@ test('a price is never guessed, and each skipped row says why', async () => {
       '1.23E+11,Rounded,900,1',
       `H,${'x'.repeat(201)},900,1`,
       'Tag,Name,Price,Stock',
+      'I,Rounded price,1.25E+05,1',
     ),
   );
   expect(sarees).toMatchObject([{ sku: 'A', pricePaise: 1999_00, stock: 2 }]);
@@ -64,6 +105,7 @@ test('a price is never guessed, and each skipped row says why', async () => {
     '“1.23E+11”',
     'longer than 200',
     'repeats',
+    '“1.25E+05”',
   ];
   expect(skipped).toEqual(reasons.map((words, index) => [index + 3, saying(words)]));
 });
@@ -155,18 +197,7 @@ test('a file with no known price column is declined until she chooses one', asyn
   expect(await shop.settled(id)).toMatchObject({ status: 'ready', sarees: [{ pricePaise: 1500_00 }] });
 });
 
-/** Its header gives no sizes, as in an archive that was streamed. */
-function archiveOfZeros(megabytes) {
-  const chunks = [];
-  const zip = new Zip((_error, chunk) => chunks.push(chunk));
-  const sheet = new ZipDeflate('xl/worksheets/sheet1.xml', { level: 1 });
-  zip.add(sheet);
-  for (let left = megabytes; left > 0; left -= 1) sheet.push(new Uint8Array(2 ** 20), left === 1);
-  zip.end();
-  return Buffer.concat(chunks);
-}
-
-test('what cannot be read, or is past a limit, is refused with its cause', { timeout: 120_000 }, async () => {
+test('what cannot be read, or is past a limit, is refused with its cause', async () => {
   const shop = await importingShop();
   const files = {
     'no rows': 'Name,Price\n',
@@ -177,7 +208,7 @@ test('what cannot be read, or is past a limit, is refused with its cause', { tim
     '2,00,000 rows': `Name,Price\n${'A,1\n'.repeat(200_001)}`,
     '1000 columns': `Name,Price${',More'.repeat(1_000)}\nA,1`,
     '50 MB': Buffer.alloc(50 * 2 ** 20 + 1, 'a'),
-    '500 MB': archiveOfZeros(502),
+    '500 MB': workbookOf(Array(501).fill(Buffer.alloc(2 ** 20, ' ')), { isStreamed: true }),
   };
   for (const [cause, content] of Object.entries(files))
     expect((await shop.upload(content)).body.error.message).toContain(cause);

@@ -39,7 +39,7 @@ export const CatalogImport = v.object({
 export type CatalogImport = v.InferOutput<typeof CatalogImport>;
 
 const ImportedSaree = v.object({
-  ...v.omit(Saree, ['id', 'categoryId', 'description', 'hsn', 'gstRate', 'images', 'photos', 'createdAt']).entries,
+  ...v.omit(Saree, ['id', 'categoryId', 'description', 'images', 'photos', 'createdAt']).entries,
   category: v.string(),
 });
 export type ImportedSaree = v.InferOutput<typeof ImportedSaree>;

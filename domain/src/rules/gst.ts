@@ -3,6 +3,7 @@ import type { Fabric } from './sarees';
 
 /** In percent. Sarees are fabric, at 5% whatever their price; the others are for made-up goods. */
 export const gstRates = [0, 5, 12, 18] as const;
+export const usualGstRate = 5;
 export const hsnPattern = /^\d{4}(\d\d){0,2}$/;
 
 // Georgette, chiffon and organza are weaves, not fibres. Most are man-made; a pure silk one needs 5007.
@@ -18,7 +19,7 @@ const hsnOf: Record<Fabric, string> = {
 
 /** A saree's own HSN and rate, or else its fabric's. */
 export function taxClassOf(saree: { fabric: Fabric; hsn: string | null; gstRate: number | null }) {
-  return { hsn: saree.hsn ?? hsnOf[saree.fabric], gstRate: saree.gstRate ?? 5 };
+  return { hsn: saree.hsn ?? hsnOf[saree.fabric], gstRate: saree.gstRate ?? usualGstRate };
 }
 
 export const taxParts = ['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise', 'totalPaise'] as const;

@@ -21,6 +21,8 @@ export const importFields = [
   'lengthM',
   'blouseIncluded',
   'active',
+  'hsn',
+  'gstRate',
   'description',
   'photos',
 ] as const;

@@ -1,7 +1,7 @@
 import { importLimits } from '@home-saree/domain/rules/imports';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { declined, readSheets } from '../features/imports/files/sheet-files';
+import { declined, readSheets } from '../features/imports/files/read-sheets';
 import { CommandError } from './command-error';
 import { printJson, printReport } from './import-report';
 

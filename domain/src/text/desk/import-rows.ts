@@ -19,6 +19,8 @@ function valueOf(saree: ImportedSaree, field: ImportField): string | undefined {
       );
     case 'lengthM':
       return td('imports.metres', { metres: saree.lengthM });
+    case 'gstRate':
+      return saree.gstRate === null ? td('imports.none') : td('imports.percent', { rate: saree.gstRate });
     case 'blouseIncluded':
     case 'active':
       return td(saree[field] ? 'imports.yes' : 'imports.no');
@@ -27,7 +29,7 @@ function valueOf(saree: ImportedSaree, field: ImportField): string | undefined {
     case 'photos':
       return undefined;
     default:
-      return String(saree[field]) || td('imports.none');
+      return String(saree[field] ?? '') || td('imports.none');
   }
 }
 

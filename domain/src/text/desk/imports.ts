@@ -13,6 +13,7 @@ export const imports = {
   export: 'Change many sarees at once',
   exportHelp:
     'Export the catalogue, edit it and import it again. Sarees are matched by tag code, and sold pieces never come back.',
+  sheetName: 'Sarees',
   exportAs: { xlsx: 'Export for Excel', csv: 'Export as CSV' },
   sources: { sheet: 'Your own sheet', shopify: 'Shopify export', woocommerce: 'WooCommerce export' },
   statuses: {
@@ -57,6 +58,8 @@ export const imports = {
     lengthM: 'Length',
     blouseIncluded: 'Blouse piece',
     active: 'On sale',
+    hsn: 'HSN code',
+    gstRate: 'GST rate',
     description: 'Description',
     photos: 'Photos',
   },
@@ -81,6 +84,7 @@ export const imports = {
   fromText: 'Read from the text: {{values}}',
   change: '{{field}}: {{before}} → {{after}}',
   replaced: '{{field}}: replaced',
+  percent: '{{rate}}%',
   metres: '{{metres}} m',
   yes: 'yes',
   no: 'no',
@@ -135,6 +139,7 @@ export const imports = {
     photoOf: 'It adds a photo to row {{row}}.',
     parent: 'Its variations are imported, each as a saree.',
     regularPrice: 'It has no sale price, so the regular price is used.',
+    unusualGst: 'It will be invoiced at {{rate}}% GST, not the usual {{usual}}%.',
     notOnSale: 'It comes in as not on sale, so shoppers will not see it.',
     unread: '{{field}} “{{value}}” was not understood, so it is not used.',
     matchedByName: 'It was matched to {{sku}} by its name.',

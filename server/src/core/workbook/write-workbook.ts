@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 
@@ -12,12 +13,23 @@ export interface Sheet {
 }
 
 const oneAtATime = pLimit(1);
+const partRows = 1_000;
+
+/** Text crosses to a thread far quicker than objects do, and in parts it holds up no request. */
+async function inParts({ name, rows }: Sheet) {
+  const parts: string[] = [];
+  for (let start = 0; start < rows.length; start += partRows) {
+    parts.push(JSON.stringify(rows.slice(start, start + partRows)));
+    await setImmediate();
+  }
+  return { name, parts };
+}
 
 /** On a thread of its own, so that the shop keeps selling meanwhile. */
 export function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array<ArrayBuffer>> {
   return oneAtATime(async () => {
     const worker = new Worker(new URL('./workbook-worker.js', import.meta.url), {
-      workerData: JSON.stringify(sheets),
+      workerData: await Promise.all(sheets.map(inParts)),
     });
     const [bytes] = (await once(worker, 'message')) as [Uint8Array<ArrayBuffer>];
     return bytes;

@@ -1,12 +1,11 @@
 import type { Db } from '../../core/db/database';
 import { guardFormula } from './files/formula-guard';
 import { exampleSaree, sheetColumns } from './files/sheet-columns';
-import { writeSheet, type SheetFormat } from './files/sheet-files';
+import { writeSheet, type SheetFormat, type SheetRow } from './files/write-sheet';
 import type { SareeFacts } from './reading/read-listing';
 import { catalogPages, sareeFacts } from './saree-facts';
 
 const headings = sheetColumns.map(({ heading }) => heading);
-const widths = sheetColumns.map(({ width }) => width);
 
 const cellsOf = (saree: SareeFacts) =>
   sheetColumns
@@ -14,12 +13,12 @@ const cellsOf = (saree: SareeFacts) =>
     .map((value) => (typeof value === 'string' ? guardFormula(value) : value));
 
 export async function exportCatalog(db: Db, format: SheetFormat, today: string) {
-  const parts = [JSON.stringify([headings])];
+  const rows: SheetRow[] = [headings];
   for await (const page of catalogPages(db)) {
     const ids = page.map(({ id }) => id);
-    parts.push(JSON.stringify((await sareeFacts(db, ids)).map(cellsOf)));
+    rows.push(...(await sareeFacts(db, ids)).map(cellsOf));
   }
-  return { name: `sarees-${today}.${format}`, bytes: await writeSheet(format, parts, widths) };
+  return { name: `sarees-${today}.${format}`, bytes: await writeSheet(format, rows) };
 }
 
 export async function catalogTemplate(format: SheetFormat) {
@@ -27,8 +26,5 @@ export async function catalogTemplate(format: SheetFormat) {
     [...headings, 'Photos'],
     [...cellsOf(exampleSaree), 'IMG_0412.jpg, IMG_0413.jpg'],
   ];
-  return {
-    name: `saree-template.${format}`,
-    bytes: await writeSheet(format, [JSON.stringify(rows)], [...widths, 30]),
-  };
+  return { name: `saree-template.${format}`, bytes: await writeSheet(format, rows) };
 }

@@ -16,7 +16,7 @@ import {
   startApplying,
   toImport,
 } from './import-records';
-import { readSheets } from './files/sheet-files';
+import { readSheets } from './files/read-sheets';
 import { catalogFileOf } from './reading/open-file';
 import { storeCells } from './stored-files';
 

@@ -1,4 +1,4 @@
-export type { Sheet } from './files/sheet-files';
+export type { Sheet } from './files/read-sheets';
 export { importHandlers } from './handlers';
 export { importRecord, isWriting, listRows, toImport } from './import-records';
 export type { ImportShop } from './import-run';

@@ -38,6 +38,7 @@ export async function sareeFacts(db: Db, ids: string[]): Promise<ShopSaree[]> {
     .innerJoin('categories', 'categories.id', 'sarees.categoryId')
     .select(['sarees.id', 'sku', 'sarees.name', 'categories.name as category', 'fabric', 'weave', 'colour'])
     .select(['lengthM', 'blouseIncluded', 'active', 'description', 'pricePaise', 'stock', 'importedStock'])
+    .select(['hsn', 'gstRate'])
     .where('sarees.id', 'in', ids)
     .orderBy('sarees.id')
     .execute();

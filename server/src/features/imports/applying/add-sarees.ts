@@ -46,6 +46,8 @@ export async function addHiddenSarees(tx: Tx, rows: PlannedRow[], reason: string
       colour: saree.colour,
       lengthM: saree.lengthM,
       description: saree.description,
+      hsn: saree.hsn,
+      gstRate: saree.gstRate,
       pricePaise: saree.pricePaise,
       stock: saree.stock,
       importKey: saree.importKey,

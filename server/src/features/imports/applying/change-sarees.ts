@@ -4,7 +4,7 @@ import type { Tx } from '../../../core/db/transact';
 import { found } from '../../../core/refusal';
 import { setOccasions, skuKeyOf } from '../../catalog';
 import { indexSarees, unindexSarees } from '../../search';
-import { lockSarees, moveStock, piecesGone } from '../../stock';
+import { accountForAbsent, lockSarees, moveStock, piecesGone } from '../../stock';
 import { refreshWishers } from '../../wishes';
 import type { Change } from '../planning/planned-row';
 import { stockAfter } from '../planning/stock-after';
@@ -68,6 +68,11 @@ export async function changeSarees(tx: Tx, changes: Change[], reason: string): P
   // A lower count corrects what was received. A write-off would stop a later file from raising it again.
   const fewer = deltas.flatMap(({ sareeId, qty }) => (qty < 0 ? { sareeId, qty: -qty } : []));
   await moveStock(tx, fewer, { from: 'rack', to: 'supplier', reason });
+  await accountForAbsent(
+    tx,
+    fewer.map(({ sareeId }) => sareeId),
+    'missing',
+  );
   if (deltas.length > 0)
     await refreshWishers(
       tx,

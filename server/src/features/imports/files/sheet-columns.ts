@@ -2,21 +2,24 @@ import type { SareeFacts } from '../reading/read-listing';
 
 const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
 
-/** The columns of the template and the export. A width is in characters. */
-export const sheetColumns: { heading: string; width: number; cell(saree: SareeFacts): string | number }[] = [
-  { heading: 'Tag code', width: 14, cell: (saree) => saree.sku },
-  { heading: 'Name', width: 44, cell: (saree) => saree.name },
-  { heading: 'Price', width: 10, cell: (saree) => saree.pricePaise / 100 },
-  { heading: 'Stock', width: 8, cell: (saree) => saree.stock },
-  { heading: 'Category', width: 18, cell: (saree) => saree.category },
-  { heading: 'Fabric', width: 11, cell: (saree) => saree.fabric },
-  { heading: 'Weave', width: 24, cell: (saree) => saree.weave },
-  { heading: 'Colour', width: 16, cell: (saree) => saree.colour },
-  { heading: 'Occasions', width: 20, cell: (saree) => saree.occasions.join(', ') || 'None' },
-  { heading: 'Length (m)', width: 11, cell: (saree) => saree.lengthM },
-  { heading: 'Blouse piece', width: 13, cell: (saree) => yesOrNo(saree.blouseIncluded) },
-  { heading: 'On sale', width: 9, cell: (saree) => yesOrNo(saree.active) },
-  { heading: 'Description', width: 60, cell: (saree) => saree.description },
+/** The columns of the template and the export. */
+export const sheetColumns: { heading: string; cell(saree: SareeFacts): string | number }[] = [
+  { heading: 'Tag code', cell: (saree) => saree.sku },
+  { heading: 'Name', cell: (saree) => saree.name },
+  { heading: 'Price', cell: (saree) => saree.pricePaise / 100 },
+  { heading: 'Stock', cell: (saree) => saree.stock },
+  { heading: 'Category', cell: (saree) => saree.category },
+  { heading: 'Fabric', cell: (saree) => saree.fabric },
+  { heading: 'Weave', cell: (saree) => saree.weave },
+  { heading: 'Colour', cell: (saree) => saree.colour },
+  { heading: 'Occasions', cell: (saree) => saree.occasions.join(', ') || 'None' },
+  { heading: 'Length (m)', cell: (saree) => saree.lengthM },
+  { heading: 'Blouse piece', cell: (saree) => yesOrNo(saree.blouseIncluded) },
+  { heading: 'On sale', cell: (saree) => yesOrNo(saree.active) },
+  // Empty for a saree that takes its fabric's.
+  { heading: 'HSN code', cell: (saree) => saree.hsn ?? '' },
+  { heading: 'GST %', cell: (saree) => saree.gstRate ?? '' },
+  { heading: 'Description', cell: (saree) => saree.description },
 ];
 
 export const isOwnExport = (headings: string[]) =>
@@ -36,6 +39,8 @@ export const exampleSaree: SareeFacts = {
   lengthM: 6.3,
   blouseIncluded: true,
   active: true,
+  hsn: '5007',
+  gstRate: 5,
   description: 'Only Name and Price are needed. This row is not imported.',
   photoNames: [],
 };

@@ -1,3 +1,4 @@
+import { usualGstRate as usual } from '@home-saree/domain/rules/gst';
 import type { ImportField } from '@home-saree/domain/rules/imports';
 import { blouseIn, colourIn, fabricIn, labelled, lengthIn, occasionsIn, weaveIn } from '../reading/from-text';
 import { note } from '../reading/listing';
@@ -50,8 +51,12 @@ export function planAddition(draft: Draft, importKey: string, freeTag: () => str
       read('blouseIncluded', blouseIn, name, description) ??
       assume('blouseIncluded', false),
     active: stated.active ?? true,
+    hsn: stated.hsn ?? null,
+    gstRate: stated.gstRate ?? null,
   };
   if (!saree.active) notes.push(note('notOnSale'));
+  if (saree.gstRate !== null && saree.gstRate !== usual)
+    notes.push(note('unusualGst', { rate: saree.gstRate, usual }));
   const addition = { description, photoNames, importKey, importedStock: stated.stock ?? null };
   return {
     row,

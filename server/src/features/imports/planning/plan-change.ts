@@ -17,11 +17,15 @@ const fieldOf: Record<keyof Change['fields'], ImportField> = {
   lengthM: 'lengthM',
   blouseIncluded: 'blouseIncluded',
   active: 'active',
+  hsn: 'hsn',
+  gstRate: 'gstRate',
   description: 'description',
   photoNames: 'photos',
 };
 
 function comparable(key: string, value: unknown): string {
+  // A workbook keeps fewer digits than the shop does.
+  if (key === 'lengthM') return Number(value).toPrecision(10);
   const text = String(value).replace(/\s+/g, ' ');
   return key === 'category' ? text.toLowerCase() : text;
 }

@@ -24,7 +24,7 @@ export const plainRow = { saree: null, before: null, changed: [], assumed: [], f
 
 export function shownOf(saree: ImportedSaree): ImportedSaree {
   const { sku, name, pricePaise, stock, fabric, occasions, lengthM } = saree;
-  const { category, weave, colour, blouseIncluded, active } = saree;
+  const { category, weave, colour, blouseIncluded, active, hsn, gstRate } = saree;
   return {
     sku,
     name,
@@ -38,5 +38,7 @@ export function shownOf(saree: ImportedSaree): ImportedSaree {
     colour,
     blouseIncluded,
     active,
+    hsn,
+    gstRate,
   };
 }

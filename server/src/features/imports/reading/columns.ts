@@ -18,6 +18,9 @@ const headingsOf: Record<ImportField, string> = {
   lengthM: 'length, saree length, length in metres, length in meters, length m, metres, meters, mtrs',
   blouseIncluded: 'blouse piece, blouse included, blouse piece included, with blouse, blouse',
   active: 'on sale, active, published, published on online store',
+  hsn: 'hsn code, hsn, hsn sac, hsn sac code, hsn no, hsn number, hs code',
+  gstRate:
+    'gst rate, gst, gst percent, gst percentage, rate of gst, gst slab, tax rate, igst rate, igst, tax',
   description: 'description, body, product description, details, product details, short description',
   photos:
     'photos, images, image src, product image url, image urls, image url, photo, image, photo file, photo link, image link, photo url, picture',
@@ -30,7 +33,14 @@ const ignoredIn: Record<ImportSource, string[]> = {
   woocommerce: ['type', 'length', 'instock'],
 };
 
-const foreignMoney = /[$€£]|\b(usd|eur|gbp|aed)\b/i;
+const notThePrice =
+  /[$€£]|(?<![a-z])(usd|eur|gbp|aed|paise|cost|purchase|buying|wholesale|dealer|ex|excl\w*|without|before|plus|extra|per (m|mtr|met(re|er))|old)(?![a-z])|\+/i;
+/** What turns a known heading into something else, as in "Price (wholesale)" or "GST (₹)". */
+const spoilers: Partial<Record<ImportField, RegExp>> = {
+  price: notThePrice,
+  regularPrice: notThePrice,
+  gstRate: /₹|(?<![a-z])(rs|inr|rupees|amount|amt)(?![a-z])/i,
+};
 
 /** "Price (₹)", "PRICE_INR" and "price" are one heading. */
 export function headingKey(heading: string): string {
@@ -38,11 +48,14 @@ export function headingKey(heading: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+    .replace(/[\s_](inc|incl\.?|including|with)[\s_](gst|tax)\W*$/, '')
     .replace(/[\s_](in[\s_])?(rs|inr|rupees)\W*$/, '')
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-const keysOf = (field: ImportField) => headingsOf[field].split(', ').map(headingKey);
+const knownKeys = importFields.map(
+  (field) => [field, headingsOf[field].split(', ').map(headingKey)] as const,
+);
 
 export function sourceOf(headings: string[]): ImportSource {
   const keys = new Set(headings.map(headingKey));
@@ -54,12 +67,16 @@ export function sourceOf(headings: string[]): ImportSource {
 export function recogniseColumns(headings: string[], isFilled: (column: number) => boolean = () => true) {
   const source = sourceOf(headings);
   const ignored = ignoredIn[source];
-  const keys = headings.map((heading) => (foreignMoney.test(heading) ? '' : headingKey(heading)));
+  const keys = headings.map(headingKey);
   const columns: ImportColumns = {};
-  for (const field of importFields) {
-    const candidates = keysOf(field)
-      .filter((key) => !ignored.includes(key))
-      .map((key) => keys.flatMap((other, column) => (other === key ? [column] : [])))
+  for (const [field, known] of knownKeys) {
+    const candidates = known
+      .filter((key) => keys.includes(key) && !ignored.includes(key))
+      .map((key) =>
+        headings.flatMap((heading, column) =>
+          keys[column] === key && !spoilers[field]?.test(heading) ? [column] : [],
+        ),
+      )
       // Of two price columns with one heading, either could be the wrong one.
       .filter((twins) => !/price/i.test(field) || twins.filter(isFilled).length < 2)
       .flat()

@@ -3,7 +3,7 @@ import type { ImportField } from '@home-saree/domain/rules/imports';
 import { td } from '@home-saree/domain/text/desk';
 import type { imports } from '@home-saree/domain/text/desk/imports';
 import { unguardFormula } from '../files/formula-guard';
-import type { Line } from '../files/sheet-files';
+import type { Line } from '../files/read-sheets';
 
 export type Texts = Partial<Record<ImportField, string>>;
 

@@ -1,7 +1,7 @@
 import type { ImportColumns } from '@home-saree/domain/contract';
 import { importLimits, type ImportSource } from '@home-saree/domain/rules/imports';
 import { td } from '@home-saree/domain/text/desk';
-import { declined, linesOf, type Sheet } from '../files/sheet-files';
+import { declined, linesOf, type Sheet } from '../files/read-sheets';
 import { recogniseColumns, sourceOf } from './columns';
 
 /** What is known of a file whatever columns are chosen. */

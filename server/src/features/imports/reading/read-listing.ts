@@ -4,9 +4,10 @@ import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { fabrics } from '@home-saree/domain/rules/sarees';
 import { td } from '@home-saree/domain/text/desk';
-import { countIn, flagIn, isBlank, metresIn, paiseIn, photoNamesIn, withoutHtml } from './cell-values';
+import { countIn, flagIn, gstRateIn, hsnIn, isBlank, metresIn, paiseIn, photoNamesIn } from './cell-values';
 import { fabricIn, occasionsIn } from './from-text';
 import { leftOut, note, type LeftOut, type Listing } from './listing';
+import { withoutHtml } from './without-html';
 
 export type SareeFacts = ImportedSaree & { description: string; photoNames: string[] };
 
@@ -28,9 +29,6 @@ export interface ReadingRules {
 }
 
 const longest: Partial<Record<ImportField, number>> = { sku: 64, description: limits.descriptionChars };
-const totalRow =
-  /^((grand|sub|net)[\s-]*)?totals?\b[\s:]*(\(.*\)|stock|value|amount|qty|sarees|pieces)?[\s:]*$/i;
-export const isTotal = (cell: string) => totalRow.test(cell);
 
 class Skipped extends Error {}
 const skip = (...why: Parameters<typeof note>): never => {
@@ -110,6 +108,8 @@ function draftOf({ texts, ...listing }: Listing, rules: ReadingRules): Draft {
     lengthM: detail('lengthM', (typed) => metresIn(typed, rules.lengthHeading)),
     blouseIncluded: detail('blouseIncluded', flagIn),
     active: onSale === undefined ? undefined : (flagIn(onSale) ?? skip('badFlag', about('active', onSale))),
+    hsn: detail('hsn', hsnIn),
+    gstRate: detail('gstRate', gstRateIn),
     description: words('description'),
     photoNames: photoNames.length > 0 ? photoNames : undefined,
   };

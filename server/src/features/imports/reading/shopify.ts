@@ -1,5 +1,5 @@
 import type { ImportColumns } from '@home-saree/domain/contract';
-import type { Line } from '../files/sheet-files';
+import type { Line } from '../files/read-sheets';
 import { eachPaced } from '../pace';
 import { countIn, isNegative } from './cell-values';
 import { cellUnder, recogniseColumns } from './columns';
@@ -43,6 +43,8 @@ export async function shopifyListings(lines: Line[], headings: string[], columns
         'lengthM',
         'description',
         'active',
+        'hsn',
+        'gstRate',
       ]);
       const variant = values.filter((value) => value && value !== 'Default Title').join(' / ');
       texts.name = product.name && variant ? `${product.name} - ${variant}` : product.name;

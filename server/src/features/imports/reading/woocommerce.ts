@@ -1,11 +1,11 @@
 import type { ImportColumns } from '@home-saree/domain/contract';
-import type { Line } from '../files/sheet-files';
+import type { Line } from '../files/read-sheets';
 import { eachPaced } from '../pace';
 import { isNegative } from './cell-values';
 import { cellUnder, headingKey, recogniseColumns } from './columns';
 import { inherit, leftOut, listingOf, note, type Listed, type Listing } from './listing';
 
-const attributeFields = ['fabric', 'weave', 'colour', 'occasions', 'lengthM'] as const;
+const attributeFields = ['fabric', 'weave', 'colour', 'occasions', 'lengthM', 'hsn', 'gstRate'] as const;
 
 /** A variable product has no price of its own. Its variations are rows that name it as their parent. */
 export async function wooListings(lines: Line[], headings: string[], columns: ImportColumns, today: string) {

@@ -46,28 +46,20 @@ export function declined(problem: FileProblem, values?: { row: number }): Refusa
 // A large file takes several hundred megabytes while it is open.
 const oneAtATime = pLimit(1);
 
-function inWorker<Result>(job: object): Promise<Result> {
+/** A CSV file's one sheet, or a workbook's several. What kind it is goes by content, not by name. */
+export function readSheets(file: Uint8Array): Promise<Sheet[]> {
   return oneAtATime(async () => {
     const worker = new Worker(new URL('./sheet-worker.js', import.meta.url), {
-      workerData: { job, limits: importLimits },
+      workerData: { file, limits: importLimits },
       resourceLimits: { maxOldGenerationSizeMb: 2_048 },
     });
     const [answer] = (await once(worker, 'message').catch((error: NodeJS.ErrnoException) => {
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? declined('tooLarge') : error;
-    })) as [{ result: Result } | { problem: FileProblem; values?: { row: number } }];
+    })) as [{ sheets: Sheet[] } | { problem: FileProblem; values?: { row: number } }];
     void worker.terminate();
     if ('problem' in answer) throw declined(answer.problem, answer.values);
-    return answer.result;
+    return answer.sheets;
   });
 }
-
-/** A CSV file's one sheet, or a workbook's several. What kind it is goes by content, not by name. */
-export const readSheets = (bytes: Uint8Array) => inWorker<Sheet[]>({ bytes });
-
-export type SheetFormat = 'csv' | 'xlsx';
-
-/** Each part is a JSON list of rows, whose cells are text or numbers. Widths are in characters. */
-export const writeSheet = (format: SheetFormat, parts: string[], widths: number[]) =>
-  inWorker<Uint8Array<ArrayBuffer>>({ format, parts, widths });
 
 export const linesOf = (part: string) => JSON.parse(part) as Line[];
