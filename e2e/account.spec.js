@@ -1,6 +1,5 @@
+import { field } from './support/find.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function openNewAddress(open, her) {
   const page = await open('/addresses', { as: her });

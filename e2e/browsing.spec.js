@@ -76,6 +76,12 @@ test('the gallery swipes and zooms', async ({ shop, open, request }) => {
   await expectAccessible(page);
   await button(page, 'Zoom in').click();
   await expect.poll(width).toBeGreaterThan(before * 1.4);
+  await page.mouse.dblclick(180, 300);
+  await expect.poll(width).toBe(before);
+  await page.mouse.dblclick(180, 300);
+  await expect.poll(width).toBeCloseTo(before * 2.5);
+  await page.mouse.wheel(0, 200);
+  await expect.poll(width).toBeLessThan(before * 2);
 });
 
 test('a saree that sells while she looks says so, offers others, and blocks her cart', async ({

@@ -147,6 +147,37 @@ test('when the last piece sells during payment, she is told and refunded', async
   await expect(shown(page, 'We are refunding your ₹4,099.')).toBeVisible();
 });
 
+test('her cart follows a saree that runs short and is then withdrawn, and a removed wish comes back', async ({
+  shop,
+  open,
+  allow,
+}) => {
+  allow.refusal(404, '/sarees/');
+  const saree = await shop.saree({ name: 'Blue Chanderi', stock: 2 });
+  const page = await open(`/sarees/${saree.id}`, { as: await shop.shopper() });
+  await button(page, 'Add to suitcase wish list').click();
+  await button(page, 'Add to cart').click();
+  await page.goto('/app/wish-list');
+  await button(page, 'Remove Blue Chanderi from wish list').click();
+  await expect(shown(page, 'Your suitcase is waiting')).toBeVisible();
+  await shown(page, 'Tap here to put it back.').click();
+  await expect(link(page, /Blue Chanderi/)).toBeVisible();
+
+  await link(page, /^Cart/).click();
+  await button(page, /^Increase quantity/).click();
+  await shop.paidOrder(await shop.shopper(), { sarees: [saree] });
+  await button(page, 'Change to 1').click();
+  await expect(link(page, 'Checkout')).toBeEnabled();
+
+  await (await shop.operator()).patch(`/sarees/${saree.id}`, { active: false });
+  await expect(shown(page, 'Remove Blue Chanderi to continue.')).toBeVisible();
+  await link(page, /Blue Chanderi/).click();
+  await expect(heading(page, 'This saree is no longer on sale')).toBeVisible();
+  await page.goBack();
+  await button(page, 'Remove Blue Chanderi').click();
+  await expect(shown(page, 'Your cart is empty')).toBeVisible();
+});
+
 test('cancelling a paid order refunds it', async ({ shop, open }) => {
   const her = await shop.shopper();
   const page = await open(`/orders/${(await shop.paidOrder(her)).id}`, { as: her });

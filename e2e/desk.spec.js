@@ -1,11 +1,10 @@
-import { button, link, radio } from './support/find.js';
+import { button, field, link, radio } from './support/find.js';
 import { plainPhoto } from './support/plain-photo.js';
-import { assignTo, openRow } from './support/steps.js';
+import { assignTo, chooseFiles, openRow } from './support/steps.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
 
 const openDesk = async ({ shop, open }, path, size = 'laptop') =>
   open(`/desk${path}`, { as: await shop.operator(), size });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('acceptance check 2: the operator’s silk wedding saree appears under those filters', async ({
   shop,
@@ -26,9 +25,7 @@ test('acceptance check 2: the operator’s silk wedding saree appears under thos
   await field(desk, 'Colour').fill('Pink');
   await button(desk, 'Add saree').click();
 
-  const chooser = desk.waitForEvent('filechooser');
-  await button(desk, 'Add photos').click();
-  await (await chooser).setFiles([await plainPhoto('pink'), await plainPhoto('gold')]);
+  await chooseFiles(desk, 'Add photos', [await plainPhoto('pink'), await plainPhoto('gold')]);
   await button(desk, 'Show photo 2 first').click();
   await button(desk, 'Remove photo 2').click();
   await button(desk, 'Confirm').click();
@@ -90,6 +87,22 @@ test('the operator adds a slot, changes its capacity and closes it', async ({ sh
   await button(desk, 'Save').click();
   await button(desk, 'Close to new bookings').click();
   await expect(button(desk, /0 of 5 taken.*Closed/)).toBeVisible();
+});
+
+test('a PIN is served for deliveries only, and its centre is corrected on the map', async ({
+  shop,
+  open,
+}) => {
+  const area = async () => (await (await shop.operator()).get('/service-areas')).items[0];
+  const before = await area();
+  const desk = await openDesk({ shop, open }, '/areas');
+  await button(desk, /^560001/).click();
+  await desk.getByRole('switch', { name: 'Visits' }).click();
+  await expect(button(desk, /^560001.*Deliveries$/)).toBeVisible();
+  await expectAccessible(desk);
+  await desk.locator('.leaflet-container').click({ position: { x: 60, y: 60 } });
+  await button(desk, 'Save').click();
+  await expect.poll(async () => (await area()).lat).toBeGreaterThan(before.lat);
 });
 
 test('categories are added, reordered and deleted', async ({ shop, open }) => {

@@ -1,9 +1,7 @@
-import { button, link, radio } from './support/find.js';
+import { button, field, link, radio } from './support/find.js';
 import { plainPhoto } from './support/plain-photo.js';
 import { pay } from './support/steps.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** A browser that has never seen the app. */
 async function openPage(open, url) {

@@ -1,17 +1,8 @@
-import { button, link, radio } from './support/find.js';
+import { button, field, group, link, radio } from './support/find.js';
 import { plainPhoto } from './support/plain-photo.js';
 import { printedPage } from './support/printing.js';
-import { assignTo, pickFirstSlot } from './support/steps.js';
+import { assignTo, chooseFiles, enterTag, pickFirstSlot } from './support/steps.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const group = (page, name) => page.getByRole('group', { name, exact: true });
-const finder = (page) => page.getByRole('searchbox', { name: /tag code/i });
-
-async function enterTag(page, code) {
-  await finder(page).fill(code);
-  await finder(page).press('Enter');
-}
 
 test('a caller’s visit is booked, packed and assigned from Today, which follows along', async ({
   shop,
@@ -109,9 +100,7 @@ test('a printed label, held to the camera, finds its saree', async ({ shop, open
   );
 
   await button(desk, 'Scan a tag').click();
-  const chooser = desk.waitForEvent('filechooser');
-  await button(desk, 'Pick its photos').click();
-  await (await chooser).setFiles([await plainPhoto('ivory')]);
+  await chooseFiles(desk, 'Pick its photos', await plainPhoto('ivory'));
   await expect(field(desk, 'Tag code')).toBeEmpty();
   await expect(shown(desk, '1 of 1 sent')).toBeVisible();
   expect((await (await shop.operator()).get(`/sarees/${saree.id}`)).photos).toHaveLength(1);

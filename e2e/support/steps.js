@@ -34,3 +34,23 @@ export async function askForCode(page, phone) {
   await button(page, 'Send code').click();
   return (await page.getByText(/Your code is/).textContent()).slice(-6);
 }
+
+/** As a plug-in scanner does. */
+export async function enterTag(page, code) {
+  const finder = page.getByRole('searchbox', { name: /tag code/i });
+  await finder.fill(code);
+  await finder.press('Enter');
+}
+
+export async function chooseFiles(page, buttonName, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(files);
+}
+
+/** Gives the file that the button downloads. */
+export async function download(page, buttonName) {
+  const started = page.waitForEvent('download');
+  await button(page, buttonName).click();
+  return (await started).path();
+}
