@@ -38,6 +38,7 @@ export function bundleServer() {
           cli: 'server/src/cli/main.ts',
           // Beside the chunks that start them.
           'chunks/sheet-worker': 'server/src/features/imports/files/sheet-worker.js',
+          'chunks/report-worker': 'server/src/features/reports/report-worker.ts',
           'chunks/workbook-worker': 'server/src/core/workbook/workbook-worker.js',
         },
         outdir: buildDir,

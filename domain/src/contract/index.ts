@@ -12,8 +12,9 @@ import { importRoutes } from './imports';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
-import { monthCloseRoutes, paperRoutes } from './papers';
+import { paperRoutes } from './papers';
 import { paymentRoutes } from './payments';
+import { reportRoutes } from './reports';
 import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
 import { shortlistRoutes } from './shortlist';
@@ -38,6 +39,7 @@ export * from './offers';
 export * from './orders';
 export * from './papers';
 export * from './payments';
+export * from './reports';
 export type * from './refusals';
 export type * from './route-table';
 export * from './set-up';
@@ -58,7 +60,7 @@ export const routes = {
   ...custodyRoutes,
   ...demoRoutes,
   ...deskRoutes,
-  ...monthCloseRoutes,
+  ...reportRoutes,
   ...importRoutes,
   ...notificationRoutes,
   ...offerRoutes,

@@ -17,6 +17,8 @@ export interface Peers {
 }
 
 export interface Database {
+  /** A SQLite file's absolute path, or a PostgreSQL URL. */
+  address: string;
   reads: Db;
   /** For migrations. Everything else writes through `transaction`. */
   writes: Kysely<Tables>;

@@ -30,6 +30,7 @@ export function openPostgres(connectionString: string): Postgres {
   const atOneMoment = db.transaction().setIsolationLevel('repeatable read');
 
   return {
+    address: connectionString,
     reads: db,
     writes: db,
     transaction: (work) => db.transaction().execute(work),

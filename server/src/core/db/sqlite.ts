@@ -10,7 +10,7 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { dirname } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { checkDiskRoom } from '../outage';
 import type { Database } from './database';
@@ -49,6 +49,12 @@ class Compiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: Parameters<SqliteQueryCompiler['visitSelectModifier']>[0]) {
     if (node.modifier === 'Distinct') super.visitSelectModifier(node);
   }
+
+  // With a bare parameter as its limit, SQLite plans the statement afresh on every run.
+  protected override visitLimit(node: Parameters<SqliteQueryCompiler['visitLimit']>[0]) {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
 }
 
 class Adapter extends SqliteAdapter {
@@ -63,6 +69,8 @@ function connect(file: string, Driver: typeof SqliteDriver) {
   connection.pragma('journal_mode = WAL');
   // The default under WAL can lose the last commits in a power cut.
   connection.pragma('synchronous = FULL');
+  // The same pages change in commit after commit, so a longer log has fewer of them to copy back.
+  connection.pragma('wal_autocheckpoint = 4000');
   connection.pragma('foreign_keys = ON');
   // Otherwise each insert of many rows writes a journal file of its own.
   connection.pragma('temp_store = MEMORY');
@@ -119,6 +127,7 @@ export function openSqlite(file: string): Database {
   // Reads have a connection of their own, so they never wait for a transaction.
   const { db: reads, close: closeReads } = connect(file, SqliteDriver);
   return {
+    address: resolve(file),
     reads,
     writes,
     transaction: groupCommits(writes, connection),

@@ -15,6 +15,7 @@ export type Broadcast =
 
 export const signedOutCode: SignedOutCloseCode = 4401;
 const socketsPerUser = 10;
+const socketsPerTurn = 100;
 const maxBacklogBytes = 1024 * 1024;
 // Every sale concerns every shopper, so a busy shop tells them at most this often.
 const everyoneGapMs = 1_000;
@@ -29,6 +30,12 @@ function send({ socket }: Listener, event: LiveEvent): void {
   else socket.send(JSON.stringify(event));
 }
 
+/** Thousands of sockets take longer to write to than a request should wait. */
+function sendInTurns(listeners: Listener[], event: LiveEvent): void {
+  for (const listener of listeners.splice(-socketsPerTurn)) send(listener, event);
+  if (listeners.length > 0) setImmediate(sendInTurns, listeners, event);
+}
+
 export function createLiveHub() {
   const byUser = new Map<string, Set<Listener>>();
   const operators = new Set<Listener>();
@@ -41,7 +48,7 @@ export function createLiveHub() {
     if (gap || waitingForEveryone.size === 0) return;
     const topics = [...waitingForEveryone];
     waitingForEveryone.clear();
-    for (const listener of everyone()) send(listener, { type: 'changed', topics });
+    sendInTurns(everyone(), { type: 'changed', topics });
     gap = setTimeout(() => {
       gap = undefined;
       tellEveryone();

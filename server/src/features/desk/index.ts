@@ -1,1 +1,2 @@
 export { deskHandlers } from './handlers';
+export { overview } from './overview';

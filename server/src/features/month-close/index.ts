@@ -1,1 +1,1 @@
-export { monthCloseHandlers } from './handlers';
+export { monthWorkbook } from './month-workbook';

@@ -12,10 +12,15 @@ import { arrive, markNoShow, recallTrip, reportPosition, startTrip } from './tri
 export const visitHandlers: Handlers<typeof visitRoutes> = {
   async 'GET /visits'({ shop, db, caller, query }) {
     const now = shop.clock.now();
-    const own = visibleBookings(db, { id: caller.id, role: 'stylist' }).where((eb) =>
-      eb('status', 'in', activeBookingStatuses).or(
-        eb('status', '=', 'completed').and('startsAt', '>=', indiaInstant(indiaDate(now))),
-      ),
+    // Two look-ups, since with an `or` the database would read every visit that she ever made.
+    const hers = db.selectFrom('bookings').select('id').where('stylistId', '=', caller.id);
+    const doneToday = hers
+      .where('status', '=', 'completed')
+      .where('startsAt', '>=', indiaInstant(indiaDate(now)));
+    const own = visibleBookings(db).where(
+      'id',
+      'in',
+      hers.where('status', 'in', activeBookingStatuses).unionAll(doneToday),
     );
     const page = await paged(own, recordOrdering('bookings', 'slot'), query);
     return { ...page, items: await toBookings(db, page.items, caller, now) };

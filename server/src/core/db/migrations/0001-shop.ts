@@ -1,5 +1,8 @@
 import { PostgresAdapter, sql, type Kysely } from 'kysely';
 
+// In each sort's index, so that a saree which a filter rules out is never read.
+const filters = '"importNo", active, fabric, "categoryId"';
+
 // Only SQL that SQLite and PostgreSQL both accept. Instants are ISO text, and yes or no is 1 or 0.
 const schema = (byteOrder: string, keyOnly: string) => `
 create table settings (key text primary key, value text not null);
@@ -56,13 +59,13 @@ create table sarees (
   "importNo" bigint not null default 0, "importKey" text, "importedStock" bigint,
   active bigint not null, "createdAt" text not null
 );
-create index sarees_newest on sarees ("inStock", id, "importNo");
-create index sarees_dearest on sarees ("inStock", "pricePaise", id, "importNo");
-create index sarees_cheapest on sarees ("soldOut", "pricePaise", id, "importNo");
+create index sarees_newest on sarees ("inStock", id, ${filters}, "pricePaise");
+create index sarees_dearest on sarees ("inStock", "pricePaise", id, ${filters});
+create index sarees_cheapest on sarees ("soldOut", "pricePaise", id, ${filters});
 create index sarees_category on sarees ("categoryId", "inStock", id, "importNo");
 create table saree_occasions (
   "sareeId" text not null references sarees (id), occasion text not null, primary key ("sareeId", occasion)
-);
+) ${keyOnly};
 create table saree_terms (
   term text ${byteOrder} not null, "sareeId" text not null references sarees (id), primary key (term, "sareeId")
 ) ${keyOnly};
@@ -122,15 +125,16 @@ create table orders (
 );
 create index orders_user on orders ("userId", id);
 create index orders_status on orders (status, id);
-create index orders_sold on orders ("soldOn") where "soldOn" is not null;
+create index orders_status_start on orders (status, "startsAt", id);
+create index orders_start on orders ("startsAt", id);
+create index orders_sold on orders ("soldOn", channel, "totalPaise", "returnedPaise") where "soldOn" is not null;
 create index orders_slot on orders ("slotId");
 create table order_lines (
   "orderId" text not null references orders (id), "sareeId" text not null references sarees (id),
   position bigint not null, sku text not null, name text not null, "pricePaise" bigint not null,
   qty bigint not null, "discountPaise" bigint not null default 0, "returnedQty" bigint not null default 0,
   primary key ("orderId", "sareeId")
-);
-
+) ${keyOnly};
 create index order_lines_saree on order_lines ("sareeId");
 
 create table bookings (
@@ -145,12 +149,14 @@ create table bookings (
   "createdAt" text not null
 );
 create index bookings_user on bookings ("userId", id);
-create index bookings_status on bookings (status, "startsAt");
+create index bookings_status on bookings (status, id);
+create index bookings_status_start on bookings (status, "startsAt", id);
 create unique index bookings_pay_token on bookings ("payToken") where "payToken" is not null;
-create index bookings_start on bookings ("startsAt");
+create index bookings_start on bookings ("startsAt", id);
 create index bookings_finished on bookings ("finishedOn") where "finishedOn" is not null;
 create index bookings_slot on bookings ("slotId");
-create index bookings_stylist on bookings ("stylistId", "startsAt");
+create index bookings_stylist on bookings ("stylistId", id);
+create index bookings_stylist_status on bookings ("stylistId", status, "startsAt");
 create index bookings_reminder on bookings ("remindAt") where "remindAt" is not null;
 create table booking_wishes (
   "bookingId" text not null references bookings (id), "sareeId" text not null references sarees (id),
@@ -206,7 +212,7 @@ create table votes (
 create table history (
   "ownerId" text not null, seq bigint not null, event text not null, status text not null,
   "actorId" text references users (id), note text, at text not null, primary key ("ownerId", seq)
-);
+) ${keyOnly};
 
 create table payments (
   id text primary key, "ownerType" text not null, "ownerId" text not null,

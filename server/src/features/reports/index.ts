@@ -1,0 +1,2 @@
+export { reportHandlers } from './handlers';
+export { reporter } from './reporter';
