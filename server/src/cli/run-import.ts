@@ -8,6 +8,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { Database } from '../core/db/database';
 import { transactor } from '../core/db/transact';
 import { createLiveHub } from '../core/live/hub';
+import { outageOf } from '../core/outage';
 import { Refusal } from '../core/refusal';
 import { demoClock } from '../demo/demo-clock';
 import * as imports from '../features/imports';
@@ -95,6 +96,8 @@ export async function runImport(
     return { file, ...(await (shop && !dryRun ? apply(shop, fileName, file) : preview(shop, file))) };
   } catch (error) {
     if (error instanceof Refusal) return { rows: [], summary: null, problem: error.message };
+    if (!dryRun && outageOf(error))
+      console.error('If it had begun to write, the shop or the next import will finish or undo that.');
     throw error;
   } finally {
     await database?.close();

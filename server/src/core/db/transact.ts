@@ -8,7 +8,7 @@ import type { Database } from './database';
 import type { Tables } from './tables';
 
 /**
- * Inside a transaction, use only this handle and await nothing else.
+ * Inside a transaction, use only this handle, for one write at a time, and await nothing else.
  * Rows are locked in one order: order or booking, payment, slots by id, sarees by id.
  */
 export type Tx = Transaction<Tables> & {
