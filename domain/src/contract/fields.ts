@@ -17,6 +17,8 @@ export const text = (maxChars: number) =>
     v.trim(),
     v.maxCodePoints(maxChars, `must be at most ${maxChars} characters`),
     v.check((value) => !value.includes('\0'), 'must not contain a NUL character'),
+    // A database would store something else in its place, and no link can be made of it.
+    v.check((value) => !/\p{Cs}/u.test(value), 'must not contain half of a character'),
   );
 
 export const requiredText = (maxChars: number) => v.pipe(text(maxChars), v.nonEmpty('must not be empty'));

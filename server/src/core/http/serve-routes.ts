@@ -26,6 +26,9 @@ function callOf(shop: Shop, key: RouteKey, request: FastifyRequest) {
   const params = request.params as Record<string, string>;
   // No id has a NUL, and PostgreSQL would fail on one.
   if (Object.values(params).some((param) => param.includes('\0'))) throw new Refusal('not_found');
+  // A form is not parsed for other routes, where it would pass for an empty body.
+  if (request.isMultipart() && !route.upload)
+    throw new Refusal('unreadable', { problem: 'send JSON, as application/json.' });
   const body = route.body && validate(route.body, request.body ?? {});
 
   function write<Result>(work: (tx: Tx) => Promise<Result>) {
