@@ -16,6 +16,8 @@ export function servePhotos(app: FastifyInstance, images: ImageStore): void {
 
   const previews = new LRUCache<string, Buffer>({
     max: 100,
+    // Otherwise a request fails when 100 others push its picture out before it is made.
+    ignoreFetchAbort: true,
     fetchMethod: async (id) => asJpeg(await read(`${id}-grid.webp`)),
   });
   app.get<{ Params: { id: string } }>(previewPath(':id'), async ({ params: { id } }, reply) => {
