@@ -43,11 +43,14 @@ export async function serveLive(app: FastifyInstance, shop: Shop, authenticate: 
 
   async function admit(socket: WebSocket, message: string) {
     const hello = v.safeParse(Hello, message);
-    const caller = hello.success ? await authenticate(hello.output.token) : undefined;
+    const findCaller = async () => (hello.success ? authenticate(hello.output.token) : undefined);
+    const caller = await findCaller();
     if (!caller) return socket.close(signedOutCode);
     if (socket.readyState !== socket.OPEN) return;
     dropWhenSilent(socket, () => shop.clock.now() >= caller.expiresAt);
     shop.live.join(socket, caller, shop.clock.now());
+    // A sign-out between the first look and the joining was told to nobody.
+    if (!(await findCaller())) socket.close(signedOutCode);
   }
 
   app.get('/live', { websocket: true }, (socket) => {
