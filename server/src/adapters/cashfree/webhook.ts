@@ -2,13 +2,16 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import * as v from 'valibot';
 import type { PaymentProvider } from '../../core/ports';
 
+// No id of ours has a NUL, and PostgreSQL would fail on one.
+const Id = v.pipe(v.string(), v.excludes('\0'));
+
 const Event = v.pipe(
   v.string(),
   v.parseJson(),
   v.object({
     data: v.object({
-      order: v.optional(v.object({ order_id: v.string() })),
-      refund: v.optional(v.object({ order_id: v.string(), refund_id: v.string() })),
+      order: v.optional(v.object({ order_id: Id })),
+      refund: v.optional(v.object({ order_id: Id, refund_id: Id })),
     }),
   }),
 );
