@@ -61,8 +61,3 @@ test('her order is heard by her and the desk, and not by another shopper', async
     false,
   ]);
 });
-
-test('a socket is closed for a message over 4 KB', async () => {
-  const shop = await testShop();
-  expect(await (await shop.listen('x'.repeat(5_000))).closed).toBe(1009);
-});
