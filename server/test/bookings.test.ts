@@ -40,6 +40,28 @@ test('packing reserves stock and freezes prices; Finish sells the kept and retur
   expect(await stocks()).toEqual([0, 1]);
 });
 
+test('Finish sent again after a lost reply gives the same sale', async () => {
+  const { her, stylist, sarees, visit, stocks, arrive } = await visitScene();
+  await arrive();
+  const kept = { keptSareeIds: [sarees[0].id] };
+  const finish = () => stylist.try('POST', `/bookings/${visit.id}/finish`, kept, { 'idempotency-key': 'k1' });
+  const first = await finish();
+  expect(first.body).toMatchObject({ status: 'awaiting_balance', balancePaise: 7_501_00 });
+  expect([await finish(), await stocks()]).toEqual([first, [0, 1]]);
+  const { items: papers } = await her.get(`/documents?ownerId=${visit.id}`);
+  expect(papers.filter(({ kind }) => kind === 'invoice')).toHaveLength(1);
+});
+
+test('a stylist’s day ends at midnight in India', async () => {
+  const { shop, desk, stylist, visit, step, arrive } = await visitScene();
+  await arrive();
+  await step(stylist, 'finish', { keptSareeIds: [] });
+  await desk.post('/demo/clock', { now: `${visit.slot.date}T23:59:59+05:30` });
+  expect((await stylist.get('/visits')).items).toMatchObject([{ id: visit.id }]);
+  await shop.wait({ seconds: 1 });
+  expect((await stylist.get('/visits')).items).toEqual([]);
+});
+
 test('keeping less than the deposit completes at once, and the stylist loses sight of her address', async () => {
   const { stylist, sarees, step, arrive } = await visitScene();
   await arrive();
@@ -126,6 +148,7 @@ test('an overlap is named, and back-to-back visits are not one', async () => {
   expect((await assignAt('11:00', '13:00')).error.message).toBe(
     `Meena Iyer already has visit ${visit.number} on Thu 14 Jan, 10 am to 12 noon.`,
   );
+  expect((await stylist.get('/visits')).items).toMatchObject([{ id: visit.id }]);
   expect((await assignAt('12:00', '14:00')).status).toBe('assigned');
 });
 

@@ -150,6 +150,15 @@ test('returning the dearer of two kept pieces, tapped twice, refunds ₹12,000 o
     [9_501_00, true],
     [2_499_00, false],
   ]);
+  const { payments, refunds } = await desk.get(`/bookings/${id}`);
+  const refundedOf = (payment) => refunds.find(({ paymentId }) => paymentId === payment.id)?.amountPaise ?? 0;
+  expect(payments.map((payment) => [payment.amountPaise, refundedOf(payment)])).toEqual([
+    [499_00, 0],
+    [10_000_00, 2_499_00],
+    [9_501_00, 9_501_00],
+  ]);
+  const { items: papers } = await desk.get(`/documents?ownerId=${id}`);
+  expect(papers.filter(({ kind }) => kind === 'credit_note')).toMatchObject([{ totalPaise: 12_000_00 }]);
   expect(await shop.stockOf(sarees[1])).toBe(1);
 });
 

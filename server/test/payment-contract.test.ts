@@ -64,15 +64,17 @@ describe.each(Object.entries(providers))('the %s provider', (_name, { adapter, s
   });
 
   test('three successes and then an old failure pay once', async () => {
-    const { shop, her, saree, attempt, finish, order } = await scene();
+    const { shop, her, saree, id, attempt, finish, order } = await scene();
     const payment = await attempt();
     for (const outcome of ['success', 'success', 'success', 'failure']) await finish(payment, outcome);
     expect(await order()).toMatchObject({ status: 'paid', payments: [{ state: 'authorised' }], refunds: [] });
     expect([await shop.stockOf(saree), await shop.titlesFor(her)]).toEqual([4, ['Order 1001 is confirmed']]);
+    expect(await shop.bookedIn((await order()).slotId)).toBe(1);
+    expect((await her.get(`/documents?ownerId=${id}`)).items).toMatchObject([{ kind: 'invoice' }]);
   });
 
   test('a success after a refusal counts, and a second attempt’s success is refunded', async () => {
-    const { attempt, finish, settle, order } = await scene();
+    const { shop, her, attempt, finish, settle, order } = await scene();
     const first = await attempt();
     await finish(first, 'failure');
     expect((await order()).payments).toMatchObject([{ state: 'refused' }]);
@@ -85,6 +87,9 @@ describe.each(Object.entries(providers))('the %s provider', (_name, { adapter, s
       payments: [{ state: 'authorised' }, { state: 'refunded' }],
       refunds: [{ reason: 'not_due' }],
     });
+    expect(await shop.titlesFor(her)).toEqual(
+      expect.arrayContaining(['Order 1001 is confirmed', 'We are refunding ₹4,099']),
+    );
   });
 
   test('a success at minute 31 is refunded, revives nothing, and she is told', async () => {
