@@ -3,6 +3,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { orderAllows } from '@home-saree/domain/rules/order-status';
 import { formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
+import { useQuery } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import {
@@ -17,10 +18,12 @@ import { RecordWarnings, StillOut } from '@/features/desk-custody';
 import { OrderAmounts, OrderBadge, ReturnedBadge } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
 import { api } from '@/lib/api';
+import { shopQuery } from '@/lib/queries';
 import { usePrint } from '@/lib/use-print';
 import { Button } from '@/ui/button';
 import { Facts } from '@/ui/facts';
 import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 
@@ -83,6 +86,14 @@ function Steps({ order }: { order: Order }) {
   );
 }
 
+function EwayWarning({ order: { status, totalPaise } }: { order: Order }) {
+  const shop = useQuery(shopQuery).data;
+  if (!shop?.gstin || !orderAllows(status, 'ship') || totalPaise <= shop.ewayAbovePaise) return null;
+  return (
+    <Notice tone="warning" message={td('orders.ewayNeeded', { amount: formatRupees(shop.ewayAbovePaise) })} />
+  );
+}
+
 export function OrderDetail({ order }: { order: Order }) {
   return (
     <>
@@ -91,6 +102,7 @@ export function OrderDetail({ order }: { order: Order }) {
       </Row>
       <RecordWarnings id={order.id} />
       <DeskComplaints ownerId={order.id} />
+      <EwayWarning order={order} />
       <Steps order={order} />
       <Section title={t('orders.sarees')}>
         {order.lines.map((line) => (

@@ -18,7 +18,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { shopQuery } from '@/lib/queries';
 import { Icon } from '@/ui/icon';
 import { Pressable } from '@/ui/pressable';
@@ -60,15 +60,16 @@ const parents: Record<string, string> = {
 export function DeskLayout() {
   const styles = useStyles();
   const { wide } = useLayout();
+  const { width } = useWindowDimensions();
   const pathname = usePathname();
   const current = parents[pathname] ?? pathname;
   const strip = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<string, number>>({});
   const left = lefts[current] ?? 0;
-  // The open section stays in view, with the end of the one before it.
+  // The open section stays in view.
   useEffect(() => {
-    if (!wide) strip.current?.scrollTo({ x: Math.max(0, left - 2 * touchTarget), animated: false });
-  }, [left, wide]);
+    if (!wide) strip.current?.scrollTo({ x: Math.max(0, left - width / 2), animated: false });
+  }, [left, wide, width]);
   const shopName = useQuery(shopQuery).data?.name;
   return (
     <View style={[styles.fill, wide && styles.beside]}>
