@@ -1,8 +1,10 @@
 import type { SareeQuery } from '@home-saree/domain/contract';
+import { limits } from '@home-saree/domain/rules/limits';
 import type { SareeSort } from '@home-saree/domain/rules/sarees';
+import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { paged, type Ordering } from '../../core/db/paged';
-import { searchConditions } from '../search';
+import { narrowTo, searchConditions } from '../search';
 import { selectListed, toListed } from './read-sarees';
 
 // Sold-out pieces come last in each.
@@ -12,6 +14,17 @@ const orderings: Record<SareeSort, Ordering> = {
   price_asc: { by: { soldOut: 'number', pricePaise: 'number', id: 'string' }, direction: 'asc' },
 };
 
+async function inBudget(
+  db: Db,
+  { minPricePaise = 0, maxPricePaise = limits.maxPricePaise, sort }: SareeQuery,
+) {
+  const isWithin = sql<SqlBool>`"pricePaise" between ${minPricePaise} and ${maxPricePaise}`;
+  // Naming both values of an index's first column lets the database seek on its second.
+  const seek = (first: string) => sql<SqlBool>`${sql.ref(first)} in (0, 1) and ${isWithin}`;
+  if (sort !== 'newest') return seek(sort === 'price_asc' ? 'soldOut' : 'inStock');
+  return narrowTo(db, db.selectFrom('sarees').select('id').where(seek('inStock')), isWithin);
+}
+
 export async function listSarees(db: Db, query: SareeQuery) {
   const { occasion } = query;
   let sarees = selectListed(db);
@@ -20,8 +33,8 @@ export async function listSarees(db: Db, query: SareeQuery) {
   if (query.category) sarees = sarees.where('categoryId', '=', query.category);
   if (query.fabric) sarees = sarees.where('fabric', '=', query.fabric);
   if (query.inStock) sarees = sarees.where('inStock', '=', 1);
-  if (query.minPricePaise !== undefined) sarees = sarees.where('pricePaise', '>=', query.minPricePaise);
-  if (query.maxPricePaise !== undefined) sarees = sarees.where('pricePaise', '<=', query.maxPricePaise);
+  if (query.minPricePaise !== undefined || query.maxPricePaise !== undefined)
+    sarees = sarees.where(await inBudget(db, query));
   if (occasion) {
     sarees = sarees.where((eb) =>
       eb.exists(

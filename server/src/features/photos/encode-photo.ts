@@ -58,17 +58,16 @@ export function encodePhoto(
 ): Promise<{ files: Record<PhotoSize, Buffer>; placeholder: string }> {
   return decodes(async () => {
     const picture = await decode(bytes);
-    const [thumb, gridFile, page, zoom, average] = await Promise.all([
-      picture().resize(box(photoWidths.thumb)).webp({ quality: 70 }).toBuffer(),
-      encodeGrid(picture),
-      picture()
-        .resize({ ...box(photoWidths.page), fit: 'outside' })
-        .webp({ quality: 76, effort: 2 })
-        .toBuffer(),
-      picture().webp({ quality: 80, effort: 1 }).toBuffer(),
-      picture().resize(1, 1).raw().toBuffer(),
-    ]);
-    return { files: { thumb, grid: gridFile, page, zoom }, placeholder: `#${average.toString('hex', 0, 3)}` };
+    // One after another, which leaves threads free to serve the catalogue's photos.
+    const thumb = await picture().resize(box(photoWidths.thumb)).webp({ quality: 70 }).toBuffer();
+    const grid = await encodeGrid(picture);
+    const page = await picture()
+      .resize({ ...box(photoWidths.page), fit: 'outside' })
+      .webp({ quality: 76, effort: 2 })
+      .toBuffer();
+    const zoom = await picture().webp({ quality: 80, effort: 1 }).toBuffer();
+    const average = await picture().resize(1, 1).raw().toBuffer();
+    return { files: { thumb, grid, page, zoom }, placeholder: `#${average.toString('hex', 0, 3)}` };
   });
 }
 

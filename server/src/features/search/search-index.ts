@@ -1,11 +1,11 @@
 import type { ColourFamily } from '@home-saree/domain/rules/sarees';
 import { distance } from 'fastest-levenshtein';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
 import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
+import { narrowTo } from './narrow-to';
 import {
   colourTerm,
   knownWords,
@@ -17,7 +17,6 @@ import {
 } from './terms';
 
 const mostWords = 40;
-const rareBelow = 500;
 const lastCharacter = '\u{10FFFF}';
 
 export async function unindexSarees(tx: Tx, ids: string[]): Promise<void> {
@@ -93,18 +92,14 @@ async function meaningsOf(db: Db, typed: string): Promise<Meaning[]> {
   return Promise.all(words.map((word) => meaningOf(db, word)));
 }
 
-/** Conditions on `sarees`. A rare word lists its few sarees; a common one is checked on each row of the sort. */
+/** Conditions on `sarees`. */
 export async function searchConditions(db: Db, { q = '', colour }: { q?: string; colour?: ColourFamily }) {
   const meanings = [...(await meaningsOf(db, q)), ...(colour ? [{ terms: [colourTerm(colour)] }] : [])];
   const conditions: Expression<SqlBool>[] = [];
   for (const meaning of meanings) {
     const sarees = sareesMeaning(db, meaning);
-    const isRare = (await countRows(db.selectFrom(sarees.limit(rareBelow).as('sample')))) < rareBelow;
-    conditions.push(
-      isRare
-        ? sql`sarees.id in ${sarees}`
-        : sql`exists ${sarees.where('sareeId', '=', sql.ref<string>('sarees.id'))}`,
-    );
+    const onEachRow = sql<SqlBool>`exists ${sarees.where('sareeId', '=', sql.ref<string>('sarees.id'))}`;
+    conditions.push(await narrowTo(db, sarees, onEachRow));
   }
   return conditions;
 }
