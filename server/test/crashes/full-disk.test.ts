@@ -97,44 +97,49 @@ describe.runIf(canMount)('a full disk', () => {
     expect(await command('audit')).toEqual(passed);
   });
 
-  test('never shows half of an import, and the import goes in once there is room', async () => {
-    const { disk, server, command, upload } = await shopOnSmallDisk();
-    const desk = await setUp(server);
-    const rows = Array.from(
-      { length: 2_000 },
-      (_, row) => `T${row},Silk saree ${row},4000,1,${'Fine zari. '.repeat(40)}`,
-    );
-    const file = ['SKU,Name,Price,Stock,Description', ...rows].join('\n');
+  // An import that was cut off is left alone for 10 s before it is taken up again.
+  test(
+    'never shows half of an import, and the import goes in once there is room',
+    { timeout: 120_000 },
+    async () => {
+      const { disk, server, command, upload } = await shopOnSmallDisk();
+      const desk = await setUp(server);
+      const rows = Array.from(
+        { length: 2_000 },
+        (_, row) => `T${row},Silk saree ${row},4000,1,${'Fine zari. '.repeat(40)}`,
+      );
+      const file = ['SKU,Name,Price,Stock,Description', ...rows].join('\n');
 
-    disk.fill();
-    expect(await upload('/imports', file, 'sarees.csv')).toEqual(full);
-    disk.makeRoom();
-    const path = `/imports/${(await upload('/imports', file, 'sarees.csv')).body.id}`;
-    const status = () => eventually(async () => (await desk.get(path)).status);
-    await status().toBe('ready');
-
-    disk.fill(200_000);
-    const logged = server.log.length;
-    await desk.post(`${path}/apply`);
-    await eventually(() => server.log.slice(logged).join()).toContain('disk is full');
-    expect((await desk.get('/sarees')).items).toEqual([]);
-
-    // It goes on from where it stopped, unless there was room enough to begin undoing it.
-    disk.makeRoom();
-    await status().toMatch(/done|failed/);
-    const { problem, columns } = await desk.get(path);
-    if (problem) {
-      expect(problem).toContain('disk filled up');
-      expect((await desk.get('/sarees')).items).toEqual([]);
-      await desk.patch(path, { columns });
+      disk.fill();
+      expect(await upload('/imports', file, 'sarees.csv')).toEqual(full);
+      disk.makeRoom();
+      const path = `/imports/${(await upload('/imports', file, 'sarees.csv')).body.id}`;
+      const status = () => eventually(async () => (await desk.get(path)).status);
       await status().toBe('ready');
+
+      disk.fill(200_000);
+      const logged = server.log.length;
       await desk.post(`${path}/apply`);
-      await status().toBe('done');
-    }
-    const exported = await fetch(`${server.url}/imports/export?format=csv`, {
-      headers: { authorization: `Bearer ${desk.token}` },
-    });
-    expect((await exported.text()).match(/Silk saree \d+/g)).toHaveLength(rows.length);
-    expect(await command('audit')).toEqual(passed);
-  });
+      await eventually(() => server.log.slice(logged).join()).toContain('disk is full');
+      expect((await desk.get('/sarees')).items).toEqual([]);
+
+      // It goes on from where it stopped, unless there was room enough to begin undoing it.
+      disk.makeRoom();
+      await status().toMatch(/done|failed/);
+      const { problem, columns } = await desk.get(path);
+      if (problem) {
+        expect(problem).toContain('disk filled up');
+        expect((await desk.get('/sarees')).items).toEqual([]);
+        await desk.patch(path, { columns });
+        await status().toBe('ready');
+        await desk.post(`${path}/apply`);
+        await status().toBe('done');
+      }
+      const exported = await fetch(`${server.url}/imports/export?format=csv`, {
+        headers: { authorization: `Bearer ${desk.token}` },
+      });
+      expect((await exported.text()).match(/Silk saree \d+/g)).toHaveLength(rows.length);
+      expect(await command('audit')).toEqual(passed);
+    },
+  );
 });
