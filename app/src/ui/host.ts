@@ -9,8 +9,6 @@ export const concealed: ViewStyle = { opacity: 0, pointerEvents: 'none' };
 /** Keeps a column in view while the page scrolls, where the host can. */
 export const sticky: ViewStyle = {};
 
-export const nativeDriver = true;
-
 export const spaceKeyProps: (role: Role, onPress: () => void) => object = () => ({});
 
 /** Takes over Android's back button while there is a handler and this screen is in front. */

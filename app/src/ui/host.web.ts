@@ -6,8 +6,6 @@ export const concealed = { visibility: 'hidden' };
 
 export const sticky = { position: 'sticky', top: space.xl };
 
-export const nativeDriver = false;
-
 /** react-native-web presses only buttons with Space; checkboxes, radios, switches and tabs need it too. */
 export function spaceKeyProps(role: Role, onPress: () => void): object {
   if (role === 'button' || role === 'link') return {};

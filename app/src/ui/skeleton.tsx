@@ -1,7 +1,7 @@
 import { t } from '@home-saree/domain/text';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, View, type ViewStyle } from 'react-native';
-import { nativeDriver } from './host';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { Pulse } from './pulse';
 import { Row } from './row';
 import { Stack } from './stack';
 import { useTheme } from './theme';
@@ -21,25 +21,10 @@ export function Skeleton({
 
 /** Pulses the skeletons inside it together, and tells screen readers that something is loading. */
 export function SkeletonGroup({ children }: { children: ReactNode }) {
-  const [opacity] = useState(() => new Animated.Value(1));
-  const reducedMotion = useReducedMotion();
-  useEffect(() => {
-    if (reducedMotion) return;
-    const fade = (toValue: number) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: 800,
-        useNativeDriver: nativeDriver,
-        isInteraction: false,
-      });
-    const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity, reducedMotion]);
   return (
-    <Animated.View role="progressbar" aria-label={t('ui.loading')} accessible style={{ opacity }}>
+    <Pulse role="progressbar" aria-label={t('ui.loading')} accessible still={useReducedMotion()}>
       <Stack gap="xl">{children}</Stack>
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Category } from '@home-saree/domain/contract';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
+import { memo } from 'react';
 import { Tiles } from '@/features/sarees';
 import { photoProps } from '@/lib/photo-url';
 import { Photo } from '@/ui/photo';
@@ -7,7 +8,13 @@ import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-export function CategoryTiles({ categories, columns }: { categories: Category[]; columns: number }) {
+export const CategoryTiles = memo(function CategoryTiles({
+  categories,
+  columns,
+}: {
+  categories: Category[];
+  columns: number;
+}) {
   return (
     <Tiles columns={columns}>
       {categories.map(({ id, name, photo }) => (
@@ -20,4 +27,4 @@ export function CategoryTiles({ categories, columns }: { categories: Category[];
       ))}
     </Tiles>
   );
-}
+});

@@ -3,6 +3,7 @@ import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { photoProps } from '@/lib/photo-url';
 import { shopQuery } from '@/lib/queries';
@@ -21,7 +22,7 @@ const steps = ['choose', 'visit', 'keep'] as const;
 const cloths = [0, 1, 2];
 
 /** It is dressed in the shop's own sarees: their photos behind, and their colours in the suitcase. */
-export function SuitcaseBanner({ sarees }: { sarees: readonly ListedSaree[] }) {
+export const SuitcaseBanner = memo(function SuitcaseBanner({ sarees }: { sarees: readonly ListedSaree[] }) {
   const styles = useStyles();
   const { wide, cramped } = useLayout();
   const { data: shop } = useQuery(shopQuery);
@@ -80,7 +81,7 @@ export function SuitcaseBanner({ sarees }: { sarees: readonly ListedSaree[] }) {
       </Stack>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colours }) => ({
   banner: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colours.sunken },

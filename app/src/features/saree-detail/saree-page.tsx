@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AddToCart } from '@/features/cart';
 import { useGrid } from '@/features/sarees';
 import { WishButton } from '@/features/wish-list';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Divider } from '@/ui/divider';
 import { sticky } from '@/ui/host';
 import { Row } from '@/ui/row';
@@ -23,7 +25,7 @@ export function usePictureWidth(): number {
   return Math.floor(Math.min(width, 480));
 }
 
-export function SareePage({ saree }: { saree: ShownSaree }) {
+export const SareePage = memo(function SareePage({ saree }: { saree: ShownSaree }) {
   const { wide, gutter } = useLayout();
   const { columns } = useGrid();
   const gallery = <Gallery saree={saree} width={usePictureWidth()} />;
@@ -45,20 +47,24 @@ export function SareePage({ saree }: { saree: ShownSaree }) {
             {wide && <AddToCart saree={saree} />}
             <WishButton saree={saree} />
           </Stack>
-          {inStock && <WaysToBuy saree={saree} />}
-          <View style={styles.facts}>
-            <SareeFacts saree={saree} />
-          </View>
+          <BelowTheFold>
+            {inStock && <WaysToBuy saree={saree} />}
+            <View style={styles.facts}>
+              <SareeFacts saree={saree} />
+            </View>
+          </BelowTheFold>
         </Stack>
       </Row>
       {inStock && (
-        <View style={{ paddingHorizontal: gutter }}>
-          <Alternatives saree={saree} columns={columns} />
-        </View>
+        <BelowTheFold>
+          <View style={{ paddingHorizontal: gutter }}>
+            <Alternatives saree={saree} columns={columns} />
+          </View>
+        </BelowTheFold>
       )}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },

@@ -4,7 +4,7 @@ import { useDeferredValue, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoStrip } from '@/features/demo';
-import { signedIn, useSignedInCode } from '@/features/signed-in';
+import { useSignedInCode } from '@/features/signed-in';
 import { useUser } from '@/lib/session-state';
 import { clearFirstPaint } from '@/platform/page';
 import { QueryView } from '@/ui/query-view';
@@ -15,10 +15,6 @@ import { RoleGuard } from './role-guard';
 import { StackLayout } from './stack-layout';
 import { usePageTitle } from './use-page-title';
 
-const Masthead = signedIn('Masthead');
-const PushListener = signedIn('PushListener');
-const StepSender = signedIn('StepSender');
-
 /** What surrounds every screen. It is mounted afresh for each account. */
 export function AppFrame() {
   const styles = useStyles();
@@ -27,7 +23,8 @@ export function AppFrame() {
   const insets = useSafeAreaInsets();
   const belowStatusBar = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const code = useSignedInCode(Boolean(user));
-  const ready = !user || Boolean(code.data);
+  const parts = user && code.data;
+  const ready = !user || parts;
   usePageTitle();
   useEffect(() => hideSplash(), []);
   useEffect(() => user && clearFirstPaint(), [user]);
@@ -39,7 +36,7 @@ export function AppFrame() {
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <DemoStrip />
-      {ready && wide && user?.role === 'shopper' && <Masthead />}
+      {parts && wide && user.role === 'shopper' && <parts.Masthead />}
       <OfflineBanner />
       {!ready && (
         <QueryView query={code} inset>
@@ -55,8 +52,8 @@ export function AppFrame() {
               <Stack.Screen name="sign-in" />
             </StackLayout>
           </SafeAreaInsetsContext>
-          {user && <PushListener />}
-          {user && user.role !== 'shopper' && <StepSender />}
+          {parts && <parts.PushListener />}
+          {parts && user.role !== 'shopper' && <parts.StepSender />}
         </View>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { unreachableError } from '@/lib/api-error';
 import { loadSharedCode } from '@/platform/page';
 
@@ -30,6 +30,7 @@ export function useSignedInCode(wanted: boolean) {
 export function signedIn(name: keyof Screens) {
   return function SignedInRoute() {
     const Screen = screens?.[name];
-    return Screen ? <Screen /> : null;
+    // The router renders a route again whenever it comes to the front. The screen need not follow.
+    return useMemo(() => Screen && <Screen />, [Screen]);
   };
 }
