@@ -19,26 +19,36 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-const deepScrollPages = 6;
-
-function isDeeplyScrolled(query: Query): boolean {
-  const data = query.state.data as { pages?: unknown[] } | undefined;
-  return (data?.pages?.length ?? 0) > deepScrollPages;
+/** A list that is too long to refetch says so in its `meta`, and then keeps the rows in view fresh by itself. */
+function refreshesItself({ meta, state }: Query): boolean {
+  const isLong = meta?.refreshesItself as ((data: unknown) => boolean) | undefined;
+  return state.data !== undefined && Boolean(isLong?.(state.data));
 }
 
-async function refetch(client: QueryClient, query: Query): Promise<void> {
+/** A sale cannot bring a saree into one of a shopper's lists, so it matters only to those that hold it. */
+function isUntouchedBy(soldIds: readonly string[], { queryKey, state }: Query): boolean {
+  if (queryKey[0] !== 'sarees' || state.status !== 'success') return false;
+  const held = JSON.stringify(state.data);
+  return !soldIds.some((id) => held.includes(id));
+}
+
+async function refetch(client: QueryClient, query: Query, soldIds?: readonly string[]): Promise<void> {
   // A fetch under way may have read the old state. Cancelling it instead would starve a slow connection.
   if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined);
+  if (refreshesItself(query) || (soldIds && isUntouchedBy(soldIds, query))) return;
   await client.refetchQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
 }
 
 /** Refetches what is on screen and marks the rest stale. With no topics, everything. */
-export async function refetchTopics(client: QueryClient, topics?: readonly string[]): Promise<void> {
+export async function refetchTopics(
+  client: QueryClient,
+  topics?: readonly string[],
+  soldIds?: readonly string[],
+): Promise<void> {
   // The desk's own views sum up everything else.
   const predicate = ({ queryKey: [topic] }: Query) =>
     !topics || topic === 'desk' || topics.includes(String(topic));
   void client.invalidateQueries({ predicate, refetchType: 'none' });
-  // Refetching a long list costs a request a page, so that waits for a pull to refresh or the next visit.
   const shown = client.getQueryCache().findAll({ predicate, type: 'active' });
-  await Promise.all(shown.filter((query) => !isDeeplyScrolled(query)).map((query) => refetch(client, query)));
+  await Promise.all(shown.map((query) => refetch(client, query, soldIds)));
 }

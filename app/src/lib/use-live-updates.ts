@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { watchForeground } from '@/platform/network';
 import { showPush } from '@/platform/notify';
@@ -6,6 +6,7 @@ import { followServerClock } from './clock';
 import { shopAnswersAtom, useOnline } from './connection';
 import { listenLive } from './live';
 import { refetchTopics } from './query-client';
+import { sessionAtom } from './session-state';
 import { store } from './store';
 
 export function useLiveUpdates(token: string): void {
@@ -25,7 +26,13 @@ export function useLiveUpdates(token: string): void {
     if (!online) return;
     return listenLive(token, (event) => {
       if (event.type === 'push') return void showPush(event.push);
-      if (event.type === 'changed') return void refetchTopics(client, event.topics);
+      if (event.type === 'changed') {
+        // Nobody is looking at the catalogue in a hidden tab, and coming back to it refetches everything.
+        const topics = event.topics.filter((topic) => topic !== 'sarees' || focusManager.isFocused());
+        const isShopper = store.get(sessionAtom)?.user.role === 'shopper';
+        if (topics.length > 0) void refetchTopics(client, topics, isShopper ? event.soldIds : undefined);
+        return;
+      }
       followServerClock(event.now);
       store.set(shopAnswersAtom, true);
       void refetchTopics(client);

@@ -25,7 +25,10 @@ export type Push = Pick<Notification, 'kind' | 'title' | 'body' | 'path'> & { no
 /** What the server sends on `/live`, once the client's first message has been `{token}`. */
 export type LiveEvent =
   /** On connecting and when the clock is moved: anything may have changed. */
-  { type: 'resync'; now: string } | { type: 'changed'; topics: Topic[] } | { type: 'push'; push: Push };
+  | { type: 'resync'; now: string }
+  /** With `soldIds`, all that has changed in `sarees` is that these have fewer pieces. */
+  | { type: 'changed'; topics: Topic[]; soldIds?: string[] }
+  | { type: 'push'; push: Push };
 
 /** The socket's close code for a token that is missing, wrong or revoked. */
 export type SignedOutCloseCode = 4401;

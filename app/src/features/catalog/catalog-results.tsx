@@ -7,12 +7,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SareeGrid, useGrid } from '@/features/sarees';
-import { WishableCard } from '@/features/wish-list';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { SkeletonCards } from '@/ui/skeleton';
 import { space } from '@/ui/tokens';
+import { CatalogCard } from './catalog-card';
 import { catalogQuery } from './queries';
 import { useFilters } from './use-filters';
 
@@ -63,7 +63,7 @@ export function CatalogResults({ header }: { header?: ReactElement }) {
         <SareeGrid
           ref={grid}
           sarees={sarees}
-          card={(saree) => <WishableCard saree={saree} />}
+          card={(saree, index) => <CatalogCard saree={saree} index={index} list={sarees} />}
           header={header}
           footer={hasNextPage ? <MoreSarees query={query} columns={columns} /> : undefined}
           onEndReached={loadMore}

@@ -1,1 +1,2 @@
+export { CatalogCard } from './catalog-card';
 export { catalogQuery, categoriesQuery } from './queries';

@@ -2,11 +2,11 @@ import { occasions } from '@home-saree/domain/rules/sarees';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { t } from '@home-saree/domain/text';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { catalogQuery, categoriesQuery } from '@/features/catalog';
+import { CatalogCard, catalogQuery, categoriesQuery } from '@/features/catalog';
 import { Tiles, useGrid } from '@/features/sarees';
 import { ShopActions } from '@/features/shell';
-import { WishableCard } from '@/features/wish-list';
 import { shopQuery } from '@/lib/queries';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -57,37 +57,39 @@ export function HomeScreen() {
           </Row>
         </Section>
 
-        {categories.data?.length !== 0 && (
-          <Section title={t('catalog.home.categories')}>
-            <QueryView query={categories} skeleton={<SkeletonCards columns={categoryColumns} rows={1} />}>
-              {(all) => <CategoryTiles categories={all} columns={categoryColumns} />}
+        <BelowTheFold>
+          {categories.data?.length !== 0 && (
+            <Section title={t('catalog.home.categories')}>
+              <QueryView query={categories} skeleton={<SkeletonCards columns={categoryColumns} rows={1} />}>
+                {(all) => <CategoryTiles categories={all} columns={categoryColumns} />}
+              </QueryView>
+            </Section>
+          )}
+
+          <Section title={t('catalog.home.newArrivals')} gap="xl">
+            <QueryView
+              query={newest}
+              skeleton={<SkeletonCards columns={columns} />}
+              empty={<EmptyState title={t('catalog.noSarees')} message={t('catalog.noSareesHelp')} />}
+            >
+              {(sarees) => (
+                <>
+                  <Tiles columns={columns}>
+                    {sarees.slice(0, wide ? 8 : 6).map((saree, index) => (
+                      <CatalogCard key={saree.id} saree={saree} index={index} list={sarees} />
+                    ))}
+                  </Tiles>
+                  <Button
+                    variant="secondary"
+                    label={t('catalog.home.seeAll')}
+                    href={screenPaths.catalog()}
+                    style={wide && { alignSelf: 'center' }}
+                  />
+                </>
+              )}
             </QueryView>
           </Section>
-        )}
-
-        <Section title={t('catalog.home.newArrivals')} gap="xl">
-          <QueryView
-            query={newest}
-            skeleton={<SkeletonCards columns={columns} />}
-            empty={<EmptyState title={t('catalog.noSarees')} message={t('catalog.noSareesHelp')} />}
-          >
-            {(sarees) => (
-              <>
-                <Tiles columns={columns}>
-                  {sarees.slice(0, wide ? 8 : 6).map((saree) => (
-                    <WishableCard key={saree.id} saree={saree} />
-                  ))}
-                </Tiles>
-                <Button
-                  variant="secondary"
-                  label={t('catalog.home.seeAll')}
-                  href={screenPaths.catalog()}
-                  style={wide && { alignSelf: 'center' }}
-                />
-              </>
-            )}
-          </QueryView>
-        </Section>
+        </BelowTheFold>
       </Stack>
     </Screen>
   );

@@ -6,4 +6,4 @@ export { stockWords, votesLine } from './stock-words';
 export { Tiles } from './tiles';
 export { toLine } from './to-line';
 export { useGrid } from './use-grid';
-export { copyToSave, useSareesByIds, useSavedSarees } from './use-sarees-by-ids';
+export { copyToSave, useFollowedSaree, useSareesByIds, useSavedSarees } from './use-sarees-by-ids';

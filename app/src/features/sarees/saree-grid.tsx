@@ -9,7 +9,7 @@ import { useGrid } from './use-grid';
 
 interface SareeGridProps {
   sarees: readonly ListedSaree[];
-  card: (saree: ListedSaree) => ReactElement;
+  card: (saree: ListedSaree, index: number) => ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
   onEndReached?: () => void;
@@ -28,7 +28,9 @@ export function SareeGrid({ sarees, card, header, footer, onEndReached, onRefres
       data={sarees}
       numColumns={columns}
       keyExtractor={(saree) => saree.id}
-      renderItem={({ item }) => <View style={[edge, { paddingBottom: space.xl }]}>{card(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={[edge, { paddingBottom: space.xl }]}>{card(item, index)}</View>
+      )}
       contentContainerStyle={{ paddingHorizontal: gutter - gap / 2 }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={edge}

@@ -30,12 +30,25 @@ export function useSareesByIds(ids: readonly string[]) {
   return { ...query, data: complete ? ids.flatMap((id) => known[id] ?? []) : undefined };
 }
 
+function latestOf(copy: ListedSaree, known: SareesById): ListedSaree {
+  return known[copy.id] === null ? { ...copy, active: false, stock: 0 } : (known[copy.id] ?? copy);
+}
+
 /** Brings copies kept on the device up to date. A withdrawn saree keeps its name and picture. */
 export function useSavedSarees(copies: readonly ListedSaree[]) {
   const { known, refetch } = useKnownSarees(copies.map((copy) => copy.id));
-  const latest = (copy: ListedSaree): ListedSaree =>
-    known[copy.id] === null ? { ...copy, active: false, stock: 0 } : (known[copy.id] ?? copy);
-  return { latest, refetch };
+  return { latest: (copy: ListedSaree) => latestOf(copy, known), refetch };
+}
+
+/** Follows one saree while it is drawn. Those in the same `batch` share a request; an empty one makes none. */
+export function useFollowedSaree(saree: ListedSaree, batch: readonly string[]): ListedSaree {
+  const { data = {} } = useQuery({
+    queryKey: sareesByIdKey(batch),
+    queryFn: () => fetchSarees(batch),
+    enabled: batch.length > 0,
+    gcTime: 30_000,
+  });
+  return latestOf(saree, data);
 }
 
 /** Enough of a saree to draw it in a list after the cache has forgotten it. */

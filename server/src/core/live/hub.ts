@@ -7,7 +7,8 @@ import type { Caller } from '../http/handlers';
 export type Audience = 'everyone' | { userIds?: (string | null)[]; desk?: boolean };
 
 export type Broadcast =
-  | { type: 'changed'; topic: Topic; audience: Audience }
+  /** `soldIds` is for a change to `sarees` that only took pieces of these off the rack. */
+  | { type: 'changed'; topic: Topic; audience: Audience; soldIds?: string[] }
   | { type: 'push'; userId: string; push: Push }
   | { type: 'resync'; now: Instant }
   /** Without a session id, all of her sessions. */
@@ -19,6 +20,7 @@ const socketsPerTurn = 100;
 const maxBacklogBytes = 1024 * 1024;
 // Every sale concerns every shopper, so a busy shop tells them at most this often.
 const everyoneGapMs = 1_000;
+const mostSoldIds = 50;
 
 interface Listener {
   socket: WebSocket;
@@ -36,6 +38,11 @@ function sendInTurns(listeners: Listener[], event: LiveEvent): void {
   if (listeners.length > 0) setImmediate(sendInTurns, listeners, event);
 }
 
+function together(known: string[] | undefined, more: string[] | undefined): string[] | undefined {
+  const ids = known && more && [...new Set([...known, ...more])];
+  return ids && ids.length <= mostSoldIds ? ids : undefined;
+}
+
 export function createLiveHub() {
   const byUser = new Map<string, Set<Listener>>();
   const operators = new Set<Listener>();
@@ -43,12 +50,15 @@ export function createLiveHub() {
   const of = (userId: string | null) => [...((userId && byUser.get(userId)) || [])];
 
   const waitingForEveryone = new Set<Topic>();
+  /** Undefined once the sarees have changed in some other way, or too many have sold to name. */
+  let soldIds: string[] | undefined = [];
   let gap: NodeJS.Timeout | undefined;
   function tellEveryone() {
     if (gap || waitingForEveryone.size === 0) return;
     const topics = [...waitingForEveryone];
     waitingForEveryone.clear();
-    sendInTurns(everyone(), { type: 'changed', topics });
+    sendInTurns(everyone(), { type: 'changed', topics, soldIds: soldIds?.length ? soldIds : undefined });
+    soldIds = [];
     gap = setTimeout(() => {
       gap = undefined;
       tellEveryone();
@@ -68,6 +78,7 @@ export function createLiveHub() {
         }
       } else if (broadcast.audience === 'everyone') {
         waitingForEveryone.add(broadcast.topic);
+        if (broadcast.topic === 'sarees') soldIds = together(soldIds, broadcast.soldIds);
       } else {
         const { userIds = [], desk } = broadcast.audience;
         for (const listener of [...userIds.flatMap(of), ...(desk ? operators : [])]) {

@@ -72,7 +72,8 @@ export async function moveStock(
     for (const { sareeId, qty } of pieces.toSorted((a, b) => (a.sareeId < b.sareeId ? -1 : 1))) {
       await changeRack(tx, sareeId, to === 'rack' ? qty : -qty);
     }
-    tx.changed('sarees', 'everyone');
+    const soldIds = from === 'rack' ? pieces.map(({ sareeId }) => sareeId) : undefined;
+    tx.publish({ type: 'changed', topic: 'sarees', audience: 'everyone', soldIds });
   }
   const move = { fromPlace: from, toPlace: to, reason, ownerId, actorId: tx.actorId, at: tx.now };
   await insertMany(

@@ -1,0 +1,21 @@
+import type { ListedSaree } from '@home-saree/domain/contract';
+import { memo } from 'react';
+import { useFollowedSaree } from '@/features/sarees';
+import { WishableCard } from '@/features/wish-list';
+import { isLong } from './queries';
+
+const batchSize = 24;
+
+interface CatalogCardProps {
+  saree: ListedSaree;
+  /** Its place in `list`, which is all that catalogQuery has loaded. */
+  index: number;
+  list: readonly ListedSaree[];
+}
+
+/** Keeps its price and stock fresh even when the list has grown too long to refetch. */
+export const CatalogCard = memo(function CatalogCard({ saree, index, list }: CatalogCardProps) {
+  const from = index - (index % batchSize);
+  const batch = isLong(list) ? list.slice(from, from + batchSize).map(({ id }) => id) : [];
+  return <WishableCard saree={useFollowedSaree(saree, batch)} />;
+});
