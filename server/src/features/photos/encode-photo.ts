@@ -5,6 +5,8 @@ import type { Sharp } from 'sharp';
 import { Refusal } from '../../core/refusal';
 
 const decodes = pLimit(2);
+// A progressive file is held whole before it can be shrunk, which at the limit takes 400 MB or more.
+const wholeDecodes = pLimit(1);
 const acceptedFormats = ['jpeg', 'png', 'webp'];
 // Dense zari compresses badly, so a grid picture gives up quality, then size, until it fits.
 const gridMaxBytes = 30_000;
@@ -21,10 +23,12 @@ const box = (width: number) => ({ width, height: Math.round((width * 4) / 3), wi
 async function decode(bytes: Buffer): Promise<() => Sharp> {
   // Loaded on the first upload, which keeps it out of every start.
   const { default: sharp } = await import('sharp');
+  // Its cache would keep the last pictures' decoders, whose memory it does not count.
+  sharp.cache(false);
   const unreadable = () => Promise.reject(new Refusal('photo_unreadable'));
   if (bytes.length === 0) return unreadable();
 
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
+  const { format, width, height, isProgressive } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(unreadable);
   if (!acceptedFormats.includes(format)) return unreadable();
@@ -33,13 +37,13 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
   }
 
   // Going through raw pixels leaves every piece of metadata behind, the place it was taken above all.
-  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+  const shrunk = sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize({ ...box(photoWidths.zoom), width: box(photoWidths.zoom).height, fit: 'inside' })
     .flatten({ background: '#ffffff' })
     .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(unreadable);
+    .raw();
+  const read = () => shrunk.toBuffer({ resolveWithObject: true }).catch(unreadable);
+  const { data, info } = await (isProgressive ? wholeDecodes(read) : read());
   return () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
