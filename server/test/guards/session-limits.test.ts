@@ -3,9 +3,9 @@ import Sqlite from 'better-sqlite3';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import WebSocket from 'ws';
 import { listenAt, outcomeOf } from '../support/test-shop';
 import { cappedShop, untilRefused } from './support/capped-shop';
+import { openSocket } from './support/open-socket';
 
 const phone = '9845012345';
 const [hour, day] = [3_600, 86_400];
@@ -77,20 +77,13 @@ test('a person may make 600 requests a minute, and her session lasts 90 days, or
   expect(await statesAfter(90 * day)).toEqual(['signed_out', 'signed_out']);
 });
 
-async function opened({ url }) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
-  const closed = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  return { socket, closed };
-}
-
 test('a socket takes 4 KB, waits 5 s for its token, and is one of 10 for a person', async () => {
   const shop = await cappedShop();
   const { token } = await shop.signIn(phone);
   const openedAt = performance.now();
-  const mute = await opened(shop);
+  const mute = await openSocket(shop);
 
-  const [fitting, large] = [await opened(shop), await opened(shop)];
+  const [fitting, large] = [await openSocket(shop), await openSocket(shop)];
   fitting.socket.send(JSON.stringify({ token }).padEnd(4_096));
   expect(JSON.parse((await once(fitting.socket, 'message'))[0])).toMatchObject({ type: 'resync' });
   large.socket.send(JSON.stringify({ token }).padEnd(4_097));

@@ -10,18 +10,10 @@ import { listenAt } from '../support/test-shop';
 import { guardedShop } from './support/guarded-shop';
 import { household } from './support/household';
 import { anyJunk } from './support/odd-values';
+import { openSocket } from './support/open-socket';
 import { rolesOf, rules, sampleOf } from './support/rules';
 
 const shopWideTopics = ['categories', 'pins', 'sarees', 'shop', 'slots'];
-
-async function openSocket({ url }, options = {}) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`, options);
-  const events = [];
-  socket.on('message', (message) => events.push(JSON.parse(message)));
-  const closed = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  return { socket, events, closed };
-}
 
 /** Its answer comes after everything that was sent before. */
 async function drain({ socket }) {
@@ -161,4 +153,12 @@ test('a first message that is not a good token closes the socket, and later ones
   }
   await drain(signedIn);
   expect(signedIn.events).toHaveLength(1);
+});
+
+test('a frame that is too large or is not text closes its socket with the reason, and logs nothing', async () => {
+  const shop = await guardedShop();
+  const [large, garbled] = [await openSocket(shop), await openSocket(shop)];
+  large.socket.send('a'.repeat(5_000));
+  garbled.socket.send(Buffer.from([0xff, 0xfe]), { binary: false });
+  expect([await large.closed, await garbled.closed]).toEqual([1009, 1007]);
 });

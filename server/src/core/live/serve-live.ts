@@ -38,6 +38,12 @@ export function closeSockets(app: FastifyInstance): void {
 export async function serveLive(app: FastifyInstance, shop: Shop, authenticate: Authenticate): Promise<void> {
   await app.register(websocket, {
     options: { maxPayload: maxInboundBytes },
+    errorHandler(error: NodeJS.ErrnoException, socket, request) {
+      // ws itself closes a socket that breaks the protocol or a limit. Any stranger can, so it is not logged.
+      if (error.code?.startsWith('WS_ERR_')) return;
+      request.log.error(error);
+      socket.terminate();
+    },
     preClose: async () => closeSockets(app),
   });
 
