@@ -81,6 +81,9 @@ test('acceptance check 11: keeping ₹3,000 of sarees leaves ₹2,501, even if t
   await button(stylist, 'I received ₹2,501').click();
   await expect(shown(stylist, 'Paid: hand over')).toBeVisible();
   await expect(heading(page, 'Your visit is complete')).toBeVisible();
+  const { items: papers } = await her.get(`/documents?ownerId=${visit.id}`);
+  expect(papers.filter(({ kind }) => kind === 'invoice')).toHaveLength(1);
+  expect((await (await shop.operator()).get('/desk/custody')).refusedSteps).toEqual([]);
 });
 
 test('after her connection returns, she sees what she missed, unprompted', async ({ shop, open, allow }) => {
@@ -92,6 +95,42 @@ test('after her connection returns, she sees what she missed, unprompted', async
     await (await shop.stylist()).post(`/bookings/${visit.id}/${step}`);
   await page.context().setOffline(false);
   await expect(heading(page, 'Meena is with you')).toBeVisible();
+});
+
+test('with only her socket cut, she sees what she missed once it is back', async ({ shop, open }) => {
+  const { page, visit } = await hoursBeforeVisit({ shop, open }, 3);
+  let [isCut, greeted] = [false, undefined];
+  await page.routeWebSocket(/\/live$/, (socket) => {
+    if (isCut) return socket.close();
+    socket.connectToServer().onMessage((event) => {
+      socket.send(event);
+      greeted = socket;
+    });
+  });
+  await page.reload();
+  await expect.poll(() => Boolean(greeted)).toBe(true);
+  await expect(heading(page, 'Meena will bring your suitcase')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  isCut = true;
+  await greeted.close();
+  for (const step of ['start-trip', 'arrive'])
+    await (await shop.stylist()).post(`/bookings/${visit.id}/${step}`);
+  await expect(heading(page, 'Meena will bring your suitcase')).toBeVisible();
+  isCut = false;
+  await expect(heading(page, 'Meena is with you')).toBeVisible({ timeout: 20_000 });
+});
+
+test('on a phone in New York, a visit has its Indian time and Today is the Indian day', async ({
+  shop,
+  open,
+}) => {
+  // At 3 am in India, it is still the day before both in New York and in UTC.
+  const { page } = await hoursBeforeVisit({ shop, open }, 7);
+  await expect(shown(page, /10 am to 12 noon/).first()).toBeVisible();
+  await expect(button(page, 'Cancel visit')).toBeEnabled();
+  const stylist = await open('/stylist', { as: await shop.stylist() });
+  await expect(heading(stylist, 'Later today')).toBeVisible();
 });
 
 test('when the position stops arriving, she sees its age and no arrival time', async ({ shop, open }) => {

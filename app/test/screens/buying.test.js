@@ -120,6 +120,7 @@ test('killed while she is in her UPI app, it reopens on checking and never on Re
 
   await openApp('/');
   await screen.findByText('Checking your payment');
+  expect(screen.queryByRole('button', { name: /^(Retry|Pay ₹)/ })).toBeNull();
   const [order] = (await her.get('/orders')).items;
   await her.post(`/payments/${order.payments[0].id}/result`, { outcome: 'success' });
   await screen.findByText('Your order is confirmed');
@@ -147,4 +148,21 @@ test('the cart’s quantity stops at the stock, and a sold-out saree cannot be a
   await (await shop.operator()).post(`/sarees/${saree.id}/stock`, { delta: -2, reason: 'Damaged' });
   await screen.findByText('This saree is sold out.');
   expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+});
+
+test('her cart takes a 100th saree and her wish list a 200th, and each says why it takes no more', async () => {
+  const [her, last, extra] = [await shop.shopper(), await shop.saree(), await shop.saree()];
+  const copies = Array.from({ length: 199 }, (_, index) => ({ ...last, id: `earlier-${index}` }));
+  const cart = copies.slice(0, 99).map((copy) => ({ sareeId: copy.id, qty: 1, copy }));
+  await AsyncStorage.setItem(`device:${her.user.id}`, JSON.stringify({ cart, wishes: copies }));
+  await openApp(`/sarees/${last.id}`, { as: her });
+  for (const name of ['Add to cart', 'Add to suitcase wish list']) await press(name);
+  await screen.findByRole('button', { name: 'View cart' });
+  await screen.findByRole('button', { name: 'Remove from wish list' });
+
+  await openApp(`/sarees/${extra.id}`);
+  await screen.findByText('Your cart holds up to 100 different sarees. Remove one first.');
+  expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+  await press('Add to suitcase wish list');
+  await screen.findByText('Your wish list holds up to 200 sarees. Remove one first.');
 });
