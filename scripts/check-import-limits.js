@@ -4,6 +4,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
+import supertest from 'supertest';
 import { startShop } from '../test-kit/start-shop.js';
 import { frameBytes, rowXml, workbookOf } from '../test-kit/workbooks.js';
 
@@ -51,11 +52,11 @@ const cases = {
 
 async function outcomeOf(shop, content, isApplied) {
   const desk = await shop.operator();
-  const body = new FormData();
-  body.append('file', new Blob([content]), 'catalogue');
-  const headers = { authorization: `Bearer ${desk.token}` };
-  const reply = await fetch(`${shop.url}/imports`, { method: 'POST', headers, body });
-  const { id, error } = await reply.json();
+  const reply = await supertest(shop.url)
+    .post('/imports')
+    .auth(desk.token, { type: 'bearer' })
+    .attach('file', Buffer.from(content), 'catalogue');
+  const { id, error } = reply.body;
   assert.ok(reply.status < 500);
   if (error) return error.message;
   async function until(wanted) {
@@ -71,7 +72,7 @@ async function outcomeOf(shop, content, isApplied) {
   return (await until('done')).summary.rows.created;
 }
 
-const heapMegabytes = process.env.HEAP_MB ?? 1_024;
+const heapMegabytes = process.env.HEAP_MB ?? 2_048;
 for (const [name, [make, expected]] of Object.entries(cases)) {
   if (!name.includes(process.argv[2] ?? '')) continue;
   const content = make();

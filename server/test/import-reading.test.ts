@@ -21,6 +21,7 @@ test('a sheet reads the same however it was saved', async () => {
     'UTF-16 with tabs': iconv.encode(saved('\t'), 'utf-16le', { addBOM: true }),
     'a byte-order mark': `\ufeff${saved(',')}`,
     'semicolons and decimal commas': saved(';').replace('1150.1', '1.150,10'),
+    'every column that Excel has': saved(',', `${','.repeat(16_380)}\n`),
     'an exponent': saved(',').replace('1150.1', '1.15010E+03'),
     'a title and empty rows': `Stock list, January\n\n${saved(',', '\n,,,\n')}\n\n`,
     'a workbook with a cover sheet': await writeWorkbook([

@@ -35,14 +35,19 @@ export function readCsv(bytes, limits) {
   const start = text.slice(0, startChars);
   const delimiter = delimiterOf(start);
   const lines = gatherLines(limits);
+  // The parser makes an error, which it never throws, for each row whose width is not the first row's.
+  Error.stackTraceLimit = 0;
   try {
     parse(text, {
       ...lenient,
       delimiter,
       // Some programs put a space between the delimiter and the opening quotation mark.
       ltrim: delimiter !== '\t' && start.includes(`${delimiter} "`),
+      // Whatever lies past the last allowed column stays in one piece, since millions of cells would take gigabytes.
+      ignore_last_delimiters: limits.columns + 1,
       on_record(cells, { records: row }) {
         if (row > spreadsheetRows) throw new Declined('tooManyRows');
+        if (cells.length > limits.columns && !/[^\s,;|"]/.test(cells.at(-1))) cells.pop();
         lines.add(row, cells);
       },
     });

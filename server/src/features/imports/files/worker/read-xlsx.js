@@ -20,10 +20,9 @@ function refuseIfHuge(bytes, limits) {
 
 function cellText(value) {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  if (typeof value !== 'number') return String(value ?? '').replaceAll('\0', '');
   // Excel keeps 15 digits, and stores 1150.1 as 1150.0999999999999.
-  return typeof value === 'number'
-    ? String(Number(value.toPrecision(15)))
-    : String(value ?? '').replaceAll('\0', '');
+  return String(Number.isInteger(value) ? value : Number(value.toPrecision(15)));
 }
 
 export async function readXlsx(bytes, limits) {
