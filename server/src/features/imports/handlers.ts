@@ -7,15 +7,8 @@ import type { Handlers } from '../../core/http/handlers';
 import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
 import { catalogTemplate, exportCatalog } from './export-catalog';
-import {
-  checkAgain,
-  createImport,
-  importRecord,
-  listRows,
-  refuseIfWriting,
-  startApplying,
-  toImport,
-} from './import-records';
+import { importRecord, listRows, toImport } from './import-records';
+import { checkAgain, createImport, refuseIfWriting, startApplying } from './import-steps';
 import { readSheets } from './files/read-sheets';
 import { catalogFileOf } from './reading/open-file';
 import { storeCells } from './stored-files';

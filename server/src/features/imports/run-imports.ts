@@ -5,7 +5,7 @@ import { newId } from '../../core/ids';
 import { outageOf } from '../../core/outage';
 import { writeBatch } from './applying/write-batch';
 import { checkImport } from './check-import';
-import { createImport, startApplying } from './import-records';
+import { forgetOldImports } from './forget-old-imports';
 import {
   claim,
   claimedBy,
@@ -17,8 +17,9 @@ import {
   type Run,
   type RunOptions,
 } from './import-run';
+import { createImport, startApplying } from './import-steps';
 import type { CatalogFile } from './reading/open-file';
-import { forgetOldImports, storeCells, storedFile } from './stored-files';
+import { storeCells, storedFile } from './stored-files';
 
 // Each batch is one transaction. In a server it holds up every request; in a command, only the server's writes.
 const batchRows = { server: 200, command: 500 };

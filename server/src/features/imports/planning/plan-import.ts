@@ -2,18 +2,16 @@ import type { ImportSummary } from '@home-saree/domain/contract';
 import { importLimits } from '@home-saree/domain/rules/imports';
 import { td } from '@home-saree/domain/text/desk';
 import type { Db } from '../../../core/db/database';
-import { skuKeyOf } from '../../catalog';
 import { piecesGone } from '../../stock';
 import { batchesOf, eachPaced } from '../pace';
-import { note, type LeftOut } from '../reading/listing';
 import type { CatalogFile } from '../reading/open-file';
 import { readDrafts } from '../reading/read-drafts';
-import type { Draft } from '../reading/read-listing';
 import { sareeFacts } from '../saree-facts';
 import { importKeyOf, matchSarees } from './match-sarees';
 import { planAddition } from './plan-addition';
 import { planChange } from './plan-change';
 import { plainRow, type PlannedRow } from './planned-row';
+import { tagMaker, withoutRepeatedTags } from './tag-codes';
 
 const batchRows = 400;
 
@@ -31,35 +29,6 @@ function missingColumn({ columns, layout }: CatalogFile): string | undefined {
   if ((columns.price ?? columns.regularPrice) === undefined)
     return td('imports.problems.noPrice', { headings });
   return columns.name === undefined ? td('imports.problems.noName', { headings }) : undefined;
-}
-
-async function withoutRepeatedTags(drafts: Draft[], leftOut: LeftOut[]) {
-  const [rowOfTag, kept] = [new Map<string, number>(), [] as Draft[]];
-  await eachPaced(drafts, (draft) => {
-    const { sku = '', name: label } = draft.stated;
-    const earlier = rowOfTag.get(skuKeyOf(sku));
-    if (earlier)
-      return leftOut.push({
-        row: draft.row,
-        outcome: 'skipped',
-        label,
-        note: note('sameTag', { row: earlier, sku }),
-      });
-    if (sku) rowOfTag.set(skuKeyOf(sku), draft.row);
-    return kept.push(draft);
-  });
-  return { drafts: kept, fileTags: rowOfTag };
-}
-
-/** The desk's own codes start with S, so a saree added there meanwhile cannot take one of these. */
-function tagMaker(isTaken: (skuKey: string) => boolean) {
-  let serial = 0;
-  return (): string => {
-    for (;;) {
-      const tag = `T${String(++serial).padStart(4, '0')}`;
-      if (!isTaken(skuKeyOf(tag))) return tag;
-    }
-  };
 }
 
 /** Works out what every row would do. It only reads the shop. With a `problem`, the file cannot be applied. */
