@@ -21,8 +21,8 @@ function PaperRow({ paper: { id, kind, number, issuedOn, totalPaise } }: { paper
   const name = `${t(`papers.kinds.${kind}`)} ${number}`;
   return (
     <ListRow
-      title={t(`papers.kinds.${kind}`)}
-      detail={[number, formatDay(issuedOn, 'D MMM YYYY'), formatRupees(totalPaise)].join(' · ')}
+      title={`${t(`papers.kinds.${kind}`)} · ${formatRupees(totalPaise)}`}
+      detail={[number, formatDay(issuedOn, 'D MMM YYYY')].join(' · ')}
       trailing={
         <Row gap="none">
           <Button
