@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { expect, test } from 'vitest';
+import WebSocket from 'ws';
 import { fieldsOf, valueAt, withField } from './support/fields';
 import { guardedShop, signAsGateway } from './support/guarded-shop';
 import { household } from './support/household';
@@ -70,6 +72,19 @@ test('an upload that is cut short anywhere is refused', async () => {
     expect(status, `after ${length} bytes`).toBe(400);
   }
   expect((await (await home.her()).get(`/sarees/${request.params.id}`)).photos).toEqual([]);
+});
+
+test('every address answers a stranger’s HEAD, OPTIONS, PUT and request for a socket, without a 500', async () => {
+  const shop = await guardedShop();
+  const paths = new Set([...shop.served.map((key) => key.split(' ')[1]), '/nowhere']);
+  for (const path of paths) {
+    for (const method of ['HEAD', 'OPTIONS', 'PUT'])
+      expect((await send(shop, { method, path, headers: {} })).status, `${method} ${path}`).toBeLessThan(500);
+    if (path === '/live') continue;
+    const socket = new WebSocket(shop.url.replace('http', 'ws') + path);
+    const ending = await once(socket, 'close').then(() => 'closed', String);
+    expect(ending, path).toMatch(/^closed$|response: 40\d$/);
+  }
 });
 
 test('no path reaches a file outside the photos or the web app', async () => {

@@ -106,7 +106,7 @@ function wireChange(wire: Wire, { file }) {
   return fc.oneof(
     fc.tuple(fc.constantFrom(...headerNames), headerValues).map(([name, value]) => withHeader(name, value)),
     rawEndings.map((ending) => ({ ...wire, path: wire.path + ending })),
-    ...(wire.method === 'GET' ? [] : ofBody),
+    ...(wire.method === 'GET' ? [fc.constant({ ...wire, method: 'HEAD' })] : ofBody),
   );
 }
 
