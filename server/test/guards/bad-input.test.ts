@@ -122,3 +122,15 @@ test('a crowd of requests for previews that do not exist spoils no real one', as
   for (const go of waiting) go();
   expect(await statuses).toEqual([200, ...Array(150).fill(404)]);
 });
+
+test('a search with as many words as it can hold finds its match', async () => {
+  const shop = await guardedShop();
+  const words = (count) =>
+    Array.from({ length: count }, (_, at) => String.fromCodePoint(0x4e00 + at)).join(' ');
+  const [her, saree] = [await shop.shopper({ name: words(100) }), await shop.saree({ name: words(40) })];
+  const { token } = await shop.operator();
+  const search = async (key, q) => (await send(shop, wireOf(key, { query: { q } }, token))).body;
+  expect((await search('GET /sarees', words(40))).items).toMatchObject([{ id: saree.id }]);
+  expect((await search('GET /sarees', words(41))).error.message).toBe('q must have at most 40 words.');
+  expect((await search('GET /desk/find', words(100))).people).toMatchObject([{ id: her.user.id }]);
+});
