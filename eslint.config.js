@@ -33,6 +33,19 @@ export default defineConfig(
   },
   { files: ['{app,domain}/src/**'], rules: onHermes },
   {
+    files: ['server/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@home-saree/domain/text',
+          importNames: ['showLanguage'],
+          message: 'The server has many readers at once. Use readerOf(request).',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/src/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-import-type-side-effects': 'error',

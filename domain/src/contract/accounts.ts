@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { codePattern, withoutSeparators } from '../rules/patterns';
 import { roles } from '../rules/roles';
+import { languageCodes } from '../text/languages';
 import { Done, MaybeText, Mobile, Name, page, requiredText, text } from './fields';
 import type { RouteTable } from './route-table';
 
@@ -11,6 +12,8 @@ export const User = v.object({
   name: v.string(),
   role: v.picklist(roles),
   offersOptIn: v.boolean(),
+  /** Of her notifications and pushes. */
+  language: v.picklist(languageCodes),
   /** That of the session that asks. Each of her devices has its own. */
   pushToken: MaybeText,
   createdAt: v.string(),
@@ -43,7 +46,12 @@ export const accountRoutes = {
   'PATCH /me': {
     access: roles,
     body: v.partial(
-      v.object({ name: Name, offersOptIn: v.boolean(), pushToken: v.nullable(requiredText(200)) }),
+      v.object({
+        name: Name,
+        offersOptIn: v.boolean(),
+        language: User.entries.language,
+        pushToken: v.nullable(requiredText(200)),
+      }),
     ),
     reply: User,
   },

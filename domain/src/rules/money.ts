@@ -1,3 +1,5 @@
+import { withPlainDigits } from './digits';
+
 export interface Charges {
   deliveryFeePaise: number;
   freeDeliveryFromPaise: number;
@@ -84,7 +86,7 @@ const typedRupees = /^(?:₹|rs\.?|inr)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.
 
 /** Paise from "₹1,25,000" or "Rs. 1150.1", or undefined if the text is not plainly an amount. */
 export function parseRupees(typed: string): number | undefined {
-  const [, rupees, fraction = ''] = typedRupees.exec(typed.trim()) ?? [];
+  const [, rupees, fraction = ''] = typedRupees.exec(withPlainDigits(typed).trim()) ?? [];
   if (rupees === undefined) return undefined;
   return Number(rupees.replace(/,/g, '')) * 100 + Number(fraction.padEnd(2, '0'));
 }

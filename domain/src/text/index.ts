@@ -1,4 +1,5 @@
 export { addressLine } from './address-line';
-export * from './dates';
 export type { notices } from './en/notices';
-export { t } from './t';
+export { english, loadLanguage, type Blanks, type Language } from './language';
+export { asLanguageCode, languageCodes, languages, type LanguageCode } from './languages';
+export * from './t';

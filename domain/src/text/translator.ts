@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 
-type Dotted<Tree> = {
+export type Dotted<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string
     ? Key extends `${infer Counted}_${'zero' | 'one' | 'other'}`
       ? Counted
@@ -8,20 +8,26 @@ type Dotted<Tree> = {
     : `${Key}.${Dotted<Tree[Key]>}`;
 }[keyof Tree & string];
 
+// i18next would ask Intl.PluralRules, which Hermes lacks, and by which Hindi's zero is "one".
+const pluralKeys = (key: string, count: number) => [
+  `${key}_${['zero', 'one'][count] ?? 'other'}`,
+  `${key}_other`,
+  key,
+];
+
 /** A `t` function over one tree of sentences. A key that is not in the tree fails the type check. */
-export function translator<Tree extends object>(english: Tree) {
+export function translator<Tree extends object>(sentences: Tree, code = 'en') {
   const i18n = createInstance();
   void i18n.init({
-    lng: 'en',
-    resources: { en: { translation: english } },
+    lng: code,
+    resources: { [code]: { translation: sentences } },
     initAsync: false,
     showSupportNotice: false,
     // Sentences are never treated as markup, so nothing needs escaping.
     interpolation: { escapeValue: false },
   });
   return (key: Dotted<Tree>, values: Record<string, string | number> = {}): string =>
-    i18n.t(key as string, {
+    i18n.t(typeof values.count === 'number' ? pluralKeys(key, values.count) : (key as string), {
       replace: values,
-      count: typeof values.count === 'number' ? values.count : undefined,
     });
 }

@@ -1,5 +1,5 @@
 import type { RefusalBody, RefusalCode, RefusalValues } from '@home-saree/domain/contract';
-import { t } from '@home-saree/domain/text';
+import { t, type Language } from '@home-saree/domain/text';
 
 // Every other refusal is a conflict with the shop's present state.
 const statuses: Partial<Record<RefusalCode, number>> = {
@@ -47,8 +47,13 @@ export class Refusal extends Error {
     return statuses[this.code] ?? 409;
   }
 
-  get body(): RefusalBody {
-    return { error: { code: this.code, message: this.message, values: this.values } };
+  /** `message` is in English, for logs and commands. */
+  messageIn(language: Language): string {
+    return language.t(`refusals.${this.code}`, this.values);
+  }
+
+  bodyIn(language: Language): RefusalBody {
+    return { error: { code: this.code, message: this.messageIn(language), values: this.values } };
   }
 }
 

@@ -1,4 +1,7 @@
-/** Notifications and pushes. They show on a locked phone, so they never carry an address. */
+/**
+ * Notifications and pushes. They show on a locked phone, so they never carry an address.
+ * The database holds their keys and blanks, so renaming either takes a migration.
+ */
 export const notices = {
   orderPaid: {
     title: 'Order {{number}} is confirmed',

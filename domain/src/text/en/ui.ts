@@ -1,5 +1,6 @@
 export const ui = {
   brand: 'Home Saree',
+  language: 'Language',
   back: 'Back',
   close: 'Close',
   goBack: 'Go back',

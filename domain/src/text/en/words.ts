@@ -8,7 +8,14 @@ export const words = {
   slot: '{{day}}, {{hours}}',
   hours: '{{start}} to {{end}}',
   moment: '{{day}}, {{time}}',
-  noon: '12 noon',
+  time: {
+    smallHours: '{{clock}} am',
+    morning: '{{clock}} am',
+    noon: '{{clock}} noon',
+    afternoon: '{{clock}} pm',
+    evening: '{{clock}} pm',
+    night: '{{clock}} pm',
+  },
   role: { shopper: 'Shopper', stylist: 'Stylist', operator: 'Operator' },
   fabric: {
     silk: 'Silk',

@@ -49,6 +49,7 @@ export interface Tables {
     name: string;
     role: Role;
     offersOptIn: Generated<Bit>;
+    language: Generated<string>;
     /** The row outlives the account, emptied, because its sales point to it. */
     deletedAt: Instant | null;
     createdAt: Instant;
@@ -342,8 +343,8 @@ export interface Tables {
     id: string;
     userId: string;
     kind: 'booking' | 'order' | 'offer';
-    title: string;
-    body: string;
+    /** JSON: an offer's title and body, or a notice and its values. */
+    content: string;
     targetId: string | null;
     path: string;
     read: Generated<Bit>;

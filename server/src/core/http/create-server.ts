@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { limits } from '@home-saree/domain/rules/limits';
 import Fastify, { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import { readerOf } from '../languages';
 import { outageOf } from '../outage';
 import type { Clock } from '../ports';
 import { Refusal } from '../refusal';
@@ -26,7 +27,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 export async function createServer(clock: Clock, config: Config, logLevel: string) {
   function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
     const refusal = asRefusal(error, request);
-    void reply.code(refusal.status).header('x-shop-time', clock.now()).send(refusal.body);
+    void reply
+      .code(refusal.status)
+      .header('x-shop-time', clock.now())
+      .send(refusal.bodyIn(readerOf(request)));
   }
 
   const app = Fastify({

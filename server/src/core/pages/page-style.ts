@@ -7,16 +7,18 @@ export const pageStyle = `
 * { box-sizing: border-box }
 body { margin: 0; background: var(--ground); color: var(--text); font: 17px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
 header, main, footer { max-width: 1200px; margin: auto; padding: 16px }
-header { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding-bottom: 22px;
+header { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 4px 16px; padding-bottom: 22px;
   background: conic-gradient(from 135deg at 50% 0, var(--gold) 90deg, #0000 0) bottom / 12px 6px repeat-x }
 header > :first-child { font: 24px/1.2 Georgia, serif; color: var(--primary); text-decoration: none }
 main.narrow { max-width: 560px }
 footer, nav { display: flex; flex-wrap: wrap; gap: 0 20px; font-size: 15px }
 footer { border-top: 1px solid var(--line); margin-top: 32px }
 footer a, nav a { padding: 12px 0 }
+.languages { justify-content: end; max-width: 1200px; margin: auto auto -16px; padding: 0 16px; position: relative }
 [aria-current] { color: var(--text); font-weight: 600; text-decoration: none }
 h1, h2 { font: 30px/1.25 Georgia, serif; font-variant-numeric: lining-nums; margin: 16px 0 8px }
 h2 { font-size: 21px }
+h1:not(:lang(en)) { font-size: 24px; line-height: 1.45 }
 p { margin: 8px 0; white-space: pre-line }
 a { color: var(--primary) }
 small { display: block; color: var(--muted); font-size: 15px }

@@ -1,6 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import { languageCookie, readerOf, switchedTo } from '../languages';
+import { LanguageSwitch } from './language-switch';
 import { pageStyle } from './page-style';
 
 export interface WebPage {
@@ -19,8 +21,10 @@ const ownPictures = ["default-src 'none'", "style-src 'unsafe-inline'", "img-src
 
 export function sendPage(reply: FastifyReply, page: WebPage) {
   const { title, preview, isSecret, reloadSeconds, policy = ownPictures } = page;
+  const { code } = readerOf(reply.request);
+  if (switchedTo(reply.request)) reply.header('set-cookie', languageCookie(code));
   const html = (
-    <html lang="en">
+    <html lang={code}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -33,13 +37,18 @@ export function sendPage(reply: FastifyReply, page: WebPage) {
         <link rel="icon" href="data:," />
         <style dangerouslySetInnerHTML={{ __html: pageStyle }} />
       </head>
-      <body>{page.body}</body>
+      <body>
+        <LanguageSwitch request={reply.request} />
+        {page.body}
+      </body>
     </html>
   );
   return reply
     .type('text/html; charset=utf-8')
     .headers({
       'cache-control': isSecret ? 'no-store' : 'no-cache',
+      'content-language': code,
+      vary: 'accept-language, cookie',
       'content-security-policy': [...policy, "base-uri 'none'", "frame-ancestors 'none'"].join('; '),
       // Never the path. A payment provider serves only the sites that it has approved, so it has to see ours.
       'referrer-policy': 'strict-origin',

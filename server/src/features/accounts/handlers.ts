@@ -5,7 +5,7 @@ import { wholeList } from '../../core/db/paged';
 import { bit } from '../../core/db/tables';
 import type { Caller, Handlers } from '../../core/http/handlers';
 import { setPushToken } from './push-token';
-import { setName, toUser } from './users';
+import { setLanguage, setName, toUser } from './users';
 
 async function profileOf(db: Db, { id, sessionId }: Caller) {
   return toUser(
@@ -22,7 +22,7 @@ async function profileOf(db: Db, { id, sessionId }: Caller) {
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   'GET /me': ({ db, caller }) => profileOf(db, caller),
 
-  'PATCH /me': ({ write, caller, body: { name, offersOptIn, pushToken } }) =>
+  'PATCH /me': ({ write, caller, body: { name, offersOptIn, language, pushToken } }) =>
     write(async (tx) => {
       if (name !== undefined) await setName(tx, caller.id, name);
       if (offersOptIn !== undefined) {
@@ -32,6 +32,7 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
           .where('id', '=', caller.id)
           .execute();
       }
+      if (language !== undefined) await setLanguage(tx, caller.id, language);
       if (pushToken !== undefined) await setPushToken(tx, caller.sessionId, pushToken);
       if (name !== undefined || offersOptIn !== undefined) {
         tx.changed('me', { userIds: [caller.id] });

@@ -5,9 +5,15 @@ import { only, prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
+import { languageCalled } from '../../core/languages';
 
 export function toUser(row: Row<'users'> & { pushToken?: string | null }): User {
-  return { pushToken: null, ...row, offersOptIn: row.offersOptIn === 1 };
+  return {
+    pushToken: null,
+    ...row,
+    offersOptIn: row.offersOptIn === 1,
+    language: languageCalled(row.language).code,
+  };
 }
 
 const selectUser = prepared((db: Db, id: string) => db.selectFrom('users').selectAll().where('id', '=', id));
@@ -22,6 +28,17 @@ export async function setName(tx: Tx, userId: string, name: string): Promise<voi
   await tx.deleteFrom('name_words').where('userId', '=', userId).execute();
   const rows = nameWords(name).map((word) => ({ word, userId }));
   if (rows.length > 0) await tx.insertInto('name_words').values(rows).execute();
+}
+
+export async function setLanguage(tx: Tx, userId: string, language: User['language']): Promise<void> {
+  const { numUpdatedRows } = await tx
+    .updateTable('users')
+    .set({ language })
+    .where('id', '=', userId)
+    .where('language', '!=', language)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) return;
+  for (const topic of ['me', 'notifications'] as const) tx.changed(topic, { userIds: [userId] });
 }
 
 /** The account with this phone. `name` and `role` apply only if it has to be made. */

@@ -1,5 +1,4 @@
 import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
-import { formatSlot } from '@home-saree/domain/text';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
 import { lockUser } from '../accounts';
@@ -25,8 +24,9 @@ export async function checkStylist(tx: Tx, booking: BookingRow, stylistId: strin
     .where('start', '<', end)
     .where('end', '>', start)
     .executeTakeFirst();
-  if (clash)
-    throw new Refusal('stylist_clash', { name: stylist.name, number: clash.number, slot: formatSlot(clash) });
+  if (!clash) return;
+  const { number, ...slot } = clash;
+  throw new Refusal('stylist_clash', { name: stylist.name, number, slot: { slot } });
 }
 
 export async function assignStylist(tx: Tx, booking: BookingRow, stylistId: string, confirmClash: boolean) {

@@ -5,7 +5,7 @@ import {
 } from '@home-saree/domain/rules/booking-status';
 import { firstName } from '@home-saree/domain/rules/roles';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
-import { formatSlot, t } from '@home-saree/domain/text';
+import { t } from '@home-saree/domain/text';
 import type { Updateable } from 'kysely';
 import type { Tables } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
@@ -65,7 +65,7 @@ async function valuesOf(tx: Tx, booking: BookingRow): Promise<NoticeValues> {
   const stylist = (await peopleById(tx, [booking.stylistId])).get(booking.stylistId);
   return {
     number: booking.number,
-    slot: formatSlot(await slotTime(tx, booking.slotId)),
+    slot: { slot: await slotTime(tx, booking.slotId) },
     stylist: firstName(stylist?.name ?? ''),
   };
 }

@@ -1,7 +1,6 @@
 import { bookingAllows, bookingTransitions } from '@home-saree/domain/rules/booking-status';
 import { abandonedAfterHours, changeCutoff, isPastCutoff } from '@home-saree/domain/rules/cutoffs';
 import { after } from '@home-saree/domain/rules/india-time';
-import { formatMoment } from '@home-saree/domain/text';
 import type { Tx } from '../../core/db/transact';
 import type { Shop } from '../../core/shop';
 import { expiredRecords } from '../records';
@@ -13,7 +12,7 @@ async function remind(tx: Tx, booking: BookingRow): Promise<void> {
   if (!booking.remindAt || booking.remindAt > tx.now) return;
   await tx.updateTable('bookings').set({ remindAt: null }).where('id', '=', booking.id).execute();
   if (isPastCutoff(booking.startsAt, tx.now)) return;
-  await tellShopper(tx, booking, 'visitReminder', { cutoff: formatMoment(changeCutoff(booking.startsAt)) });
+  await tellShopper(tx, booking, 'visitReminder', { cutoff: { moment: changeCutoff(booking.startsAt) } });
 }
 
 /** What time alone does to bookings. Each is looked at again under its lock. */

@@ -1,10 +1,10 @@
 import { gatewayPaths } from '@home-saree/domain/contract';
 import { formatRupees } from '@home-saree/domain/rules/money';
-import { t } from '@home-saree/domain/text';
 import type { FastifyReply } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import type { ComponentChildren } from 'preact';
 import type { Row } from '../../core/db/tables';
+import { readerOf } from '../../core/languages';
 import { sendPage } from '../../core/pages/web-page';
 import type { HostedCheckout } from '../../core/ports';
 
@@ -34,6 +34,7 @@ export function sendCheckoutPage(
   { scriptUrl, sources, launcher }: HostedCheckout,
   session: string,
 ) {
+  const { t } = readerOf(reply.request);
   const nonce = randomBytes(16).toString('base64');
   const provider = sources.join(' ');
   // No form-action: it would also bind the redirects that end at her bank.
@@ -63,6 +64,7 @@ export function sendCheckoutPage(
 }
 
 export function sendReturnPage(reply: FastifyReply, appLink: string) {
+  const { t } = readerOf(reply.request);
   return sendStep(
     reply,
     t('checkout.page.returnTitle'),

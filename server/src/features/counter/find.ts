@@ -49,7 +49,7 @@ async function byName(db: Db, typed: string): Promise<Person[]> {
 
 export async function find(db: Db, typed: string, caller: Caller, now: Instant) {
   // "Order 1042", "#1042" and "+91 98450" all count by their digits.
-  const digits = /\d/.test(typed) ? normalisePhone(typed.replace(/^\s*\+91|[\p{L}#]/gu, '')) : '';
+  const digits = /\p{Nd}/u.test(typed) ? normalisePhone(typed.replace(/^\s*\+91|[\p{L}#]/gu, '')) : '';
   const isNumber = /^\d{1,15}$/.test(digits);
   const people = await (isNumber ? byPhone(db, digits) : byName(db, typed));
   const number = isNumber ? Number(digits) : 0;

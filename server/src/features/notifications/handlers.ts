@@ -3,12 +3,25 @@ import { countRows } from '../../core/db/count-rows';
 import { newestFirst, paged } from '../../core/db/paged';
 import { done, type Handlers } from '../../core/http/handlers';
 import { found } from '../../core/refusal';
+import { wordingOf } from './wording';
 
 export const notificationHandlers: Handlers<typeof notificationRoutes> = {
   async 'GET /notifications'({ db, caller, query }) {
-    const own = db.selectFrom('notifications').selectAll().where('userId', '=', caller.id);
+    const own = db
+      .selectFrom('notifications')
+      .innerJoin('users', 'users.id', 'userId')
+      .selectAll('notifications')
+      .select('language')
+      .where('userId', '=', caller.id);
     const page = await paged(own, newestFirst('notifications'), query);
-    return { ...page, items: page.items.map((row) => ({ ...row, read: row.read === 1 })) };
+    return {
+      ...page,
+      items: page.items.map((row) => ({
+        ...row,
+        ...wordingOf(row.content, row.language),
+        read: row.read === 1,
+      })),
+    };
   },
 
   'GET /notifications/unread': async ({ db, caller }) => ({

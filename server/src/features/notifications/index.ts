@@ -1,3 +1,4 @@
 export { notificationHandlers } from './handlers';
-export { notify, sendNotifications, type Notice, type NoticeValues, type Subject } from './notify';
+export { notify, sendNotifications, type Subject } from './notify';
 export { pushJob, pushReceiptsJob } from './push-job';
+export { wordingOf, type Notice, type NoticeValues } from './wording';

@@ -1,21 +1,20 @@
-import type { RefusalValues } from '@home-saree/domain/contract';
-import { t, type notices } from '@home-saree/domain/text';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { enqueue } from '../../core/outbox/jobs';
+import type { Content, Notice, NoticeValues } from './wording';
 
-export type Notice = keyof typeof notices;
-export type NoticeValues = RefusalValues;
 export type Subject = Pick<Row<'notifications'>, 'kind' | 'targetId' | 'path'>;
 
 /** The rows commit with their event; the pushes follow through the outbox. */
 export async function sendNotifications(
   tx: Tx,
   userIds: string[],
-  message: Subject & { title: string; body: string },
+  subject: Subject,
+  content: Content,
 ): Promise<void> {
   if (userIds.length === 0) return;
+  const message = { ...subject, content: JSON.stringify(content) };
   const rows = userIds.map((userId) => ({ ...message, id: newId(), userId, at: tx.now }));
   await tx.insertInto('notifications').values(rows).execute();
   await enqueue(
@@ -37,6 +36,7 @@ export function notify(
   return sendNotifications(
     tx,
     userIds.filter((userId) => userId !== null),
-    { ...subject, title: t(`notices.${notice}.title`, values), body: t(`notices.${notice}.body`, values) },
+    subject,
+    { notice, values },
   );
 }

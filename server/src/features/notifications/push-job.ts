@@ -2,6 +2,7 @@ import { after, type Instant } from '@home-saree/domain/rules/india-time';
 import { enqueue, type JobRunners } from '../../core/outbox/jobs';
 import type { PushReport } from '../../core/ports';
 import type { Shop } from '../../core/shop';
+import { wordingOf } from './wording';
 
 const receiptWaitMinutes = 15;
 const receiptLifeHours = 24;
@@ -30,8 +31,8 @@ export function pushJob(shop: Shop): JobRunners['push'] {
         'notifications.id as notificationId',
         'notifications.userId',
         'kind',
-        'title',
-        'body',
+        'content',
+        'language',
         'path',
         'token',
       ])
@@ -39,7 +40,11 @@ export function pushJob(shop: Shop): JobRunners['push'] {
       .where('sessions.expiresAt', '>', clock.now())
       .where((eb) => eb('kind', '!=', 'offer').or('offersOptIn', '=', 1))
       .execute();
-    const messages = rows.map(({ userId, token, ...content }) => ({ userId, token, push: content }));
+    const messages = rows.map(({ userId, token, content, language, ...subject }) => ({
+      userId,
+      token,
+      push: { ...subject, ...wordingOf(content, language) },
+    }));
     if (messages.length === 0) return 'done';
 
     await followUp(shop, await push.send(messages), clock.now());

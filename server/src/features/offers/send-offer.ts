@@ -62,13 +62,12 @@ async function sendBatch(tx: Tx, offerId: string): Promise<void> {
     .limit(batchSize)
     .execute();
   const userIds = shoppers.map((shopper) => shopper.id);
-  await sendNotifications(tx, userIds, {
+  const subject = {
     kind: 'offer',
-    title: offer.title,
-    body: offer.body,
     targetId: offer.sareeId ?? offer.categoryId,
     path: offer.sareeId ? screenPaths.saree(offer.sareeId) : screenPaths.catalog(offer.categoryId),
-  });
+  } as const;
+  await sendNotifications(tx, userIds, subject, { title: offer.title, body: offer.body });
   await tx
     .updateTable('offers')
     .set({ sentCount: offer.sentCount + userIds.length, sentThrough: userIds.at(-1) })

@@ -1,6 +1,6 @@
 import { orderTransitions, whyOrderRefuses, type OrderEvent } from '@home-saree/domain/rules/order-status';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
-import { formatSlot, t } from '@home-saree/domain/text';
+import { t } from '@home-saree/domain/text';
 import type { Updateable } from 'kysely';
 import type { Writer } from '../../core/db/database';
 import { only, prepared } from '../../core/db/prepared';
@@ -72,6 +72,6 @@ export async function tellBuyer(
   notice: Notice,
   values: NoticeValues = {},
 ): Promise<void> {
-  const slot = order.slotId ? formatSlot(await slotTime(tx, order.slotId)) : '';
+  const slot = order.slotId ? { slot: await slotTime(tx, order.slotId) } : '';
   await notify(tx, [order.userId], orderSubject(order), notice, { number: order.number, slot, ...values });
 }

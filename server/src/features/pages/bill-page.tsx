@@ -2,12 +2,13 @@ import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { mobilePattern, normalisePhone } from '@home-saree/domain/rules/patterns';
 import { onlineMethods, upiLimitPaise } from '@home-saree/domain/rules/payments';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
-import { t } from '@home-saree/domain/text';
+import type { Language } from '@home-saree/domain/text';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 import type { Db } from '../../core/db/database';
 import type { Row } from '../../core/db/tables';
 import { validate } from '../../core/http/validate';
+import { readerOf } from '../../core/languages';
 import { found, Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { duePaiseOf, visibleBookings, type BookingRow } from '../bookings';
@@ -32,6 +33,7 @@ async function paymentOf(db: Db, token: string, id: string) {
 
 /** It names the visit and what is due, and nothing about her or what she kept. */
 function sendBill(shop: Shop, reply: FastifyReply, booking: BookingRow, notice?: string, typed?: Form) {
+  const { t } = readerOf(reply.request);
   const duePaise = duePaiseOf(booking);
   const title = t('pages.bill.title', { number: booking.number });
   const help = t(duePaise > 0 ? 'pages.bill.help' : 'pages.bill.paidHelp');
@@ -82,6 +84,7 @@ function sendBill(shop: Shop, reply: FastifyReply, booking: BookingRow, notice?:
 }
 
 function sendChecking(shop: Shop, reply: FastifyReply, token: string, payment: Row<'payments'>) {
+  const { t } = readerOf(reply.request);
   const checkout = startedOf(payment)?.checkout;
   const title = t('pages.bill.checking', { amount: formatRupees(payment.amountPaise) });
   return sendShopPage(shop, reply, {
@@ -116,7 +119,7 @@ function sendChecking(shop: Shop, reply: FastifyReply, token: string, payment: R
   });
 }
 
-function problemOf({ amount, phone }: Form): string | undefined {
+function problemOf({ amount, phone }: Form, { t }: Language): string | undefined {
   const paise = parseRupees(amount);
   if (!paise || !Number.isSafeInteger(paise)) return t('visits.record.needAmount');
   return mobilePattern.test(normalisePhone(phone)) ? undefined : t('pages.bill.needPhone');
@@ -133,7 +136,8 @@ export function serveBillPage(pages: FastifyInstance, shop: Shop): void {
   pages.post<Asked>(pagePaths.bill(':token'), async ({ params: { token }, body }, reply) => {
     const booking = await bookingOf(shop.db, token);
     const form = validate(Form, body);
-    const problem = problemOf(form);
+    const reader = readerOf(reply.request);
+    const problem = problemOf(form, reader);
     if (problem) return sendBill(shop, reply.code(400), booking, problem, form);
     try {
       const asked = {
@@ -152,7 +156,13 @@ export function serveBillPage(pages: FastifyInstance, shop: Shop): void {
       return reply.redirect(startedOf(started)?.checkout?.pageUrl ?? attemptPath(token, id), 303);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return sendBill(shop, reply.code(error.status), await bookingOf(shop.db, token), error.message, form);
+      return sendBill(
+        shop,
+        reply.code(error.status),
+        await bookingOf(shop.db, token),
+        error.messageIn(reader),
+        form,
+      );
     }
   });
 
@@ -164,7 +174,7 @@ export function serveBillPage(pages: FastifyInstance, shop: Shop): void {
       shop,
       reply,
       booking,
-      t(`pages.bill.${outcome}`, { amount: formatRupees(payment.amountPaise) }),
+      readerOf(reply.request).t(`pages.bill.${outcome}`, { amount: formatRupees(payment.amountPaise) }),
     );
   });
 

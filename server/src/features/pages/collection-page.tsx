@@ -2,10 +2,10 @@ import { routes } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
-import { t } from '@home-saree/domain/text';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { validate } from '../../core/http/validate';
+import { readerOf } from '../../core/languages';
 import type { Shop } from '../../core/shop';
 import { listCategories, listSarees } from '../catalog';
 import { Picture, sendShopPage } from './parts';
@@ -17,6 +17,7 @@ const linkTo = (query: Record<string, string | undefined>) =>
 
 export function serveCollectionPage(pages: FastifyInstance, shop: Shop): void {
   pages.get('/', async (request, reply) => {
+    const { t } = readerOf(request);
     const { category, cursor } = validate(Query, request.query);
     const { items, nextCursor } = await listSarees(shop.db, {
       category,

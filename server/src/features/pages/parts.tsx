@@ -1,8 +1,8 @@
 import type { Photo } from '@home-saree/domain/contract';
 import { photoPath, photoWidths, type PhotoSize } from '@home-saree/domain/rules/sarees';
 import { pagePaths, policyNames } from '@home-saree/domain/rules/screen-paths';
-import { t } from '@home-saree/domain/text';
 import type { FastifyReply } from 'fastify';
+import { readerOf } from '../../core/languages';
 import { sendPage, type WebPage } from '../../core/pages/web-page';
 import type { Shop } from '../../core/shop';
 import { previewPath } from '../photos';
@@ -42,6 +42,7 @@ export async function sendShopPage(
   reply: FastifyReply,
   { body, preview, isNarrow, ...page }: ShopPage,
 ) {
+  const { t } = readerOf(reply.request);
   const { name } = await shopSettings.read(db);
   const origin = config.publicUrl ?? `${reply.request.protocol}://${reply.request.host}`;
   return sendPage(reply, {

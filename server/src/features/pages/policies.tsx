@@ -2,12 +2,12 @@ import type { Policy, policyRoutes, ShopSettings } from '@home-saree/domain/cont
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { formatPhone } from '@home-saree/domain/rules/patterns';
 import { pagePaths, policyNames, type PolicyName } from '@home-saree/domain/rules/screen-paths';
-import { t } from '@home-saree/domain/text';
 import type { FastifyInstance } from 'fastify';
 import type { Db } from '../../core/db/database';
 import { wholeList } from '../../core/db/paged';
 import { setting } from '../../core/db/settings';
 import { done, type Handlers } from '../../core/http/handlers';
+import { readerOf } from '../../core/languages';
 import type { Shop } from '../../core/shop';
 import { shopSettings } from '../shop';
 import { sendShopPage } from './parts';
@@ -45,7 +45,8 @@ function fill(text: string, shop: ShopSettings): string {
 
 export function servePolicyPages(pages: FastifyInstance, shop: Shop): void {
   for (const name of policyNames) {
-    pages.get(pagePaths.policy(name), async (_request, reply) => {
+    pages.get(pagePaths.policy(name), async (request, reply) => {
+      const { t } = readerOf(request);
       const title = t(`pages.policies.${name}`);
       const text = fill((await policyOf(shop.db, name)).text, await shopSettings.read(shop.db));
       const blocks = text.split(/^(#.*)$|\n\n/m).filter((block) => block?.trim());
@@ -55,9 +56,11 @@ export function servePolicyPages(pages: FastifyInstance, shop: Shop): void {
         body: (
           <>
             <h1>{title}</h1>
-            {blocks.map((block) =>
-              block.startsWith('#') ? <h2>{block.replace(/^#+/, '')}</h2> : <p>{block.trim()}</p>,
-            )}
+            <div lang="en">
+              {blocks.map((block) =>
+                block.startsWith('#') ? <h2>{block.replace(/^#+/, '')}</h2> : <p>{block.trim()}</p>,
+              )}
+            </div>
           </>
         ),
       });

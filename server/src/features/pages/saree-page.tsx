@@ -1,7 +1,7 @@
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { pagePaths, screenPaths } from '@home-saree/domain/rules/screen-paths';
-import { t } from '@home-saree/domain/text';
 import type { FastifyInstance } from 'fastify';
+import { readerOf } from '../../core/languages';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { sareeById } from '../catalog';
@@ -9,6 +9,7 @@ import { Picture, sendShopPage } from './parts';
 
 export function serveSareePage(pages: FastifyInstance, shop: Shop): void {
   pages.get<{ Params: { id: string } }>(pagePaths.saree(':id'), async ({ params }, reply) => {
+    const { t } = readerOf(reply.request);
     const saree = await sareeById(shop.db, params.id);
     if (!saree.active) throw new Refusal('not_found');
     const price = formatRupees(saree.pricePaise);

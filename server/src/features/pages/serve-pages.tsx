@@ -1,7 +1,7 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
-import { t } from '@home-saree/domain/text';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { readerOf } from '../../core/languages';
 import { outageOf } from '../../core/outage';
 import { sendPage } from '../../core/pages/web-page';
 import { Refusal } from '../../core/refusal';
@@ -16,15 +16,16 @@ import { serveShortlistPage } from './shortlist-page';
 const formsPerMinute = 60;
 
 /** It goes without the shop's name, which is in the database. */
-function sendOutagePage(reply: FastifyReply, { status, message }: Refusal) {
-  const title = t('pages.trouble');
+function sendOutagePage(reply: FastifyReply, refusal: Refusal) {
+  const reader = readerOf(reply.request);
+  const title = reader.t('pages.trouble');
   const body = (
     <main class="narrow">
       <h1>{title}</h1>
-      <p>{message}</p>
+      <p>{refusal.messageIn(reader)}</p>
     </main>
   );
-  return sendPage(reply.code(status), { title, body, isSecret: true });
+  return sendPage(reply.code(refusal.status), { title, body, isSecret: true });
 }
 
 /** The pages that open with no app and no account. None runs a script. */
@@ -51,10 +52,12 @@ export async function servePages(app: FastifyInstance, shop: Shop): Promise<void
         return sendOutagePage(reply, new Refusal(outage));
       }
       if (!(error instanceof Refusal)) throw error;
+      const reader = readerOf(request);
+      const { t } = reader;
       const [title, help] =
         error.code === 'not_found'
           ? [t('pages.gone'), t('pages.goneHelp')]
-          : [t('pages.trouble'), error.message];
+          : [t('pages.trouble'), error.messageIn(reader)];
       return sendShopPage(shop, reply.code(error.status), {
         title,
         isSecret: true,

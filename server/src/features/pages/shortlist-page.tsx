@@ -4,12 +4,12 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { firstName } from '@home-saree/domain/rules/roles';
 import { photoPath } from '@home-saree/domain/rules/sarees';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
-import { t } from '@home-saree/domain/text';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { createHmac } from 'node:crypto';
 import * as v from 'valibot';
 import type { Db } from '../../core/db/database';
 import { validate } from '../../core/http/validate';
+import { readerOf } from '../../core/languages';
 import { found } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { withFirstPhoto } from '../photos';
@@ -82,6 +82,7 @@ async function sendShortlist(
   choice?: Choice,
   problem?: string,
 ) {
+  const { t } = readerOf(reply.request);
   const list = found(
     await shop.db
       .selectFrom('shortlists')
@@ -176,7 +177,7 @@ export function serveShortlistPage(pages: FastifyInstance, shop: Shop): void {
         reply.code(400),
         token,
         { name: '', sareeIds },
-        t('pages.shortlist.needName', { limit: limits.voterNameChars }),
+        readerOf(request).t('pages.shortlist.needName', { limit: limits.voterNameChars }),
       );
     }
     const network = createHmac('sha256', shop.config.secret)

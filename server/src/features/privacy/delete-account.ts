@@ -1,6 +1,5 @@
 import { activeBookingStatuses } from '@home-saree/domain/rules/booking-status';
 import { activeOrderStatuses } from '@home-saree/domain/rules/order-status';
-import { t } from '@home-saree/domain/text';
 import { sql } from 'kysely';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
@@ -9,8 +8,8 @@ import { forgetSignIns } from '../auth';
 import { forgetShortlist } from '../shortlist';
 
 const records = [
-  { table: 'orders', open: activeOrderStatuses, name: 'words.orderNumber' },
-  { table: 'bookings', open: activeBookingStatuses, name: 'words.visitNumber' },
+  { table: 'orders', open: activeOrderStatuses, name: 'order' },
+  { table: 'bookings', open: activeBookingStatuses, name: 'visit' },
 ] as const;
 
 async function checkNothingOpen(tx: Tx, userId: string): Promise<void> {
@@ -22,7 +21,7 @@ async function checkNothingOpen(tx: Tx, userId: string): Promise<void> {
       .where('userId', '=', userId)
       .where((eb) => eb('status', 'in', open).or('id', 'in', owed))
       .executeTakeFirst();
-    if (record) throw new Refusal('account_in_use', { record: t(name, record) });
+    if (record) throw new Refusal('account_in_use', { record: { record: name, number: record.number } });
   }
 }
 

@@ -8,6 +8,7 @@ import type { Caller } from '../../core/http/handlers';
 import { toUser } from '../accounts';
 import { addressesOf } from '../addresses';
 import { listBookings } from '../bookings';
+import { wordingOf } from '../notifications';
 import { listOrders } from '../orders';
 import { contentOf } from '../papers';
 import { shortlistOf } from '../shortlist';
@@ -41,12 +42,19 @@ export async function dataOf(db: Db, caller: Caller, now: Instant) {
     .where('ownerId', 'in', hers('orders').unionAll(hers('bookings')))
     .orderBy('id')
     .execute();
+  const profile = v.parse(
+    User,
+    toUser(await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow()),
+  );
+  const notifications = await db
+    .selectFrom('notifications')
+    .select(['content', 'at'])
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .execute();
   return {
     takenAt: now,
-    profile: v.parse(
-      User,
-      toUser(await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow()),
-    ),
+    profile,
     addresses: await addressesOf(db, userId),
     orders,
     visits,
@@ -58,11 +66,6 @@ export async function dataOf(db: Db, caller: Caller, now: Instant) {
     })),
     shortlist: await shortlistOf(db, userId),
     complaints: await db.selectFrom('complaints').selectAll().where('userId', '=', userId).execute(),
-    notifications: await db
-      .selectFrom('notifications')
-      .select(['title', 'body', 'at'])
-      .where('userId', '=', userId)
-      .orderBy('id')
-      .execute(),
+    notifications: notifications.map(({ content, at }) => ({ ...wordingOf(content, profile.language), at })),
   };
 }

@@ -12,7 +12,7 @@ insert into counters values ('record', 1000), ('tag', 0), ('category', 0), ('off
 
 create table users (
   id text primary key, phone text ${byteOrder} not null unique, name text not null, role text not null,
-  "offersOptIn" bigint not null default 0, "createdAt" text not null, "deletedAt" text
+  "offersOptIn" bigint not null default 0, language text not null default 'en', "createdAt" text not null, "deletedAt" text
 );
 create index users_role on users (role, "offersOptIn", id);
 
@@ -256,8 +256,8 @@ create index complaints_user on complaints ("userId");
 create index complaints_open on complaints (id) where reply is null;
 
 create table notifications (
-  id text primary key, "userId" text not null references users (id), kind text not null, title text not null,
-  body text not null, "targetId" text, path text not null, read bigint not null default 0, at text not null
+  id text primary key, "userId" text not null references users (id), kind text not null, content text not null,
+  "targetId" text, path text not null, read bigint not null default 0, at text not null
 );
 create index notifications_user on notifications ("userId", id);
 create table offers (
