@@ -33,6 +33,20 @@ export default defineConfig(
   },
   { files: ['{app,domain}/src/**'], rules: onHermes },
   {
+    files: ['app/src/**'],
+    // The desk is always in English.
+    ignores: ['app/src/features/desk*/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name="t"]:not(:function *)',
+          message: 'Outside a function, this would stay in the language that the app started in.',
+        },
+      ],
+    },
+  },
+  {
     files: ['server/src/**'],
     rules: {
       'no-restricted-imports': [

@@ -1,6 +1,7 @@
 /// <reference types="node" />
 import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
+import type { Translation } from '../domain/src/text/translation';
 import { version } from '../package.json';
 import colours from './assets/colours.json';
 
@@ -9,6 +10,19 @@ const { withUpiQueries, withoutBackgroundFetch }: typeof import('./plugins') = r
   './plugins/index.ts',
   __filename,
 );
+
+const { languageCodes }: typeof import('../domain/src/text/languages') = requireTypeScript(
+  '../domain/src/text/languages/index.ts',
+  __filename,
+);
+
+function locationReasonIn(code: string): string {
+  const file: { default: Translation } = requireTypeScript(
+    `../domain/src/text/languages/${code}.ts`,
+    __filename,
+  );
+  return file.default.locationReason;
+}
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
@@ -57,6 +71,11 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  locales: Object.fromEntries(
+    languageCodes
+      .filter((code) => code !== 'en')
+      .map((code) => [code, { ios: { NSLocationWhenInUseUsageDescription: locationReasonIn(code) } }]),
+  ),
   web: { output: 'single', lang: 'en-IN', favicon: './assets/favicon.png' },
   experiments: exportingWeb ? { baseUrl: '/app' } : {},
   extra: {
@@ -102,6 +121,7 @@ const config: ExpoConfig = {
       'expo-camera',
       { cameraPermission: cameraReason, microphonePermission: false, recordAudioAndroid: false },
     ],
+    ['expo-localization', { supportedLocales: languageCodes }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     [

@@ -84,8 +84,15 @@ function compress(dir) {
 
 const urlOf = (dir, file) => `/app/${relative(dir, file).replaceAll(sep, '/')}`;
 
+// A language's sentences and fonts are built into files that start with the name of its source file.
+const languageCodes = readdirSync('domain/src/text/languages')
+  .filter((name) => name !== 'index.ts')
+  .map((name) => name.replace('.ts', ''));
+
 /** The worker keeps these only for those who use them. */
-const notForEveryone = /\/(metadata\.json$|demo\.html$|desk-screens-)/;
+const notForEveryone = new RegExp(
+  `/(metadata\\.json$|demo\\.html$|(desk-screens|${languageCodes.join('|')})-)`,
+);
 
 function bundleServiceWorker(dir) {
   const files = filesUnder(dir)

@@ -19,6 +19,7 @@ function FirstPaint({ demo }: { demo: boolean }) {
       {demo && <View style={{ height: demoStripHeight, backgroundColor: colours.infoSoft }} />}
       <SignInFrame>
         <Stack gap="lg">
+          <Skeleton width="70%" height={touchTarget} />
           <Skeleton width="40%" height={31} />
           <Skeleton width="85%" height={37} />
           <Skeleton height={touchTarget} />

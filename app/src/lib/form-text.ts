@@ -8,6 +8,6 @@ export const shortText = string()
   .trim()
   .test(
     'length',
-    t('addresses.errors.tooLong', { limit: limits.nameChars }),
+    () => t('addresses.errors.tooLong', { limit: limits.nameChars }),
     (text) => [...text].length <= limits.nameChars,
   );

@@ -7,6 +7,7 @@ import { devicePushToken } from '@/platform/notify';
 import { api } from './api';
 import { watchConnection } from './connection';
 import { loadDeviceState } from './device-state';
+import { useSavedLanguage } from './language';
 import { offlineCache } from './offline-cache';
 import { apiQuery } from './queries';
 import { createQueryClient } from './query-client';
@@ -16,6 +17,7 @@ import { useLiveUpdates } from './use-live-updates';
 
 function StayInStep({ session: { token, user } }: { session: Session }) {
   useLiveUpdates(token);
+  useSavedLanguage();
 
   const { data: profile } = useQuery(apiQuery('GET /me'));
   useEffect(() => {

@@ -4,6 +4,7 @@ import { Divider } from './divider';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
+import { useLayout } from './use-layout';
 
 export interface Amount {
   label: string;
@@ -18,10 +19,11 @@ function figure({ paise, text }: Amount): string {
 }
 
 export function AmountRows({ rows, total }: { rows: readonly Amount[]; total?: Amount }) {
+  const { cramped } = useLayout();
   return (
     <Stack gap="sm">
       {rows.map((row, index) => (
-        <Row key={index} align="baseline" justify="space-between" accessible>
+        <Row key={index} align="baseline" justify="space-between" wrap={cramped} accessible>
           <Text tone="muted">{row.label}</Text>
           <Text tone={row.paise < 0 ? 'success' : 'text'} style={styles.figure}>
             {figure(row)}
@@ -39,4 +41,4 @@ export function AmountRows({ rows, total }: { rows: readonly Amount[]; total?: A
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 0 } });
+const styles = StyleSheet.create({ figure: { flexShrink: 0, marginLeft: 'auto' } });

@@ -5,6 +5,7 @@ import { Pressable, type Action } from './pressable';
 import { Text } from './text';
 import { makeStyles, useTheme } from './theme';
 import { radius, space, touchTarget } from './tokens';
+import { useLayout } from './use-layout';
 
 const inks = { primary: 'onPrimary', secondary: 'primary', quiet: 'primary', danger: 'danger' } as const;
 
@@ -41,6 +42,8 @@ export function Button(props: ButtonProps) {
   } = props;
   const styles = useStyles();
   const { colours } = useTheme();
+  // With large text, the label needs the icon's room.
+  const { cramped } = useLayout();
   const reasonId = useId();
   const unavailable = disabled || Boolean(disabledReason);
   const ink = unavailable ? 'muted' : inks[variant];
@@ -63,7 +66,7 @@ export function Button(props: ButtonProps) {
         {busy ? (
           <ActivityIndicator aria-hidden color={colours[ink]} />
         ) : (
-          icon && <Icon icon={icon} size={size === 'big' ? 24 : 20} tone={ink} />
+          icon && !cramped && <Icon icon={icon} size={size === 'big' ? 24 : 20} tone={ink} />
         )}
         <Text variant="strong" tone={ink} align="center" style={size === 'big' && styles.bigLabel}>
           {label}

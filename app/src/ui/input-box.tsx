@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { shownFont } from './language-fonts';
 import { textStyles } from './text';
 import { makeStyles, useTheme } from './theme';
 import { radius, space, touchTarget } from './tokens';
@@ -38,7 +39,12 @@ export function InputBox({ invalid, leading, trailing, onFocus, onBlur, style, .
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          { fontFamily: shownFont('regular') },
+          rest.multiline && styles.multiline,
+          style,
+        ]}
       />
       {trailing}
     </View>
@@ -64,7 +70,6 @@ const useStyles = makeStyles(({ colours }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.md,
     color: colours.text,
-    fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
     // The box shows the focus.
     outlineStyle: 'solid',

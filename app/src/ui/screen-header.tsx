@@ -45,7 +45,7 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
           title || null
         )}
         {subtitle ? (
-          <Text variant={wide ? 'body' : 'small'} tone="muted">
+          <Text variant={wide ? 'body' : 'small'} tone="muted" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         ) : null}

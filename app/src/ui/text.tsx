@@ -1,5 +1,7 @@
+import { shownLanguageCode } from '@home-saree/domain/text';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fonts } from './fonts';
+import { shownFont } from './language-fonts';
 import { useTheme } from './theme';
 
 export const textStyles = StyleSheet.create({
@@ -36,6 +38,8 @@ export function Text({ variant = 'body', tone = 'text', align, level, style, chi
   const { fontFamily, fontSize } = textStyles[variant];
   // Type that is already large grows less, so that a long word still fits a small phone.
   const large = fontSize >= textStyles.title.fontSize;
+  const indic = shownLanguageCode() === 'en' ? undefined : indicStyle(variant, children);
+  const isMarcellus = fontFamily === fonts.heading && !indic;
   return (
     <NativeText
       role={level && 'heading'}
@@ -43,6 +47,7 @@ export function Text({ variant = 'body', tone = 'text', align, level, style, chi
       maxFontSizeMultiplier={large ? 1.5 : undefined}
       style={[
         textStyles[variant],
+        indic,
         styles.wrap,
         { color: colours[tone] },
         align && { textAlign: align },
@@ -50,9 +55,23 @@ export function Text({ variant = 'body', tone = 'text', align, level, style, chi
       ]}
       {...rest}
     >
-      {fontFamily === fonts.heading && typeof children === 'string' ? withPlainFigures(children) : children}
+      {isMarcellus && typeof children === 'string' ? withPlainFigures(children) : children}
     </NativeText>
   );
+}
+
+// Latin letters, and punctuation and currency signs.
+const onlyLatin = /^[ -\u024f\u2000-\u20cf]*$/;
+
+/** Indian scripts have marks above and below the line and longer words, and spacing breaks their joins. */
+function indicStyle(variant: keyof typeof textStyles, words: TextProps['children']) {
+  const { fontFamily, fontSize } = textStyles[variant];
+  if (fontFamily !== fonts.heading)
+    return { fontFamily: shownFont(fontFamily === fonts.strong ? 'strong' : 'regular'), letterSpacing: 0 };
+  // A saree's name, or the shop's, keeps its Marcellus.
+  if (typeof words === 'string' && onlyLatin.test(words)) return undefined;
+  const smaller = Math.round(fontSize / 2 + 9);
+  return { fontFamily: shownFont('strong'), fontSize: smaller, lineHeight: Math.round(smaller * 1.5) };
 }
 
 /** Marcellus has no rupee sign and its zero reads as a letter O, so figures in a heading are set in Mukta. */
@@ -71,6 +90,7 @@ function withPlainFigures(words: string) {
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexShrink: 1, maxWidth: '100%' },
+  // Without minWidth, a browser lets one long word push its neighbours off the screen.
+  wrap: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   figures: { fontFamily: fonts.regular },
 });

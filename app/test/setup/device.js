@@ -4,6 +4,7 @@ const fresh = () => ({
   /** False is airplane mode: requests fail. Change it with `setOnline`. */
   online: true,
   netInfo: { isConnected: true, isInternetReachable: true },
+  languages: ['en-IN'],
   keychain: new Map(),
   /** Link schemes that some installed app opens, such as 'phonepe' or 'upi'. */
   schemes: ['https', 'tel'],

@@ -12,6 +12,8 @@ export const netInfo = {
   },
 };
 
+export const localization = { getLocales: () => device.languages.map((languageTag) => ({ languageTag })) };
+
 export const secureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
   getItemAsync: async (key) => device.keychain.get(key)?.value ?? null,

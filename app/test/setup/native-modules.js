@@ -16,6 +16,7 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 jest.mock('@react-native-community/netinfo', () => require('./mocks').netInfo);
+jest.mock('expo-localization', () => require('./mocks').localization);
 jest.mock('expo-secure-store', () => require('./mocks').secureStore);
 jest.mock('expo-location', () => require('./mocks').location);
 jest.mock('expo-task-manager', () => require('./mocks').taskManager);

@@ -6,6 +6,7 @@ import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Phone from 'lucide-react-native/icons/phone';
 import Users from 'lucide-react-native/icons/users';
 import { addressesQuery } from '@/features/addresses';
+import { LanguageChoice } from '@/features/language';
 import { OffersSwitch } from '@/features/notifications';
 import { ShopActions } from '@/features/shell';
 import { shopQuery } from '@/lib/queries';
@@ -77,6 +78,11 @@ export function AccountScreen() {
         >
           <NameForm name={user.name} />
         </Section>
+        {user.role !== 'operator' && (
+          <Section title={t('ui.language')}>
+            <LanguageChoice />
+          </Section>
+        )}
         {isShopper && (
           <Panel tone="sunken" padding="md">
             <OffersSwitch />

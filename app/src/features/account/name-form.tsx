@@ -11,7 +11,7 @@ import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Stack } from '@/ui/stack';
 
-const schema = object({ name: shortText.required(t('account.nameMissing')) });
+const schema = object({ name: shortText.required(() => t('account.nameMissing')) });
 
 export function NameForm({ name }: { name: string }) {
   const online = useOnline();

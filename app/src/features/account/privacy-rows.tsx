@@ -5,6 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { api } from '@/lib/api';
+import { inHerLanguage } from '@/lib/language';
 import { wipeSession } from '@/lib/session';
 import { useAction } from '@/lib/use-action';
 import { useDownload } from '@/lib/use-download';
@@ -29,7 +30,7 @@ export function PrivacyRows() {
       <ListRow
         icon={Scale}
         title={t('account.policies')}
-        onPress={() => openLink(serverUrl + pagePaths.policy('terms'))}
+        onPress={() => openLink(inHerLanguage(serverUrl + pagePaths.policy('terms')))}
       />
       <ListRow icon={Download} title={t('account.download')} onPress={download.onPress} />
       <ListRow

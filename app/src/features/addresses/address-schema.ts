@@ -11,16 +11,22 @@ import { boolean, mixed, object, string, type InferType } from 'yup';
 import { shortText } from '@/lib/form-text';
 
 export const addressSchema = object({
-  pin: string().defined().transform(withoutSeparators).matches(pinPattern, t('addresses.errors.pin')),
-  city: shortText.required(t('addresses.errors.city')),
+  pin: string()
+    .defined()
+    .transform(withoutSeparators)
+    .matches(pinPattern, () => t('addresses.errors.pin')),
+  city: shortText.required(() => t('addresses.errors.city')),
   state: shortText,
-  line1: shortText.required(t('addresses.errors.line1')),
+  line1: shortText.required(() => t('addresses.errors.line1')),
   line2: shortText,
   point: mixed<Point>().nullable().defined(),
-  ownName: shortText.required(t('account.nameMissing')),
-  recipient: shortText.required(t('addresses.errors.recipient')),
-  phone: string().defined().transform(normalisePhone).matches(phonePattern, t('addresses.errors.phone')),
-  label: shortText.required(t('addresses.errors.label')),
+  ownName: shortText.required(() => t('account.nameMissing')),
+  recipient: shortText.required(() => t('addresses.errors.recipient')),
+  phone: string()
+    .defined()
+    .transform(normalisePhone)
+    .matches(phonePattern, () => t('addresses.errors.phone')),
+  label: shortText.required(() => t('addresses.errors.label')),
   isDefault: boolean().defined(),
 });
 export type AddressValues = InferType<typeof addressSchema>;

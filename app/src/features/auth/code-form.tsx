@@ -24,7 +24,10 @@ import { demoCodeAtom, signInTo } from './sign-in-state';
 import { useSendCode, type SentCode } from './use-send-code';
 
 const schema = object({
-  code: string().defined().transform(withoutSeparators).matches(codePattern, t('auth.codeInvalid')),
+  code: string()
+    .defined()
+    .transform(withoutSeparators)
+    .matches(codePattern, () => t('auth.codeInvalid')),
 });
 
 interface CodeFormProps {

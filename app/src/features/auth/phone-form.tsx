@@ -12,7 +12,10 @@ import { signInError } from './sign-in-error';
 import { useSendCode, type SentCode } from './use-send-code';
 
 const schema = object({
-  phone: string().defined().transform(normalisePhone).matches(mobilePattern, t('auth.phoneInvalid')),
+  phone: string()
+    .defined()
+    .transform(normalisePhone)
+    .matches(mobilePattern, () => t('auth.phoneInvalid')),
 });
 
 export function PhoneForm({ phone, onSent }: { phone: string; onSent: (sent: SentCode) => void }) {

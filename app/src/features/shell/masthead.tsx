@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { pageWidths, space, touchTarget } from '@/ui/tokens';
 import { Wordmark } from '@/ui/wordmark';
-import { tabs } from './tabs';
+import { shopTabs } from './tabs';
 
 export function Masthead() {
   const styles = useStyles();
@@ -27,7 +27,7 @@ export function Masthead() {
           </Pressable>
           <Row gap="lg">
             <Row role="navigation" aria-label={t('shell.navigation')} gap="xs">
-              {tabs.map(({ path, label }) => (
+              {shopTabs().map(({ path, label }) => (
                 <Pressable
                   key={path}
                   href={path}

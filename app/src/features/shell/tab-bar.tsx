@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
-import { tabs } from './tabs';
+import { shopTabs } from './tabs';
 
 export function TabBar({ state, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -19,7 +19,7 @@ export function TabBar({ state, insets }: BottomTabBarProps) {
       aria-label={t('shell.navigation')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {tabs.map(({ route, path, label, shortLabel = label, icon }) => {
+      {shopTabs().map(({ route, path, label, shortLabel = label, icon }) => {
         const current = state.routes[state.index]?.name === route;
         const tone = current ? 'primary' : 'muted';
         // Coming back to a tab finds its filters as she left them.

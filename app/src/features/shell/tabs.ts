@@ -15,7 +15,7 @@ interface Tab {
   icon: IconComponent;
 }
 
-export const tabs: Tab[] = [
+export const shopTabs = (): Tab[] => [
   { route: 'index', path: '/', label: t('shell.tabs.home'), icon: House },
   { route: 'catalog', path: '/catalog', label: t('shell.tabs.catalog'), icon: LayoutGrid },
   { route: 'wish-list', path: '/wish-list', label: t('shell.tabs.wishList'), icon: Heart },

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { useEffect, useMemo, useState } from 'react';
 import { unreachableError } from '@/lib/api-error';
+import { useLanguage } from '@/lib/language';
 import { loadSharedCode } from '@/platform/page';
 
 type Screens = typeof import('./signed-in-screens');
@@ -28,9 +29,13 @@ export function useSignedInCode(wanted: boolean) {
 
 /** The app's frame mounts no route for an account until that download has arrived. */
 export function signedIn(name: keyof Screens) {
+  // A change of language remounts the screens behind Account, whose lists would keep their old words.
+  // Layouts are only redrawn, since they hold where she is.
+  const remounts = name.endsWith('Screen') && name !== 'AccountScreen';
   return function SignedInRoute() {
+    const language = useLanguage();
     const Screen = screens?.[name];
     // The router renders a route again whenever it comes to the front. The screen need not follow.
-    return useMemo(() => Screen && <Screen />, [Screen]);
+    return useMemo(() => Screen && <Screen key={remounts ? language : undefined} />, [Screen, language]);
   };
 }

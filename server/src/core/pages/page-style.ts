@@ -18,13 +18,13 @@ footer a, nav a { padding: 12px 0 }
 [aria-current] { color: var(--text); font-weight: 600; text-decoration: none }
 h1, h2 { font: 30px/1.25 Georgia, serif; font-variant-numeric: lining-nums; margin: 16px 0 8px }
 h2 { font-size: 21px }
-h1:not(:lang(en)) { font-size: 24px; line-height: 1.45 }
+h1:not(:lang(en)) { font: 600 22px/1.5 system-ui, sans-serif }
 p { margin: 8px 0; white-space: pre-line }
 a { color: var(--primary) }
 small { display: block; color: var(--muted); font-size: 15px }
 img { display: block; width: 100%; aspect-ratio: 3 / 4; height: auto; object-fit: cover; border-radius: 2px }
 .blank { aspect-ratio: 3 / 4; background: var(--line) }
-.grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(42%, 220px), 1fr)); gap: 24px 12px;
+.grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(max(42%, 7.5em), 220px), 1fr)); gap: 24px 12px;
   margin: 16px 0; padding: 0; list-style: none }
 .grid li { display: flex; flex-direction: column }
 .grid a { color: inherit; text-decoration: none }
@@ -49,6 +49,6 @@ button, .button { display: inline-block; min-height: 48px; padding: 10px 20px; b
   border: 1px solid var(--outline); border-radius: 4px; cursor: pointer }
 .vote input { flex: none; width: 20px; height: 20px; margin: 0; accent-color: var(--primary) }
 .vote:has(:checked) { background: var(--soft); border-color: var(--primary) }
-.bar { position: sticky; bottom: 0; display: flex; align-items: end; gap: 12px; padding: 0 0 12px;
+.bar { position: sticky; bottom: 0; display: flex; flex-wrap: wrap; align-items: end; gap: 8px 12px; padding: 0 0 12px;
   border-top: 1px solid var(--line); background: var(--ground) }
-.bar label { flex: 1; max-width: 320px; margin-top: 8px }`.replace(/\s*\n\s*/g, ' ');
+.bar label { flex: 1 1 7em; max-width: 320px; margin-top: 8px }`.replace(/\s*\n\s*/g, ' ');
