@@ -25,7 +25,7 @@ async function demoIn(dataDir) {
   return shop;
 }
 
-test('a backup taken while the shop sells restores its orders, photos and sessions, and adds up', async () => {
+test('a backup taken while the shop sells restores its orders and photos but no session, and adds up', async () => {
   const shop = await demoIn(freshFolder());
   const [her, saree] = [await shop.shopper(), await photographedSaree(shop)];
   const order = await shop.paidOrder(her, { sarees: [saree] });
@@ -44,10 +44,13 @@ test('a backup taken while the shop sells restores its orders, photos and sessio
   expect(await refusal('backup', file, '--data', shop.dataDir)).toContain('exists already');
 
   const dataDir = join(freshFolder(), 'restored');
-  await succeeds('restore', file, '--data', dataDir);
+  expect(await succeeds('restore', file, '--data', dataDir)).toMatch(
+    /stylist +9000000002 .*\n +operator +9000000001/,
+  );
   await succeeds('audit', '--data', dataDir);
   const restored = await demoIn(dataDir);
-  expect(await restored.caller(her.token).get(`/orders/${order.id}`)).toEqual(order);
+  expect((await restored.caller(her.token).try('GET', '/me')).status).toBe(401);
+  expect(await (await restored.signIn(her.user.phone)).get(`/orders/${order.id}`)).toEqual(order);
   expect(await bytesAt(restored.url + saree.images[0])).toEqual(await bytesAt(shop.url + saree.images[0]));
 });
 

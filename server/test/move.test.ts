@@ -65,7 +65,7 @@ describe.runIf(hasServices)('on PostgreSQL and a bucket', () => {
     const [file, back] = [join(freshFolder(), 'shop.tar.gz'), freshFolder()];
     await succeeds('backup', file, '--data', dir);
     await succeeds('restore', file, '--data', back);
-    expect(rowsIn(back)).toEqual(rows);
+    expect(rowsIn(back)).toEqual({ ...rows, sessions: [] });
     await succeeds('audit', '--data', back);
 
     const after = await shop.serve();
@@ -87,7 +87,7 @@ describe.runIf(hasServices)('on PostgreSQL and a bucket', () => {
     expect(await refusal('move', '--data', back)).toContain('already holds a shop');
     await succeeds('restore', file, '--data', dir, '--replace');
     expect(readdirSync(join(dir, 'backups'))).toEqual([expect.stringMatching(/^before-restore-/)]);
-    expect((await (await shop.serve()).caller(desk.token).get('/orders')).items).toHaveLength(1);
+    expect((await (await (await shop.serve()).operator()).get('/orders')).items).toHaveLength(1);
   });
 
   test('a bucket is listed past its first page, and a wrong key is not taken for a missing photo', async () => {

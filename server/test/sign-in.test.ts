@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { createDecoder, createSigner } from 'fast-jwt';
+import { expect, test, vi } from 'vitest';
 import { outcomeOf, testShop } from './support/test-shop';
 
 const phone = '9845012345';
@@ -52,6 +53,77 @@ test('sends are capped by phone and by address, but not for the demo’s account
     'code_send_limit',
   ]);
   expect(await trySend('9000000003')).toBe(200);
+});
+
+test('an IPv6 network counts as one address', async () => {
+  const shop = await testShop({ env: { CODES_PER_IP_HOUR: '1' }, config: { trustedProxies: ['127.0.0.1'] } });
+  const outcomes = [];
+  for (const ip of [
+    '2001:db8:0:1::1',
+    '2001:DB8:0:1:a:b:c:d',
+    '2001:db8:0:2::1',
+    '::ffff:192.0.2.1',
+    '192.0.2.1',
+    '::ffff:192.0.2.2',
+  ])
+    outcomes.push(
+      (await shop.anyone.try('POST', '/auth/otp', { phone: shop.newPhone() }, { 'x-forwarded-for': ip }))
+        .status,
+    );
+  expect(outcomes).toEqual([200, 429, 200, 200, 429, 200]);
+});
+
+test('the last of the day’s codes go only to accounts, and the answers do not say which', async () => {
+  const sentTo = [];
+  const sms = { sendCode: async (to) => void sentTo.push(to) };
+  const { shop, trySend } = await signInScene({ sms, env: { CODES_PER_DAY: '10' } });
+  await shop.signIn(phone);
+  for (let n = 0; n < 8; n += 1) await trySend(shop.newPhone());
+  for (const to of [shop.newPhone(), shop.newPhone(), phone]) {
+    expect((await shop.anyone.post('/auth/otp', { phone: to })).onlyToAccounts).toBe(true);
+    expect(await trySend(to)).toBe('code_too_soon');
+  }
+  expect([sentTo.slice(9), await trySend(shop.newPhone())]).toEqual([[phone], 'code_send_limit']);
+});
+
+test('a code that the SMS service refused does not count, and the desk can lift a cap on sends', async () => {
+  const sendCode = vi.fn(async () => undefined);
+  const { shop, trySend } = await signInScene({ sms: { sendCode }, env: { CODES_PER_PHONE_DAY: '1' } });
+  const desk = await shop.operator();
+  const { id } = await desk.post('/desk/shoppers', { phone, name: 'Asha' });
+  const again = () => shop.wait({ seconds: 30 }).then(() => trySend());
+  sendCode.mockRejectedValueOnce(new Error('No balance'));
+  expect([await trySend(), await again(), await again()]).toEqual([503, 200, 'code_send_limit']);
+  expect((await desk.get(`/desk/shoppers/${id}`)).isLockedOut).toBe(true);
+  await desk.post(`/desk/shoppers/${id}/unlock`);
+  expect(await trySend()).toBe(200);
+});
+
+test('the database and the signing secret together cannot make a token', async () => {
+  const secret = 'as a backup holds it';
+  const shop = await testShop({ config: { secret } });
+  const claims = createDecoder()((await shop.operator()).token);
+  const row = await shop.database.reads.selectFrom('sessions').selectAll().executeTakeFirstOrThrow();
+  const tryWith = (key) =>
+    outcomeOf(shop.caller(createSigner({ key: secret })({ ...claims, sid: row.id, key })).try('GET', '/me'));
+  expect(await tryWith(claims.key)).toBe(200);
+  for (const key of [undefined, ...Object.values(row)]) expect(await tryWith(key)).toBe('signed_out');
+});
+
+test.each([
+  ['she', (_desk, her) => her.post('/auth/sign-out', { everywhere: true })],
+  ['the desk', (desk, her) => desk.post(`/users/${her.user.id}/sign-out`)],
+])('%s can end all her sessions, and nobody else’s', async (_who, signOut) => {
+  const shop = await testShop();
+  const people = [await shop.operator(), await shop.signIn(phone), await shop.signIn(phone)];
+  const { closed } = await shop.listen(people[2].token);
+  await signOut(...people);
+  expect(await closed).toBe(4401);
+  expect(await Promise.all(people.map((each) => outcomeOf(each.try('GET', '/me'))))).toEqual([
+    200,
+    'signed_out',
+    'signed_out',
+  ]);
 });
 
 test('signing out revokes that session, closes its socket and leaves her other one', async () => {

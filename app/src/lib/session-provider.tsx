@@ -8,6 +8,7 @@ import { api } from './api';
 import { watchConnection } from './connection';
 import { loadDeviceState } from './device-state';
 import { useSavedLanguage } from './language';
+import { watchLateSignOuts } from './late-sign-outs';
 import { offlineCache } from './offline-cache';
 import { apiQuery } from './queries';
 import { createQueryClient } from './query-client';
@@ -61,6 +62,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     void restoreSession();
     return watchConnection();
   }, []);
+  useEffect(() => watchLateSignOuts(), []);
   useEffect(() => {
     if (session?.ended) void wipeSession();
   }, [session?.ended]);

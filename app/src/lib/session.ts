@@ -4,8 +4,9 @@ import { storage } from '@/platform/storage';
 import { forgetAccount, loadAccount, saveAccount } from '@/platform/token-store';
 import { stopTripTracking } from '@/platform/trip-tracking';
 import { api } from './api';
-import { hasCode } from './api-error';
+import { ApiError, hasCode } from './api-error';
 import { clearDeviceState, deviceStateKey, loadDeviceState } from './device-state';
+import { revokeLater } from './late-sign-outs';
 import { offlineCacheKey } from './offline-cache';
 import { sessionAtom, type Session } from './session-state';
 import { store } from './store';
@@ -50,12 +51,14 @@ export async function wipeSession(): Promise<void> {
   ]);
 }
 
-/** Works offline too: the token is then destroyed here, and runs out on the server. */
-export async function signOut(): Promise<void> {
+/** On this device alone, it works offline too: the token is destroyed now, and the shop is told later. */
+export async function signOut({ everywhere }: { everywhere: boolean }): Promise<void> {
+  const token = store.get(sessionAtom)?.token;
   try {
-    await api('POST /auth/sign-out');
+    await api('POST /auth/sign-out', { body: { everywhere } });
   } catch (error) {
-    if (!hasCode(error, 'offline', 'unreachable', 'signed_out')) throw error;
+    if (!everywhere && token && error instanceof ApiError && error.isUnanswered) await revokeLater(token);
+    else if (!hasCode(error, 'signed_out')) throw error;
   }
   await wipeSession();
 }

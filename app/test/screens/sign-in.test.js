@@ -71,6 +71,33 @@ test('signing out ends the session and wipes the cart and the cache', async () =
   expect((await her.try('GET', '/me')).status).toBe(401);
 });
 
+test('signing out everywhere needs a connection, and signing out here reaches the shop later', async () => {
+  const her = await shop.shopper();
+  const elsewhere = await shop.signIn(her.user.phone);
+  const statuses = () =>
+    Promise.all([her, elsewhere].map(async (each) => (await each.try('GET', '/me')).status));
+  await openApp('/account', { as: her });
+  await press('Sign out');
+  await goOffline();
+  await press(/On all my devices/);
+  await press('Sign out');
+  await screen.findAllByText("You're offline. Connect to the internet to do this.");
+  await press(/On all my devices/);
+  await press('Sign out');
+  await waitForPath('/sign-in');
+  expect([device.keychain.size, await statuses()]).toEqual([0, [200, 200]]);
+  await openApp();
+  await goOnline();
+  await waitFor(async () => expect(await statuses()).toEqual([401, 200]));
+
+  await openApp('/account', { as: await shop.signIn(her.user.phone) });
+  await press('Sign out');
+  await press(/On all my devices/);
+  await press('Sign out');
+  await waitForPath('/sign-in');
+  expect(await statuses()).toEqual([401, 401]);
+});
+
 test('the demo is still marked after starting offline', async () => {
   await openApp('/account', { as: await shop.shopper() });
   await screen.findByRole('button', { name: 'Demo controls' });

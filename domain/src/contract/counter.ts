@@ -12,7 +12,7 @@ export type Person = v.InferOutput<typeof Person>;
 export const Shopper = v.object({
   ...Person.entries,
   addresses: v.array(Address),
-  /** Too many wrong codes today. */
+  /** Her phone has had too many codes, or too many wrong guesses. */
   isLockedOut: v.boolean(),
 });
 export type Shopper = v.InferOutput<typeof Shopper>;

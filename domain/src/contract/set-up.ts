@@ -76,7 +76,7 @@ export const setUpRoutes = {
     body: v.object({ phone: Mobile, name: Name, role: v.picklist(staffRoles) }),
     reply: StaffMember,
   },
-  /** She keeps her account, as a shopper. */
+  /** She keeps her account, as a shopper. Her coming visits lose their stylist, and the others pass to the caller. */
   'DELETE /staff/:id': { access, reply: Done },
   'GET /service-areas': { access, query: v.object(pageQuery(limits.pageRows)), reply: page(ServiceArea) },
   /** Serves these PINs, and every PIN of the city that `cityOfPin` is in. It never takes a service away. */

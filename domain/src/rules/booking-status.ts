@@ -44,6 +44,7 @@ export const bookingTransitions = {
   cancel: { from: ['awaiting_deposit', ...beforeTrip], to: ['cancelled'] },
   start_trip: { from: ['assigned'], to: ['on_the_way'] },
   recall: { from: ['on_the_way'], to: ['assigned'] },
+  take_over: { from: ['on_the_way', 'in_progress', 'awaiting_balance'] },
   arrive: { from: ['on_the_way'], to: ['in_progress'] },
   finish: { from: ['in_progress'], to: ['awaiting_balance', 'completed'] },
   pay_balance: { from: ['awaiting_balance'], to: ['awaiting_balance', 'completed'] },

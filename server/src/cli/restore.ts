@@ -5,6 +5,7 @@ import { diskImages } from '../adapters/disk-images';
 import { holdsShop, migrate } from '../core/db/database';
 import { openSqlite } from '../core/db/sqlite';
 import { flushToDisk } from '../core/flush-to-disk';
+import { listStaff } from '../features/accounts';
 import { unpackArchive } from './backups/archive';
 import { backUpBefore, timeStamp } from './backups/backup-folder';
 import { CommandError } from './command-error';
@@ -26,13 +27,17 @@ const taken = (place: string) =>
     `${place} already holds a shop. Restore somewhere empty, or add --replace to put the backup in its place.`,
   );
 
-/** Brings the backup's database up to this release, and refuses a damaged one. */
-async function prepare(sqliteFile: string): Promise<void> {
+/** Brings the backup's database up to this release, and refuses a damaged one. It answers with the staff. */
+async function prepare(sqliteFile: string) {
   const database = await reach('The backup', () => openSqlite(sqliteFile));
   try {
     const [problem] = await database.integrityProblems();
     if (problem) throw new CommandError(`The backup’s database is damaged: ${problem}`);
     await migrate(database);
+    // Some of these were ended or used after the backup, and nothing here says which.
+    for (const table of ['sessions', 'sign_in_codes'] as const)
+      await database.writes.deleteFrom(table).execute();
+    return await listStaff(database.reads);
   } finally {
     await database.close();
   }
@@ -79,7 +84,7 @@ export async function restore(
     // A demo, in which anyone can sign in, never takes the place of a live shop.
     if (hasShop) readIdentity(data, identity.mode);
     const unpacked = storageOf(workDir, 'demo');
-    await prepare(unpacked.sqliteFile);
+    const staff = await prepare(unpacked.sqliteFile);
 
     const storage = storageOf(data, identity.mode);
     const restoring = { data, replace, storage, identity, unpacked };
@@ -91,6 +96,8 @@ export async function restore(
     await flushToDisk(data);
     console.log(`Restored the ${identity.mode} shop into ${resolve(data)}.`);
     if (kept) console.log(`The database that it replaced is kept in ${kept}.`);
+    console.log('Everyone has to sign in again. Remove any of these staff who have left since the backup:');
+    for (const { role, phone, name } of staff) console.log(`  ${role.padEnd(8)}  ${phone}  ${name}`);
   } finally {
     await rm(workDir, { recursive: true, force: true });
   }

@@ -6,9 +6,11 @@ import { useUnsentSteps } from '@/features/step-queue';
 import { signOut } from '@/lib/session';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { ListRow } from '@/ui/list-row';
+import { SwitchRow } from '@/ui/switch-row';
 
 export function SignOutRow({ warning }: { warning: string }) {
   const [asking, setAsking] = useState(false);
+  const [everywhere, setEverywhere] = useState(false);
   const count = useUnsentSteps().length;
   const leave = useMutation({ mutationFn: signOut });
   return (
@@ -23,8 +25,15 @@ export function SignOutRow({ warning }: { warning: string }) {
         cancelLabel={t('account.staySignedIn')}
         busy={leave.isPending}
         error={leave.error?.message}
-        onConfirm={() => leave.mutate()}
-      />
+        onConfirm={() => leave.mutate({ everywhere })}
+      >
+        <SwitchRow
+          label={t('account.signOutEverywhere')}
+          detail={t('account.signOutEverywhereHelp')}
+          value={everywhere}
+          onChange={setEverywhere}
+        />
+      </ConfirmDialog>
     </>
   );
 }

@@ -36,7 +36,7 @@ interface CodeFormProps {
   onChangeNumber: () => void;
 }
 
-export function CodeForm({ sent: { phone, resendAtMs }, onResent, onChangeNumber }: CodeFormProps) {
+export function CodeForm({ sent: { phone, resendAtMs, delivery }, onResent, onChangeNumber }: CodeFormProps) {
   const { next } = useLocalSearchParams();
   const { control, handleSubmit, reset } = useForm({
     resolver: yupResolver(schema),
@@ -68,14 +68,20 @@ export function CodeForm({ sent: { phone, resendAtMs }, onResent, onChangeNumber
         <Text variant="title" level={1}>
           {t('auth.codeTitle')}
         </Text>
-        <Text tone="muted">{t('auth.codeSent', { phone: formatPhone(phone) })}</Text>
+        {delivery !== 'unsent' && (
+          <Text tone="muted">
+            {t(delivery === 'sent' ? 'auth.codeSent' : 'auth.codeOnlyToAccounts', {
+              phone: formatPhone(phone),
+            })}
+          </Text>
+        )}
       </Stack>
       <FormField
         control={control}
         name="code"
         label={t('auth.code')}
         error={aboutCode ? verify.error?.message : undefined}
-        hint={resend.isSuccess ? t('auth.resent') : undefined}
+        hint={resend.isSuccess && delivery === 'sent' ? t('auth.resent') : undefined}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

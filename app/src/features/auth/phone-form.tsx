@@ -3,6 +3,7 @@ import { t } from '@home-saree/domain/text';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
+import { hasCode } from '@/lib/api-error';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Notice } from '@/ui/notice';
@@ -25,6 +26,13 @@ export function PhoneForm({ phone, onSent }: { phone: string; onSent: (sent: Sen
   });
   const send = useSendCode(onSent);
   const submit = () => void handleSubmit((values) => send.mutate(values.phone))();
+
+  const haveCode = hasCode(send.error, 'code_send_limit', 'code_not_sent')
+    ? {
+        label: t('auth.haveCode'),
+        onPress: () => onSent({ phone: send.variables ?? '', resendAtMs: 0, delivery: 'unsent' }),
+      }
+    : undefined;
 
   function dropPastedPrefix(typed: string) {
     // "+91" is already drawn before the field.
@@ -51,7 +59,7 @@ export function PhoneForm({ phone, onSent }: { phone: string; onSent: (sent: Sen
         onChangeText={dropPastedPrefix}
         onSubmitEditing={submit}
       />
-      {send.error && <Notice tone="danger" message={signInError(send.error)} />}
+      {send.error && <Notice tone="danger" message={signInError(send.error)} action={haveCode} />}
       <Button label={t('auth.sendCode')} busy={send.isPending} onPress={submit} />
     </Stack>
   );

@@ -7,6 +7,7 @@ import { formatMoment, t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
+import { unpaidWords } from '@/features/records';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { shopQuery } from '@/lib/queries';
@@ -88,7 +89,7 @@ export function ChangeBooking({ booking }: { booking: Booking }) {
         message={
           isPaid
             ? t('bookings.cancel.refund', { amount: formatRupees(booking.depositPaise) })
-            : t('orders.cancel.unpaid')
+            : unpaidWords(booking)
         }
         confirmLabel={t('orders.cancel.confirm')}
         cancelLabel={t('bookings.cancel.keep')}

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { ReturnDialog, StepButton, StepDialog } from '@/features/desk';
 import { SlotPicker } from '@/features/slots';
 import { ChangeBill, RecordPayment } from '@/features/visits';
+import { unpaidWords } from '@/features/records';
 import { useNow } from '@/lib/clock';
 import { apiList } from '@/lib/queries';
 import { Button } from '@/ui/button';
@@ -66,7 +67,7 @@ function Move({ booking }: { booking: Booking }) {
   );
 }
 
-function Cancel({ booking: { id, status, startsAt, depositPaise } }: { booking: Booking }) {
+function Cancel({ booking: { id, status, startsAt, depositPaise, payments } }: { booking: Booking }) {
   const isLate = isPastCutoff(startsAt, useNow());
   const ways = isLate ? (['shop', 'refund', 'forfeit'] as const) : (['shop', 'refund'] as const);
   const [way, setWay] = useState<'shop' | 'refund' | 'forfeit'>();
@@ -76,7 +77,7 @@ function Cancel({ booking: { id, status, startsAt, depositPaise } }: { booking: 
       variant="quiet"
       destructive
       label={t('bookings.cancel.action')}
-      message={isUnpaid ? t('orders.cancel.unpaid') : undefined}
+      message={isUnpaid ? unpaidWords({ payments }) : undefined}
       reason="optional"
       route="POST /bookings/:id/cancel"
       input={({ reason }) => ({

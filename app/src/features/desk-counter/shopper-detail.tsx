@@ -4,6 +4,7 @@ import { addressLine } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import Phone from 'lucide-react-native/icons/phone';
+import { SignOutEverywhere } from '@/features/desk';
 import { apiPages } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { callPhone } from '@/platform/links';
@@ -50,6 +51,7 @@ export function ShopperDetail({ shopper: { id, phone, addresses, isLockedOut } }
         />
         <Button variant="secondary" label={td('counter.saleFor')} href={`/desk/sale?shopper=${id}`} />
         <Button variant="secondary" label={td('counter.bookFor')} href={`/desk/book?shopper=${id}`} />
+        <SignOutEverywhere userId={id} />
       </Row>
       <Facts rows={addresses.map((address) => ({ label: address.label, value: addressLine(address) }))} />
       <Records

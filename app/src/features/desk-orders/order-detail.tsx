@@ -15,7 +15,7 @@ import {
   StepDialog,
 } from '@/features/desk';
 import { RecordWarnings, StillOut } from '@/features/desk-custody';
-import { OrderAmounts, OrderBadge, ReturnedBadge } from '@/features/records';
+import { OrderAmounts, OrderBadge, ReturnedBadge, unpaidWords } from '@/features/records';
 import { SareeRow } from '@/features/sarees';
 import { api } from '@/lib/api';
 import { shopQuery } from '@/lib/queries';
@@ -74,7 +74,7 @@ function Steps({ order }: { order: Order }) {
           label={t('orders.cancel.action')}
           message={
             status === 'awaiting_payment'
-              ? t('orders.cancel.unpaid')
+              ? unpaidWords(order)
               : td('orders.cancelRefund', { amount: formatRupees(totalPaise) })
           }
           reason="optional"

@@ -6,7 +6,14 @@ import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { CompactRow, DeskPage, NewButton, StepDialog, useSelection } from '@/features/desk';
+import {
+  CompactRow,
+  DeskPage,
+  NewButton,
+  SignOutEverywhere,
+  StepDialog,
+  useSelection,
+} from '@/features/desk';
 import { apiList } from '@/lib/queries';
 import { ChipGroup } from '@/ui/chip-group';
 import { EmptyState } from '@/ui/empty-state';
@@ -50,6 +57,7 @@ function MemberEditor({ member }: { member?: StaffMember }) {
           disabledReason={isComplete ? undefined : td('setUp.staff.incomplete')}
           onDone={() => open()}
         />
+        {member && <SignOutEverywhere userId={member.id} />}
         {member && (
           <StepDialog
             variant="quiet"

@@ -8,3 +8,4 @@ export { DeskLayout } from './desk-layout';
 export { ReturnDialog } from './return-dialog';
 export { ScanButton, useTagLookUp } from './scan-button';
 export { DeskComplaints } from './desk-complaints';
+export { SignOutEverywhere } from './sign-out-everywhere';

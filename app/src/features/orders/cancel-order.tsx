@@ -3,6 +3,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { whyOrderRefuses } from '@home-saree/domain/rules/order-status';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
+import { unpaidWords } from '@/features/records';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
@@ -32,9 +33,7 @@ export function CancelOrder({ order }: { order: Order }) {
         onClose={() => setAsking(false)}
         title={t('orders.cancel.title', { number: order.number })}
         message={
-          order.status === 'awaiting_payment'
-            ? t('orders.cancel.unpaid')
-            : t('orders.cancel.refund', { amount })
+          order.status === 'awaiting_payment' ? unpaidWords(order) : t('orders.cancel.refund', { amount })
         }
         confirmLabel={t('orders.cancel.confirm')}
         cancelLabel={t('orders.cancel.keep')}

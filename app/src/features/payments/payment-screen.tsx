@@ -4,6 +4,7 @@ import { t } from '@home-saree/domain/text';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback, useState } from 'react';
+import { unpaidWords } from '@/features/records';
 import { closePaymentPage } from '@/platform/payment-page';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
@@ -31,7 +32,7 @@ function Ended({ payable: { record, name } }: { payable: Payable }) {
   const cause = cancelReason === 'out_of_stock' || cancelReason === 'expired' ? cancelReason : 'other';
   const amount = formatRupees(sumOf(refunds, (refund) => refund.amountPaise));
   const wasCharged = record.payments.some((payment) => payment.state === 'authorised');
-  const noRefund = wasCharged ? undefined : t('checkout.pay.endedNoCharge');
+  const noRefund = wasCharged ? undefined : unpaidWords(record);
   return (
     <Screen title={t('checkout.pay.title')} subtitle={name} back>
       <EmptyState

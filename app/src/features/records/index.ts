@@ -4,3 +4,4 @@ export { OrderLines } from './order-lines';
 export { BookingBadge, OrderBadge, ReturnedBadge } from './status-badges';
 export { bookingSteps, orderSteps } from './timeline-steps';
 export { BookingTimeline, OrderTimeline } from './timelines';
+export { unpaidWords } from './unpaid-words';

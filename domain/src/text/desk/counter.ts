@@ -4,7 +4,8 @@ export const counter = {
   nobody: 'Nothing matches that.',
   more: 'There are more. Type more of the name or number.',
   noName: 'No name yet',
-  lockedOut: 'She is locked out after too many wrong codes. Unlock her only if you are sure that it is her.',
+  lockedOut:
+    'She is locked out after too many codes or wrong guesses. Unlock her only if you are sure that it is her.',
   unlock: 'Unlock sign-in',
   nothingYet: 'None yet.',
   showMore: 'Show more',

@@ -20,6 +20,9 @@ export const records = {
     need: 'Choose what she is returning.',
     refund: 'She is refunded {{amount}}.',
   },
+  signOut: 'Sign out everywhere',
+  signOutHelp:
+    'For a lost phone: every device of hers is signed out. Whoever has her SIM can sign in again, so have her block it.',
   reply: 'Reply',
   yourReply: 'Your reply',
   replyHelp: 'She sees it in her app, and it closes the complaint.',
@@ -43,6 +46,7 @@ export const records = {
     move: 'Moved',
     start_trip: 'Trip started',
     recall: 'Trip recalled',
+    take_over: 'Taken over from a stylist who left',
     arrive: 'Arrived',
     finish: 'Finished',
     pay_balance: 'Paid toward the balance',

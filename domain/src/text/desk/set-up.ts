@@ -39,7 +39,8 @@ export const setUp = {
       operator: 'Whoever signs in with {{phone}} will have the whole desk: shoppers, money, stock and staff.',
     },
     remove: 'Remove from staff',
-    removeHelp: '{{name}} is signed out everywhere, and can then sign in only as a shopper.',
+    removeHelp:
+      '{{name}} is signed out everywhere, and can then sign in only as a shopper. Her coming visits will need a stylist, and any that are under way or unpaid pass to you. Sarees and cash that she has stay in her name until you close her day.',
   },
   areas: {
     new: 'Add PINs',

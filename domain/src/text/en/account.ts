@@ -20,6 +20,8 @@ export const account = {
     '1 step has not reached the shop. It stays on this phone, and is sent only when you sign in here again. It is better to find signal first.',
   signOutUnsent_other:
     '{{count}} steps have not reached the shop. They stay on this phone, and are sent only when you sign in here again. It is better to find signal first.',
+  signOutEverywhere: 'On all my devices',
+  signOutEverywhereHelp: 'Choose this if you have lost a phone.',
   staySignedIn: 'Stay signed in',
   policies: 'Terms, refunds and privacy',
   download: 'Download my data',

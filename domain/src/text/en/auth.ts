@@ -8,6 +8,9 @@ export const auth = {
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   codeSent: 'We sent it to +91 {{phone}}.',
+  codeOnlyToAccounts:
+    'We are short of codes today. If +91 {{phone}} has an account with us, we sent one. If not, please try later.',
+  haveCode: 'I already have a code',
   code: '6-digit code',
   codeInvalid: 'Enter the 6 digits that we sent you.',
   signIn: 'Sign in',

@@ -70,7 +70,6 @@ export const checkout = {
       other: 'This has been cancelled',
     },
     endedRefund: 'We are refunding your {{amount}}.',
-    endedNoCharge: 'Nothing was charged.',
   },
   page: {
     leaving: 'We are taking you to our payment partner’s secure page.',

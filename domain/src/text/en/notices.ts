@@ -12,7 +12,10 @@ export const notices = {
   orderPacked: { title: 'Order {{number}} is packed', body: 'It is wrapped and ready to leave the shop.' },
   orderShipped: { title: 'Order {{number}} is on its way', body: 'Expect it {{slot}}.' },
   orderDelivered: { title: 'Order {{number}} is delivered', body: 'We hope you love it.' },
-  orderCancelled: { title: 'Order {{number}} is cancelled', body: 'Nothing was charged for it.' },
+  orderCancelled: {
+    title: 'Order {{number}} is cancelled',
+    body: 'If any money left your account, it will be refunded.',
+  },
   orderRefunding: { title: 'Order {{number}} is cancelled', body: 'We are refunding {{amount}}.' },
   orderExpired: { title: 'Order {{number}} is cancelled', body: 'It was not paid within 30 minutes.' },
   orderSoldOut: {
@@ -40,7 +43,10 @@ export const notices = {
     body: 'Plans changed? You can change or cancel until {{cutoff}}.',
   },
   wishSold: { title: '{{saree}} has sold', body: 'We will pack something close to it for visit {{number}}.' },
-  visitCancelled: { title: 'Visit {{number}} is cancelled', body: 'Nothing was charged for it.' },
+  visitCancelled: {
+    title: 'Visit {{number}} is cancelled',
+    body: 'If any money left your account, it will be refunded.',
+  },
   visitRefunding: {
     title: 'Visit {{number}} is cancelled',
     body: 'We are refunding your {{amount}} deposit.',

@@ -32,6 +32,7 @@ export const orders = {
     title: 'Cancel order {{number}}?',
     refund: 'We will refund {{amount}} in full.',
     unpaid: 'Nothing has been charged.',
+    maybePaid: 'If any money has left the bank for this, it will be refunded by itself.',
     confirm: 'Yes, cancel it',
     keep: 'Keep the order',
   },

@@ -56,7 +56,8 @@ export interface Tables {
   };
   /** Each word of each name, in lower case, for finding people. */
   name_words: { word: string; userId: string };
-  sessions: { id: string; userId: string; expiresAt: Instant };
+  /** The key itself is only in her token, so neither the database nor a backup can sign anyone in. */
+  sessions: { id: string; keyHash: string; userId: string; expiresAt: Instant };
   /** One for each of her devices. It ends with the session that gave it. */
   push_tokens: { token: string; sessionId: string };
   sign_in_codes: {
@@ -65,7 +66,8 @@ export interface Tables {
     sentAt: Instant | null;
     guesses: Generated<number>;
   };
-  sign_in_events: { kind: 'send' | 'miss'; phone: string; ip: string; at: Instant };
+  /** A code is `withheld` by the shop, or `refused` by the SMS service. */
+  sign_in_events: { kind: 'send' | 'withheld' | 'refused' | 'miss'; phone: string; ip: string; at: Instant };
   service_areas: { pin: string; delivers: Bit; visits: Bit; lat: number | null; lng: number | null };
   addresses: {
     id: string;

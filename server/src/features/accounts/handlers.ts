@@ -1,11 +1,10 @@
 import type { accountRoutes } from '@home-saree/domain/contract';
-import { staffRoles } from '@home-saree/domain/rules/roles';
 import type { Db } from '../../core/db/database';
 import { wholeList } from '../../core/db/paged';
 import { bit } from '../../core/db/tables';
 import type { Caller, Handlers } from '../../core/http/handlers';
 import { setPushToken } from './push-token';
-import { setLanguage, setName, toUser } from './users';
+import { listStaff, setLanguage, setName, toUser } from './users';
 
 async function profileOf(db: Db, { id, sessionId }: Caller) {
   return toUser(
@@ -41,14 +40,5 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
       return profileOf(tx, caller);
     }),
 
-  'GET /staff': async ({ db }) =>
-    wholeList(
-      await db
-        .selectFrom('users')
-        .selectAll()
-        .where('role', 'in', staffRoles)
-        .orderBy('role', 'desc')
-        .orderBy('name')
-        .execute(),
-    ),
+  'GET /staff': async ({ db }) => wholeList(await listStaff(db)),
 };

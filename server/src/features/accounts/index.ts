@@ -1,2 +1,2 @@
 export { accountHandlers } from './handlers';
-export { ensureUser, lockUser, nameWords, setName, toUser, userById } from './users';
+export { ensureUser, listStaff, lockUser, nameWords, setName, toUser, userById } from './users';

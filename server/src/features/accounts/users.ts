@@ -1,5 +1,5 @@
 import type { User } from '@home-saree/domain/contract';
-import type { Role } from '@home-saree/domain/rules/roles';
+import { staffRoles, type Role } from '@home-saree/domain/rules/roles';
 import type { Db, Writer } from '../../core/db/database';
 import { only, prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
@@ -63,4 +63,14 @@ const selectLocked = prepared((db: Writer, id: string) =>
 /** Makes one person's writes take turns, for rules that count her rows. */
 export async function lockUser(tx: Tx, id: string): Promise<Row<'users'> | undefined> {
   return (await selectLocked(tx, id))[0];
+}
+
+export function listStaff(db: Db): Promise<Row<'users'>[]> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('role', 'in', staffRoles)
+    .orderBy('role', 'desc')
+    .orderBy('name')
+    .execute();
 }

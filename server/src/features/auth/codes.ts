@@ -1,51 +1,32 @@
 import type { RefusalCode } from '@home-saree/domain/contract';
 import { codeResendSeconds } from '@home-saree/domain/rules/cutoffs';
-import { after, secondsBetween, type Instant } from '@home-saree/domain/rules/india-time';
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { secondsBetween } from '@home-saree/domain/rules/india-time';
 import { countRows } from '../../core/db/count-rows';
 import { nextNumber } from '../../core/db/counters';
-import type { Db } from '../../core/db/database';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
-import type { Config } from '../../core/shop';
+import type { Config, Shop } from '../../core/shop';
+import { hasUsedGuesses, markRefused, recordEvent, whoMayGetCode, type Asker } from './limits';
+import { spendPrintedCode } from './printed-code';
+import { lockCode, storeCode } from './stored-codes';
 
-const codeLifeMinutes = 5;
-const guesses = { perCode: 5, perPhoneDay: 20 };
+const guessesPerCode = 5;
 
-interface Asker {
-  phone: string;
-  ip: string;
+async function countSend(tx: Tx, config: Config, asker: Asker) {
+  if (config.demo?.phones.includes(asker.phone)) return { onlyToAccounts: false, isWithheld: false };
+  // Taking turns keeps requests for different phones, on any server, from passing a cap together.
+  await nextNumber(tx, 'code');
+  const who = await whoMayGetCode(tx, asker, config.codeSends);
+  if (who === 'nobody') throw new Refusal('code_send_limit');
+  const onlyToAccounts = who === 'accounts';
+  const isWithheld =
+    onlyToAccounts && (await countRows(tx.selectFrom('users').where('phone', '=', asker.phone))) === 0;
+  await recordEvent(tx, isWithheld ? 'withheld' : 'send', asker);
+  return { onlyToAccounts, isWithheld };
 }
 
-const hashOf = (config: Config, phone: string, code: string) =>
-  createHmac('sha256', config.secret).update(`code:${phone}:${code}`).digest('hex');
-
-function recentEvents(
-  db: Db,
-  now: Instant,
-  kind: 'send' | 'miss',
-  within: 'hour' | 'day',
-  from: Partial<Asker> = {},
-) {
-  return countRows(
-    db
-      .selectFrom('sign_in_events')
-      .where((eb) => eb.and({ kind, ...from }))
-      .where('at', '>', after(now, -1, within)),
-  );
-}
-
-async function isOverSendCap(tx: Tx, { phone, ip }: Asker, caps: Config['codeSends']): Promise<boolean> {
-  return (
-    (await recentEvents(tx, tx.now, 'send', 'hour', { phone })) >= caps.perPhoneHour ||
-    (await recentEvents(tx, tx.now, 'send', 'day', { phone })) >= caps.perPhoneDay ||
-    (await recentEvents(tx, tx.now, 'send', 'hour', { ip })) >= caps.perIpHour ||
-    (await recentEvents(tx, tx.now, 'send', 'day')) >= caps.perDay
-  );
-}
-
-/** Makes a code in place of the last one. It never looks at accounts, so it cannot reveal who has one. */
-export async function issueCode(tx: Tx, config: Config, asker: Asker): Promise<string> {
+/** A withheld code is stored like any other, so that no later answer reveals who has an account. */
+async function issueCode(tx: Tx, config: Config, asker: Asker) {
   const { phone } = asker;
   const last = await tx
     .insertInto('sign_in_codes')
@@ -55,73 +36,35 @@ export async function issueCode(tx: Tx, config: Config, asker: Asker): Promise<s
     .executeTakeFirstOrThrow();
   const seconds = last.sentAt ? Math.ceil(codeResendSeconds - secondsBetween(last.sentAt, tx.now)) : 0;
   if (seconds > 0) throw new Refusal('code_too_soon', { seconds });
-
-  if (!config.demo?.phones.includes(phone)) {
-    // Taking turns keeps requests for different phones, on any server, from passing a cap together.
-    await nextNumber(tx, 'code');
-    if (await isOverSendCap(tx, asker, config.codeSends)) throw new Refusal('code_send_limit');
-    await tx
-      .insertInto('sign_in_events')
-      .values({ kind: 'send', ...asker, at: tx.now })
-      .execute();
-  }
-
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await tx
-    .updateTable('sign_in_codes')
-    .set({ codeHash: hashOf(config, phone, code), sentAt: tx.now, guesses: 0 })
-    .where('phone', '=', phone)
-    .execute();
-  return code;
+  const counted = await countSend(tx, config, asker);
+  return { ...counted, code: await storeCode(tx, config.secret, phone), at: tx.now };
 }
 
-export async function isLockedOut(db: Db, phone: string, now: Instant): Promise<boolean> {
-  return (await recentEvents(db, now, 'miss', 'day', { phone })) >= guesses.perPhoneDay;
-}
-
-/** Lifts every limit on one phone. */
-export async function forgetSignIns(tx: Tx, phone: string): Promise<void> {
-  await tx.deleteFrom('sign_in_events').where('phone', '=', phone).execute();
+export async function sendCode({ config, sms, log, transact }: Shop, asker: Asker) {
+  const { code, at, onlyToAccounts, isWithheld } = await transact((tx) => issueCode(tx, config, asker));
+  if (isWithheld) return { code, onlyToAccounts };
+  const sending = sms.sendCode(asker.phone, code).catch(async (error: unknown) => {
+    log.error(error);
+    await transact((tx) => markRefused(tx, asker.phone, at));
+    throw new Refusal('code_not_sent');
+  });
+  // While some codes are withheld, the wait for the others would give them away.
+  if (onlyToAccounts) sending.catch(() => undefined);
+  else await sending;
+  return { code, onlyToAccounts };
 }
 
 /** Uses up the code, or says why not. It does not throw, because a wrong guess has to commit. */
 export async function spendCode(
   tx: Tx,
-  config: Config,
+  { secret }: Config,
   asker: Asker,
   code: string,
 ): Promise<RefusalCode | undefined> {
-  const { phone } = asker;
-  const issued = await tx
-    .selectFrom('sign_in_codes')
-    .selectAll()
-    .where('phone', '=', phone)
-    .forUpdate()
-    .executeTakeFirst();
-  if (await isLockedOut(tx, phone, tx.now)) return 'sign_in_locked';
-  if (!issued?.codeHash || !issued.sentAt) return 'code_expired';
-  if (tx.now >= after(issued.sentAt, codeLifeMinutes, 'minute')) return 'code_expired';
-  if (issued.guesses >= guesses.perCode) return 'code_guess_limit';
-
-  if (timingSafeEqual(Buffer.from(issued.codeHash), Buffer.from(hashOf(config, phone, code)))) {
-    await tx.deleteFrom('sign_in_codes').where('phone', '=', phone).execute();
-    return undefined;
-  }
-  await tx
-    .updateTable('sign_in_codes')
-    .set({ guesses: issued.guesses + 1 })
-    .where('phone', '=', phone)
-    .execute();
-  await tx
-    .insertInto('sign_in_events')
-    .values({ kind: 'miss', ...asker, at: tx.now })
-    .execute();
-  return 'code_incorrect';
-}
-
-export async function forgetOldSignIns(tx: Tx): Promise<void> {
-  const dayAgo = after(tx.now, -1, 'day');
-  await tx.deleteFrom('sign_in_events').where('at', '<', dayAgo).execute();
-  await tx.deleteFrom('sign_in_codes').where('sentAt', '<', dayAgo).execute();
-  await tx.deleteFrom('sessions').where('expiresAt', '<', tx.now).execute();
+  if (await spendPrintedCode(tx, secret, asker, code)) return undefined;
+  const issued = await lockCode(tx, secret, asker);
+  if (await hasUsedGuesses(tx, asker.phone, tx.now)) return 'sign_in_locked';
+  if (!issued) return 'code_expired';
+  if (issued.guesses >= guessesPerCode) return 'code_guess_limit';
+  return (await issued.guess(code)) ? undefined : 'code_incorrect';
 }

@@ -1,3 +1,5 @@
-export { forgetOldSignIns, forgetSignIns, isLockedOut } from './codes';
 export { authHandlers } from './handlers';
-export { authenticator } from './sessions';
+export { forgetOldSignIns, forgetSignIns, isLockedOut } from './limits';
+export { issuePrintedCode } from './printed-code';
+export { authenticator, signOutEverywhere } from './sessions';
+export { codeLifeMinutes } from './stored-codes';

@@ -1,5 +1,5 @@
 export { actOnBooking } from './act-on-booking';
-export { assignStylist } from './assign-stylist';
+export { assignStylist, unassignStylist } from './assign-stylist';
 export { lockBalanceBill, lockDepositBill, waiveDeposit } from './booking-bills';
 export {
   bookingCause,

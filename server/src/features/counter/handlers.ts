@@ -10,19 +10,19 @@ import { ensureShopper, lockShopper, shopperById, unlockSignIn } from './shopper
 
 export const counterHandlers: Handlers<typeof counterRoutes> = {
   'GET /desk/find': ({ shop, db, caller, query }) => find(db, query.q, caller, shop.clock.now()),
-  'GET /desk/shoppers/:id': ({ shop, db, params }) => shopperById(db, params.id, shop.clock.now()),
-  'POST /desk/shoppers': ({ write, body }) =>
-    write(async (tx) => shopperById(tx, await ensureShopper(tx, body), tx.now)),
+  'GET /desk/shoppers/:id': ({ shop, db, params }) => shopperById(shop, db, params.id),
+  'POST /desk/shoppers': ({ shop, write, body }) =>
+    write(async (tx) => shopperById(shop, tx, await ensureShopper(tx, body))),
 
   async 'POST /desk/shoppers/:id/addresses'({ shop, write, params, body }) {
     const fields = await withState(shop.geocoder, body);
     return write(async (tx) => addAddress(tx, (await lockShopper(tx, params.id)).id, fields));
   },
 
-  'POST /desk/shoppers/:id/unlock': ({ write, params }) =>
+  'POST /desk/shoppers/:id/unlock': ({ shop, write, params }) =>
     write(async (tx) => {
       await unlockSignIn(tx, params.id);
-      return shopperById(tx, params.id, tx.now);
+      return shopperById(shop, tx, params.id);
     }),
 
   async 'POST /desk/sales'({ shop, write, caller, body: { method, reference, ...sale } }) {

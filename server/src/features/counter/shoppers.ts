@@ -1,14 +1,14 @@
 import type { Shopper } from '@home-saree/domain/contract';
-import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Db } from '../../core/db/database';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
+import type { Shop } from '../../core/shop';
 import { ensureUser, lockUser, setName } from '../accounts';
 import { addressesOf } from '../addresses';
 import { forgetSignIns, isLockedOut } from '../auth';
 
-export async function shopperById(db: Db, id: string, now: Instant): Promise<Shopper> {
+export async function shopperById({ config, clock }: Shop, db: Db, id: string): Promise<Shopper> {
   const user = found(
     await db
       .selectFrom('users')
@@ -20,7 +20,7 @@ export async function shopperById(db: Db, id: string, now: Instant): Promise<Sho
   return {
     ...user,
     addresses: await addressesOf(db, id),
-    isLockedOut: await isLockedOut(db, user.phone, now),
+    isLockedOut: await isLockedOut(db, user.phone, config.codeSends, clock.now()),
   };
 }
 

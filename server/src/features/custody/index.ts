@@ -1,1 +1,2 @@
 export { custodyHandlers } from './handlers';
+export { visitHeldBy } from './read-custody';

@@ -1,5 +1,5 @@
 import type { Custody, Whereabout } from '@home-saree/domain/contract';
-import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
+import { activeBookingStatuses, upcomingStatuses } from '@home-saree/domain/rules/booking-status';
 import { sumOf } from '@home-saree/domain/rules/money';
 import { sql } from 'kysely';
 import type { Db } from '../../core/db/database';
@@ -40,7 +40,7 @@ export function cashInHand(db: Db) {
       .innerJoin('bookings', (join) =>
         join
           .onRef('bookings.id', '=', 'payments.ownerId')
-          .onRef('bookings.stylistId', '=', 'payments.actorId'),
+          .onRef('bookings.carrierId', '=', 'payments.actorId'),
       )
       .innerJoin('users', 'users.id', 'payments.actorId')
       .select([
@@ -54,6 +54,18 @@ export function cashInHand(db: Db) {
       .where(sql<boolean>`method = 'cash' and "ownerType" = 'booking_balance' and "closingId" is null`)
       .orderBy('number')
   );
+}
+
+/** A visit whose suitcase, pieces or cash she has yet to hand in. */
+export async function visitHeldBy(db: Db, stylistId: string): Promise<{ number: number } | undefined> {
+  const carried = db.selectFrom('bookings').select('number').where('carrierId', '=', stylistId);
+  const pieces = piecesOut(db).where('pieces_out.stylistId', '=', stylistId).where('state', '=', 'out');
+  const held =
+    (await pieces.executeTakeFirst()) ??
+    (await cashInHand(db).where('payments.actorId', '=', stylistId).executeTakeFirst());
+  return held
+    ? { number: held.visitNumber }
+    : carried.where('status', 'in', activeBookingStatuses).executeTakeFirst();
 }
 
 /** Where each piece of one saree is. A piece that is promised but absent is listed where it really is. */

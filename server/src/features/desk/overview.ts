@@ -17,14 +17,14 @@ function visitsByDayAndStylist(db: Db, from: string) {
     )
     .select([
       'finishedOn',
-      'stylistId',
+      'carrierId',
       sql<number>`coalesce(sum("pricePaise" - "discountPaise"), 0)`.as('paise'),
     ])
     .where('finishedOn', '>=', from)
     .groupBy(['finishedOn', 'bookings.id']);
   return db
     .selectFrom(visits.as('visits'))
-    .innerJoin('users', 'users.id', 'visits.stylistId')
+    .innerJoin('users', 'users.id', 'visits.carrierId')
     .select(['finishedOn', 'users.id', 'users.name'])
     .select([
       sql<number>`count(*)`.as('visits'),

@@ -170,11 +170,13 @@ export function serveBillPage(pages: FastifyInstance, shop: Shop): void {
     const { booking, payment } = await paymentOf(shop.db, token, id);
     if (payment.state === 'pending') return sendChecking(shop, reply, token, payment);
     const outcome = payment.state === 'refused' ? 'failed' : payment.applied ? 'received' : 'refunding';
+    const { t } = readerOf(reply.request);
+    const notice = t(`pages.bill.${outcome}`, { amount: formatRupees(payment.amountPaise) });
     return sendBill(
       shop,
       reply,
       booking,
-      readerOf(reply.request).t(`pages.bill.${outcome}`, { amount: formatRupees(payment.amountPaise) }),
+      outcome === 'failed' ? `${notice} ${t('checkout.pay.failedHelp')}` : notice,
     );
   });
 

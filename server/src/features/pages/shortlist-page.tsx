@@ -8,6 +8,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { createHmac } from 'node:crypto';
 import * as v from 'valibot';
 import type { Db } from '../../core/db/database';
+import { networkOf } from '../../core/http/network-of';
 import { validate } from '../../core/http/validate';
 import { readerOf } from '../../core/languages';
 import { found } from '../../core/refusal';
@@ -181,7 +182,7 @@ export function serveShortlistPage(pages: FastifyInstance, shop: Shop): void {
       );
     }
     const network = createHmac('sha256', shop.config.secret)
-      .update(`voter:${token}:${request.ip}`)
+      .update(`voter:${token}:${networkOf(request.ip)}`)
       .digest('base64url');
     const id = await shop.transact((tx) =>
       castVotes(tx, token, { voterId: voterOf(request), name, network, sareeIds }),

@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
 import { lockUser, setName } from '../accounts';
-import { forgetSignIns } from '../auth';
+import { forgetSignIns, signOutEverywhere } from '../auth';
+import { visitHeldBy } from '../custody';
 import { forgetShortlist } from '../shortlist';
 
 const records = [
@@ -23,6 +24,9 @@ async function checkNothingOpen(tx: Tx, userId: string): Promise<void> {
       .executeTakeFirst();
     if (record) throw new Refusal('account_in_use', { record: { record: name, number: record.number } });
   }
+  // A stylist who has left must not erase her name from what she still holds.
+  const visit = await visitHeldBy(tx, userId);
+  if (visit) throw new Refusal('account_in_use', { record: { record: 'visit', number: visit.number } });
 }
 
 /** What stays is what tax law requires: the papers as they were issued, and the amounts of her sales. */
@@ -34,7 +38,7 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await forgetShortlist(tx, userId);
   await forgetSignIns(tx, phone);
   await tx.deleteFrom('sign_in_codes').where('phone', '=', phone).execute();
-  for (const table of ['addresses', 'sessions', 'notifications', 'complaints', 'idempotency_keys'] as const) {
+  for (const table of ['addresses', 'notifications', 'complaints', 'idempotency_keys'] as const) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
   // The stored answers to the staff's requests repeat her address.
@@ -71,6 +75,6 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
     .set({ phone: sql`'deleted ' || id`, offersOptIn: 0, deletedAt: tx.now })
     .where('id', '=', userId)
     .execute();
-  tx.publish({ type: 'revoke', userId });
+  await signOutEverywhere(tx, userId);
   tx.changed('desk', { desk: true });
 }

@@ -17,9 +17,14 @@ export const setUpHandlers: Handlers<typeof setUpRoutes> = {
       return settings;
     }),
 
-  'POST /staff': ({ write, body }) => write((tx) => saveStaffMember(tx, body)),
-  async 'DELETE /staff/:id'({ write, params }) {
+  async 'POST /staff'({ shop, write, caller, body }) {
+    const member = await write((tx) => saveStaffMember(tx, body));
+    shop.log.info({ userId: caller.id, targetId: member.id, role: member.role }, 'Saved a member of staff');
+    return member;
+  },
+  async 'DELETE /staff/:id'({ shop, write, caller, params }) {
     await write((tx) => removeStaffMember(tx, params.id));
+    shop.log.info({ userId: caller.id, targetId: params.id }, 'Removed a member of staff');
     return done;
   },
 

@@ -8,37 +8,48 @@ import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { found, Refusal } from '../../core/refusal';
 import { ensureUser, lockUser, setName } from '../accounts';
+import { signOutEverywhere } from '../auth';
+import { lockOpenVisits, releaseVisits } from '../visits';
 
-/** A change of role must not strand a visit, her own purchases, or the shop itself. */
-async function checkRoleChange(tx: Tx, { id, name, role: from }: Row<'users'>, to: Role): Promise<void> {
-  const openBookings = tx.selectFrom('bookings').where('status', 'in', activeBookingStatuses);
-  if (from === 'operator' && (await countRows(tx.selectFrom('users').where('role', '=', 'operator'))) === 1) {
-    throw new Refusal('last_operator');
-  }
-  if (to === 'shopper') {
-    const visit = await openBookings.select('number').where('stylistId', '=', id).executeTakeFirst();
-    if (visit) throw new Refusal('staff_has_visit', { name, number: visit.number });
-  }
-  if (from === 'shopper') {
-    const openOrders = tx
-      .selectFrom('orders')
-      .where('status', 'in', activeOrderStatuses)
-      .where('userId', '=', id);
-    if ((await countRows(openOrders)) + (await countRows(openBookings.where('userId', '=', id))) > 0) {
-      throw new Refusal('shopper_has_records');
-    }
-  }
+/** Staff cannot see purchases of their own. */
+async function checkNoPurchases(tx: Tx, userId: string): Promise<void> {
+  const orders = tx
+    .selectFrom('orders')
+    .where('userId', '=', userId)
+    .where('status', 'in', activeOrderStatuses);
+  const visits = tx
+    .selectFrom('bookings')
+    .where('userId', '=', userId)
+    .where('status', 'in', activeBookingStatuses);
+  if ((await countRows(orders)) + (await countRows(visits)) > 0) throw new Refusal('shopper_has_records');
+}
+
+/** Whoever is acting, unless she is the one who leaves. */
+async function operatorOtherThan(tx: Tx, id: string): Promise<string> {
+  const others = await tx
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'operator')
+    .where('id', '!=', id)
+    .orderBy('id')
+    .execute();
+  const operator = others.find((other) => other.id === tx.actorId) ?? others[0];
+  if (!operator) throw new Refusal('last_operator');
+  return operator.id;
 }
 
 async function setRole(tx: Tx, id: string, role: Role, name?: string): Promise<Row<'users'>> {
   // Taking turns keeps two operators from removing each other at once.
   await nextNumber(tx, 'staff');
+  // Her own steps lock a visit and then her, so this must too.
+  if (role === 'shopper') await lockOpenVisits(tx, id);
   const user = found(await lockUser(tx, id));
   if (user.role !== role) {
-    await checkRoleChange(tx, user, role);
+    const operatorId = await operatorOtherThan(tx, id);
+    if (user.role === 'shopper') await checkNoPurchases(tx, id);
     // Signing in again drops what her phone has cached, and gives her the new role's length of session.
-    await tx.deleteFrom('sessions').where('userId', '=', id).execute();
-    tx.publish({ type: 'revoke', userId: id });
+    await signOutEverywhere(tx, id);
+    if (role === 'shopper') await releaseVisits(tx, id, operatorId);
   }
   if (name) await setName(tx, id, name);
   tx.changed('staff', { desk: true });

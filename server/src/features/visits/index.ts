@@ -1,1 +1,2 @@
 export { visitHandlers } from './handlers';
+export { lockOpenVisits, releaseVisits } from './release-visits';

@@ -17,7 +17,7 @@ import { issueChallan } from '../papers';
 import { accountForAbsent, lockSarees } from '../stock';
 import { finishVisit } from './finish-visit';
 
-const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
+export const noPosition = { stylistLat: null, stylistLng: null, positionAt: null };
 
 /** An operator sees every visit, but travels only on her own. */
 function ownStylistId(tx: Tx, booking: BookingRow): string {
@@ -25,24 +25,24 @@ function ownStylistId(tx: Tx, booking: BookingRow): string {
   return booking.stylistId;
 }
 
-export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
-  const stylistId = ownStylistId(tx, booking);
+/** It locks her, so the answer holds until the commit. */
+export async function isOnTrip(tx: Tx, stylistId: string): Promise<boolean> {
   await lockUser(tx, stylistId);
-  const otherTrip = await tx
+  const trip = await tx
     .selectFrom('bookings')
     .select('id')
     .where('stylistId', '=', stylistId)
     .where('status', '=', 'on_the_way')
     .executeTakeFirst();
+  return trip !== undefined;
+}
+
+export async function startTrip(tx: Tx, booking: BookingRow): Promise<void> {
+  const stylistId = ownStylistId(tx, booking);
+  const isOnAnotherTrip = await isOnTrip(tx, stylistId);
   const pieces = await piecesOf(tx, booking);
   const sareeIds = pieces.map((piece) => piece.sareeId);
-  refuseIf(
-    whyTripCannotStart(
-      booking,
-      { packedCount: sareeIds.length, isOnAnotherTrip: otherTrip !== undefined },
-      tx.now,
-    ),
-  );
+  refuseIf(whyTripCannotStart(booking, { packedCount: sareeIds.length, isOnAnotherTrip }, tx.now));
   await lockSarees(tx, sareeIds);
   await issueChallan(tx, booking, pieces);
   await stepBooking(tx, booking, 'start_trip', { carrierId: stylistId });

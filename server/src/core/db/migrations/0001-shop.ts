@@ -21,7 +21,9 @@ create table name_words (
 );
 create index name_words_user on name_words ("userId", word);
 
-create table sessions (id text primary key, "userId" text not null references users (id), "expiresAt" text not null);
+create table sessions (
+  id text primary key, "keyHash" text not null, "userId" text not null references users (id), "expiresAt" text not null
+);
 create index sessions_user on sessions ("userId");
 create index sessions_expiry on sessions ("expiresAt");
 create table push_tokens (
