@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { randomBytes } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statfsSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create } from 'tar';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -128,8 +128,40 @@ test('there is one daily backup for each Indian day, and a failed or stopped one
   expect(dailyBackups(folder.backupDir)).toEqual(kept);
 
   vi.setSystemTime('2027-01-22T10:00Z');
-  const images = { ...folder.images, names: () => Promise.reject(new Error('The bucket is away')) };
-  await expect(backUpDaily({ ...folder, images }, signal)).rejects.toThrow('The bucket is away');
+  const failing = (changes) =>
+    backUpDaily({ ...folder, database: { ...folder.database, ...changes } }, signal);
+  await expect(failing({ copyTo: () => Promise.reject(new Error('It is away')) })).rejects.toThrow(
+    'It is away',
+  );
+  await expect(failing({ sizeInBytes: async () => 2 ** 60 })).rejects.toThrow('The disk is full');
   await expect(backUpDaily(folder, AbortSignal.abort())).rejects.toThrow('aborted');
   expect(readdirSync(folder.backupDir)).toEqual(kept);
+
+  const images = { ...folder.images, names: () => Promise.reject(new Error('The bucket is away')) };
+  for (const day of [22, 23, 24]) {
+    vi.setSystemTime(`2027-01-${day}T10:00Z`);
+    expect((await backUpDaily({ ...folder, images }, signal)).missingPhotos).toContain('The bucket is away');
+  }
+  expect(await backUpDaily(folder, signal)).toBeUndefined();
+  expect(dailyBackups(folder.backupDir)).toEqual([
+    kept[1],
+    'daily-2027-01-23-photos-missing.tar.gz',
+    'daily-2027-01-24-photos-missing.tar.gz',
+  ]);
+});
+
+test('photos that cannot be read or do not fit are left out, and the backup says so', async () => {
+  const [dir, file, restored] = [await liveFolder(), newFile(), freshFolder()];
+  mkdirSync(join(dir, 'photos', 'unreadable.webp'), { recursive: true });
+  writeFileSync(join(dir, 'photos', 'fine.webp'), 'fine');
+  expect(await refusal('backup', file, '--data', dir)).toContain('lacks 1 of 2 photo files: EISDIR');
+  expect(await succeeds('restore', file, '--data', restored)).toContain('lacks 1 of 2 photo files');
+  expect(readdirSync(join(restored, 'photos'))).toEqual(['fine.webp']);
+
+  const folder = await opened(openDataFolder(restored));
+  const { bavail, bsize } = statfsSync(restored);
+  const database = { ...folder.database, sizeInBytes: async () => (bavail * bsize) / 5 };
+  expect(await writeArchive(newFile(), { ...folder, database })).toContain(
+    '1 of 1 photo files: the disk has no room',
+  );
 });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { newId } from '../src/core/ids';
 import { cashfreeOnMock, cashfreeScene, publicUrl } from './support/cashfree-scene';
+import { outcomeOf } from './support/test-shop';
 
 const tooMany = {
   status: 429,
@@ -80,12 +81,28 @@ test('coming back asks Cashfree, and leads to the web app or the phone app', asy
   for (const unknown of [newId(), '%00']) expect((await visit({ id: unknown }, 'checkout')).status).toBe(404);
 });
 
-test('reloading the return page asks Cashfree at most ten times a minute', async () => {
-  const { shop, cashfree, attempt } = await cashfreeScene();
-  const { id } = await attempt({ method: 'card' });
-  for (let load = 0; load < 12; load += 1)
+test('one payer has only so many of Cashfree’s calls, and other payers and webhooks carry on', async () => {
+  const { shop, her, asked, cashfree, attempt, deliver } = await cashfreeScene({
+    callsPerMinute: { start: 2, check: 3 },
+  });
+  const payments = [await attempt({ method: 'card' }), await attempt({ method: 'card' })];
+  expect(await outcomeOf(her.try('POST', '/payments', asked))).toBe('too_many_requests');
+  for (const { id } of [...payments, ...payments]) {
     expect((await shop.http.get(`/payments/${id}/return`)).status).toBe(200);
-  expect(cashfree.callsOf('GET /pg/orders/:id')).toHaveLength(10);
+    expect((await her.get(`/payments/${id}`)).state).toBe('pending');
+  }
+  expect([cashfree.orders.size, cashfree.callsOf('GET /pg/orders/:id').length]).toEqual([2, 3]);
+  await deliver(cashfree.pay(payments[0].id));
+  expect((await her.get(`/payments/${payments[0].id}`)).state).toBe('authorised');
+
+  const visit = await shop.visitInProgress(await shop.shopper());
+  const { payPath } = await (
+    await shop.stylist()
+  ).post(`/bookings/${visit.id}/finish`, { keptSareeIds: visit.packedSareeIds });
+  const payByLink = async () =>
+    (await shop.http.post(payPath).type('form').send({ amount: '100', phone: '9845012345', method: 'card' }))
+      .status;
+  expect([await payByLink(), await payByLink(), await payByLink()]).toEqual([303, 303, 429]);
 });
 
 test('once nothing is due, open attempts are terminated, and only once', async () => {

@@ -148,6 +148,37 @@ test('a stop lets a request under way finish, and tells sockets to come back', a
   expect(await stopped).toBe(0);
 });
 
+test('a printed code lets the owner in, whatever a stranger goes on asking and guessing', async () => {
+  const shop = await liveShop({ BACKUPS_KEPT: 0 });
+  const { anyone, caller } = await shop.serve();
+  const phone = '9000000001';
+  expect(await refusal('unlock', '--data', shop.dir, '--phone', '9845012345')).toContain('No account');
+  const [code] = /\b\d{6}\b/.exec(await succeeds('unlock', '--data', shop.dir, '--phone', phone));
+
+  const asStranger = (path, body) =>
+    anyone.try('POST', path, { phone, ...body }, { 'x-forwarded-for': '192.0.2.1' });
+  await asStranger('/auth/otp');
+  const wrong = ['000000', '111111', '222222'].find(
+    (each) => ![code, shop.msg91.codeFor(phone)].includes(each),
+  );
+  for (let guess = 0; guess < 6; guess += 1) await asStranger('/auth/verify', { code: wrong });
+  expect((await asStranger('/auth/verify', { code })).status).toBe(429);
+
+  const { token } = await anyone.post('/auth/verify', { phone, code });
+  expect((await caller(token).get('/me')).role).toBe('operator');
+  expect((await anyone.try('POST', '/auth/verify', { phone, code })).status).toBe(429);
+});
+
+test('the database is private even in an open folder, and doctor names whatever is not', async () => {
+  const dir = freshFolder();
+  const database = join(dir, 'shop.sqlite');
+  chmodSync(dir, 0o755);
+  await succeeds('init', '--data', dir, '--phone', '9845012345');
+  expect(statSync(database).mode & 0o077).toBe(0);
+  chmodSync(database, 0o644);
+  expect((await run('doctor', '--data', dir)).stdout).toContain(`chmod go= ${dir} ${database}`);
+});
+
 test('doctor passes a sound shop without calling a provider, and names each fault', async () => {
   const shop = await liveShop();
   const { dir } = shop;

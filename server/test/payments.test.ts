@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { outcomeOf, testShop } from './support/test-shop';
 
 async function payingScene(payments) {
@@ -18,6 +18,28 @@ test('a result that never arrives is found by asking the provider', async () => 
   await attempt();
   await shop.wait({ seconds: 15 });
   expect((await order()).status).toBe('paid');
+});
+
+test('a payment is watched, and shown on the desk, for as long as the provider does not answer', async () => {
+  const check = vi.fn().mockRejectedValue(new Error('down'));
+  const { shop, attempt, order } = await payingScene({ check });
+  const desk = await shop.operator();
+  const concerns = async () => (await desk.get('/desk/attention')).groups.map(({ concern }) => concern);
+  const [paid] = [await attempt(), await attempt()];
+  await shop.wait({ minutes: 1 });
+  expect(await concerns()).toEqual([]);
+  for (const hours of [24, 24]) await shop.wait({ hours });
+  expect(await concerns()).toEqual(['unanswered']);
+
+  check.mockImplementation(async (id) => ({
+    outcome: id === paid.id ? 'success' : 'failure',
+    amountPaise: 409900,
+  }));
+  await shop.wait({ hours: 1 });
+  expect([(await order()).refunds, await concerns()]).toMatchObject([[{ state: 'succeeded' }], []]);
+  check.mockClear();
+  await shop.wait({ hours: 48 });
+  expect(check).not.toHaveBeenCalled();
 });
 
 test('a success for the wrong amount moves nothing and reaches the operator once', async () => {

@@ -160,3 +160,27 @@ test('requests past the limit for one person are refused, and others carry on', 
     200,
   ]);
 });
+
+test('requests with no token are counted by address for each route, with more room for photos', async () => {
+  const shop = await testShop({
+    env: { REQUESTS_PER_MINUTE: '2' },
+    config: { trustedProxies: ['127.0.0.1'] },
+  });
+  async function answered(key, ipOf = (n) => `2001:db8::${n + 1}`) {
+    const [method, path] = key.split(' ');
+    let count = 0;
+    while (count < 50 && (await shop.http[method](path).set('x-forwarded-for', ipOf(count))).status !== 429)
+      count += 1;
+    return count;
+  }
+  const keys = [
+    'post /auth/verify',
+    'get /',
+    'get /openapi.json',
+    'get /payments/1/return',
+    'get /live',
+    'get /photos/a.webp',
+  ];
+  expect(await Promise.all(keys.map((key) => answered(key)))).toEqual([2, 2, 2, 2, 2, 20]);
+  expect(await answered('post /auth/verify', () => '192.0.2.1')).toBe(2);
+});

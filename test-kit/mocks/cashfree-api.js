@@ -88,7 +88,7 @@ export function addCashfreeApi(api, { account, orders, options }) {
 
   api.post('/orders/:id/refunds', async (request) => {
     const [order, { refund_id: id, refund_amount: amount }] = [orderOf(request), request.body];
-    need(/^[\w-]{3,40}$/.test(id), 400, 'refund_id_invalid');
+    need(/^[a-z\d]{3,40}$/i.test(id), 400, 'refund_id_invalid');
     need(!order.refunds.some((refund) => refund.refund_id === id), 400, 'refund_id_already_exists');
     need(order.order_status === 'PAID', 409, 'refund_not_allowed');
     const standing = order.refunds.filter(

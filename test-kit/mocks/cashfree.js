@@ -54,8 +54,11 @@ export async function mockCashfree({ approvedForLinks = true } = {}) {
   }
 
   /** Ends the order's latest refund. */
-  function settleRefund(orderId, status = 'SUCCESS') {
-    const refund = Object.assign(orders.get(orderId).refunds.at(-1), { refund_status: status });
+  function settleRefund(orderId, status = 'SUCCESS', description = null) {
+    const refund = Object.assign(orders.get(orderId).refunds.at(-1), {
+      refund_status: status,
+      status_description: description,
+    });
     return signed('REFUND_STATUS_WEBHOOK', { refund });
   }
 

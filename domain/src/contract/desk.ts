@@ -17,7 +17,9 @@ export const concerns = [
   'undelivered',
   'unpaid',
   'refund_failed',
+  'refund_stuck',
   'refund_by_hand',
+  'unanswered',
   'mismatch',
 ] as const;
 export type Concern = (typeof concerns)[number];

@@ -17,6 +17,8 @@ export const Payment = v.object({
   applied: v.boolean(),
   /** Someone made it from the bill's link, with no account. */
   isByLink: v.boolean(),
+  /** Set while the provider cannot be asked whether it was paid. */
+  unansweredSince: MaybeText,
   createdAt: v.string(),
 });
 export type Payment = v.InferOutput<typeof Payment>;
@@ -29,6 +31,8 @@ export const Refund = v.object({
   state: v.picklist(refundStates),
   /** Staff must hand the money over and record it. */
   byHand: v.boolean(),
+  /** The provider's last word on it, or why it could not be asked. Only operators get it. */
+  providerNote: MaybeText,
   createdAt: v.string(),
 });
 export type Refund = v.InferOutput<typeof Refund>;
@@ -74,7 +78,7 @@ export const gatewayPaths = {
 export const paymentRoutes = {
   /** Shoppers pay by UPI or card. Staff record cash against a balance, and operators `external` too. */
   'POST /payments': { access: roles, body: NewPayment, reply: PaymentAttempt },
-  /** Asks the provider first, if the result is not known. */
+  /** Asks the provider first, if the result is not known and the payer has not used up her minute's checks. */
   'GET /payments/:id': { access: roles, reply: PaymentAttempt },
   'POST /refunds/:id/retry': { access: ['operator'], reply: Refund },
   'POST /refunds/:id/paid-by-hand': { access: ['operator'], body: v.object({ note: Reason }), reply: Refund },

@@ -14,6 +14,9 @@ export async function backup(typed: string, { data }: { data: string }): Promise
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => interrupted.abort(new CommandError('Stopped. No backup was written.')));
   }
-  await writeArchive(file, folder, interrupted.signal).finally(() => folder.database.close());
+  const missingPhotos = await writeArchive(file, folder, interrupted.signal).finally(() =>
+    folder.database.close(),
+  );
   console.log(`Backed up to ${file}. It holds shoppers’ details and the shop’s secret, so keep it private.`);
+  if (missingPhotos) throw new CommandError(missingPhotos);
 }

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { accessSync, constants, existsSync, statfsSync, statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { countRows } from '../core/db/count-rows';
-import { dailyBackups } from './backups/backup-folder';
+import { dailyBackups, lacksPhotos } from './backups/backup-folder';
 import { reasonOf } from './command-error';
 import { inspectDataFolder, isUpToDate, type DataFolder } from './data-folder';
 import { readServingSettings, settingsFile } from './live-settings';
 import { readConfig } from './read-config';
 import { readIdentity, shopFile, type Mode } from './shop-file';
+import { withJournals } from './transfer';
 
 const leastFreeBytes = 2 ** 30;
 const staleAfterMs = 48 * 3_600_000;
@@ -26,9 +27,15 @@ function checkSettings(data: string, mode: Mode): string {
 
 function checkSecrets(data: string): string {
   const isOpen = (file: string) => existsSync(file) && (statSync(file).mode & 0o007) !== 0;
-  const open = process.platform === 'win32' ? [] : [shopFile(data), settingsFile(data)].filter(isOpen);
+  const paths = [
+    resolve(data),
+    shopFile(data),
+    settingsFile(data),
+    ...withJournals(resolve(data, 'shop.sqlite')),
+  ];
+  const open = process.platform === 'win32' ? [] : paths.filter(isOpen);
   if (open.length > 0)
-    throw new Error(`Every user of this machine can reach them. Run chmod 600 ${open.join(' ')}`);
+    throw new Error(`Every user of this machine can reach them. Run chmod go= ${open.join(' ')}`);
   return 'private';
 }
 
@@ -72,6 +79,8 @@ function checkBackups({ backupDir, backupsKept }: DataFolder): string {
   const room = checkRoom(backupDir, leastFreeBytes + size);
   if (Date.now() - mtimeMs > staleAfterMs)
     throw new Error(`The newest is ${newest}. Unless the shop has been stopped since, its log says why.`);
+  if (lacksPhotos(newest))
+    throw new Error(`The newest, ${newest}, lacks some photos. The shop’s log says why.`);
   return `the newest is ${newest}; ${room}`;
 }
 

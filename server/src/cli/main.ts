@@ -11,6 +11,9 @@ import type { ImportOptions } from './import';
 // The build puts the web app beside this file.
 const webDir = fileURLToPath(new URL('web', import.meta.url));
 
+// Whatever folder it is given, what the shop writes is for its own user alone.
+process.umask(0o077);
+
 function portNumber(typed: string): number {
   if (!/^\d+$/.test(typed) || Number(typed) > 65_535)
     throw new InvalidArgumentError('Give a number from 0 to 65535.');
@@ -42,6 +45,10 @@ command('serve', 'serve a live shop')
 command('doctor', 'check the settings, the database, the photos, the disk and the backups').action(
   async (options: { data: string }) => (await import('./doctor')).doctor(options),
 );
+
+command('unlock', 'lift a phone’s sign-in limits, and print a code that signs it in without SMS')
+  .requiredOption('--phone <number>', 'the mobile number of an account')
+  .action(async (options: { data: string; phone: string }) => (await import('./unlock')).unlock(options));
 
 command('backup', 'write the database and the photos to one file, while the shop goes on selling')
   .argument('<file>', 'a new file, such as shop.tar.gz')

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { mkdtemp, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { diskImages } from '../adapters/disk-images';
@@ -6,7 +6,7 @@ import { holdsShop, migrate } from '../core/db/database';
 import { openSqlite } from '../core/db/sqlite';
 import { flushToDisk } from '../core/flush-to-disk';
 import { listStaff } from '../features/accounts';
-import { unpackArchive } from './backups/archive';
+import { missingPhotosNote, unpackArchive } from './backups/archive';
 import { backUpBefore, timeStamp } from './backups/backup-folder';
 import { CommandError } from './command-error';
 import { ensureSettingsFile } from './live-settings';
@@ -96,6 +96,8 @@ export async function restore(
     await flushToDisk(data);
     console.log(`Restored the ${identity.mode} shop into ${resolve(data)}.`);
     if (kept) console.log(`The database that it replaced is kept in ${kept}.`);
+    const note = join(workDir, missingPhotosNote);
+    if (existsSync(note)) console.log(readFileSync(note, 'utf8'));
     console.log('Everyone has to sign in again. Remove any of these staff who have left since the backup:');
     for (const { role, phone, name } of staff) console.log(`  ${role.padEnd(8)}  ${phone}  ${name}`);
   } finally {

@@ -27,6 +27,11 @@ const providers = (env: ServingSettings, live: LiveHub) => ({
     baseUrl: env.CASHFREE_BASE_URL,
     publicUrl: env.PUBLIC_URL,
     upiLinks: env.CASHFREE_UPI_LINKS === 'true',
+    // By default 6 and 15. The app checks 12 times a minute while she waits.
+    callsPerMinute: {
+      start: Math.ceil(env.REQUESTS_PER_MINUTE / 100),
+      check: Math.ceil(env.REQUESTS_PER_MINUTE / 40),
+    },
   }),
   sms: msg91Sms({
     authKey: env.MSG91_AUTH_KEY,
@@ -41,8 +46,8 @@ function addDailyBackups({ app }: ShopServer, folder: DataFolder): void {
   const task = backgroundTask(
     (stop) =>
       folder.database.unlessBusy('daily backup', async () => {
-        const file = await backUpDaily(folder, stop);
-        if (file) app.log.info({ file }, 'Took the daily backup');
+        const taken = await backUpDaily(folder, stop);
+        if (taken) app.log[taken.missingPhotos ? 'error' : 'info'](taken, 'Took the daily backup');
       }),
     app.log,
   );

@@ -15,6 +15,13 @@ export interface SmsSender {
 
 export type PaymentResult = { outcome: 'success'; amountPaise: number } | { outcome: 'failure' };
 
+export interface RefundResult {
+  /** `held` is pending until somebody acts, as when the shop's balance there is too low. */
+  state: 'pending' | 'held' | 'succeeded' | 'failed';
+  /** In the provider's words, for the operator. */
+  note?: string;
+}
+
 export interface Payer {
   phone: string;
   /** Without it, she pays on the provider's own page whatever the method. */
@@ -46,16 +53,15 @@ export interface PaymentProvider {
   check(paymentId: string): Promise<PaymentResult | undefined>;
   /** Stops new tries at paying. One that is under way can still succeed. */
   close(paymentId: string): Promise<void>;
-  /** After `pending` or a throw, it is called again later. */
-  refund(
-    paymentId: string,
-    refund: { refundId: string; amountPaise: number },
-  ): Promise<'pending' | 'succeeded' | 'failed'>;
+  /** After `pending`, `held` or a throw, it is called again later. */
+  refund(paymentId: string, refund: { refundId: string; amountPaise: number }): Promise<RefundResult>;
   /** What a webhook is about, or undefined if the provider did not sign it. */
   readWebhook(
     body: Buffer,
     headers: IncomingHttpHeaders,
   ): { paymentId?: string; refundId?: string } | undefined;
+  /** Counts one call made for a payer, and says whether she may have it. A provider without rate limits lacks this. */
+  allows?(call: 'start' | 'check', payerId: string): boolean;
   hosted?: HostedCheckout;
 }
 

@@ -25,5 +25,5 @@ test('a backup taken under load holds all that was acknowledged before it, and a
   });
   await succeeds('restore', file, '--data', dir);
   await succeeds('audit', '--data', dir);
-  await expectNothingLost((await shop.serve(dir)).caller(load.desk.token), before);
+  await expectNothingLost(await (await shop.serve(dir)).operator(), before);
 });

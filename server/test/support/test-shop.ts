@@ -57,9 +57,11 @@ export async function testShop({
     push: push(live),
     payments: {
       ...provider,
-      refund(paymentId, refund) {
+      /** A test's provider may answer with the state alone. */
+      async refund(paymentId, refund) {
         refundCalls.push({ paymentId, ...refund });
-        return provider.refund(paymentId, refund);
+        const result = await provider.refund(paymentId, refund);
+        return typeof result === 'string' ? { state: result } : result;
       },
     },
     config: {

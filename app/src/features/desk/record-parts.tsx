@@ -1,6 +1,5 @@
 import type { Booking, Order } from '@home-saree/domain/contract';
 import type { BookingEvent } from '@home-saree/domain/rules/booking-status';
-import { formatRupees } from '@home-saree/domain/rules/money';
 import type { OrderEvent } from '@home-saree/domain/rules/order-status';
 import { formatPhone } from '@home-saree/domain/rules/patterns';
 import { formatMoment, t } from '@home-saree/domain/text';
@@ -12,12 +11,10 @@ import { Papers } from '@/features/papers';
 import { MoneyHistory } from '@/features/records';
 import { callPhone } from '@/platform/links';
 import { ChipGroup } from '@/ui/chip-group';
-import { Panel } from '@/ui/panel';
-import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useLayout } from '@/ui/use-layout';
-import { StepButton, StepDialog } from './desk-action';
+import { UnsettledMoney } from './unsettled-money';
 
 type ShopRecord = Order | Booking;
 
@@ -65,33 +62,10 @@ export function ShopperSection({ record }: { record: ShopRecord }) {
 }
 
 export function MoneyAndLog({ record: { id: ownerId, payments, refunds, log } }: { record: ShopRecord }) {
-  const alsoRefetch = ['orders', 'bookings'];
-  const owed = refunds.filter(({ state, byHand }) => state === 'failed' || (state === 'pending' && byHand));
   return (
     <>
       <MoneyHistory payments={payments} refunds={refunds} />
-      {owed.map(({ id, state, amountPaise }) => (
-        <Panel key={id} tone="sunken">
-          <Text variant="strong">{td('records.refundOwed', { amount: formatRupees(amountPaise) })}</Text>
-          <Row wrap>
-            {state === 'failed' && (
-              <StepButton
-                label={td('records.retryRefund')}
-                route="POST /refunds/:id/retry"
-                input={{ params: { id } }}
-                alsoRefetch={alsoRefetch}
-              />
-            )}
-            <StepDialog
-              label={td('records.paidByHand')}
-              route="POST /refunds/:id/paid-by-hand"
-              reason="required"
-              input={({ reason }) => ({ params: { id }, body: { note: reason } })}
-              alsoRefetch={alsoRefetch}
-            />
-          </Row>
-        </Panel>
-      ))}
+      <UnsettledMoney payments={payments} refunds={refunds} />
       <Papers ownerId={ownerId} />
       <Section title={td('records.log')} gap="xs">
         {log.map(({ event, at, by, note }, index) => (

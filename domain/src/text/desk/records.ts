@@ -10,6 +10,14 @@ export const records = {
   reason: { required: 'Reason', optional: 'Reason (optional)' },
   needReason: 'Give a reason first.',
   refundOwed: 'The shop still owes her {{amount}}.',
+  providerSaid: 'Last word from the payment service: {{note}}',
+  checkFirst:
+    'It may have been refunded from the service’s own dashboard. Look for order {{id}} there before you pay it.',
+  refundWaiting: 'The refund of {{amount}} has not reached her yet',
+  refundWaitingHelp: 'The shop keeps asking by itself. In the service’s dashboard, it is under order {{id}}.',
+  unanswered: 'She may have paid {{amount}}',
+  unansweredHelp:
+    'The payment service has not answered since {{moment}}. The shop keeps asking, and will count or refund what came. In the service’s dashboard, it is order {{id}}.',
   retryRefund: 'Try the refund again',
   paidByHand: 'Record it as paid by hand',
   returns: {

@@ -18,6 +18,8 @@ export const today = {
     undelivered: 'Shipped, and past their slot',
     unpaid: 'Unpaid balances',
     refund_failed: 'Failed refunds',
+    refund_stuck: 'Refunds that are held up',
+    unanswered: 'Payments with no word from the payment service',
     refund_by_hand: 'Refunds to pay by hand',
     mismatch: 'Payments of the wrong amount',
   },

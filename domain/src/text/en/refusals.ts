@@ -96,7 +96,6 @@ export const refusals = {
   provider_unavailable: 'We could not reach the payment service. Nothing was charged. Please try again.',
 
   last_operator: 'The shop needs an operator. Make someone else one first.',
-  staff_has_visit: '{{name}} still has visit {{number}}. Finish it or give it to someone else first.',
   shopper_has_records: 'This number has an open order or visit as a shopper. Finish or cancel that first.',
   not_a_shopper: 'That number belongs to one of the staff. Use another for the shopper.',
   city_unknown: 'We do not know which city PIN {{pin}} is in. Paste its PINs as a list.',

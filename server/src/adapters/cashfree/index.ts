@@ -1,5 +1,6 @@
 import { gatewayPaths } from '@home-saree/domain/contract';
 import type { HostedCheckout, PaymentProvider } from '../../core/ports';
+import { payerAllowance, type CallsPerMinute } from './allowance';
 import { cashfreeClient, unless, type Account } from './client';
 import { checkOrder, createOrder, terminateOrder } from './orders';
 import { refunder } from './refunds';
@@ -11,6 +12,8 @@ export interface CashfreeSettings extends Account {
   publicUrl: string;
   /** False sends UPI through the hosted checkout too, until Cashfree has approved the account for links. */
   upiLinks: boolean;
+  /** For each payer. */
+  callsPerMinute?: CallsPerMinute;
 }
 
 /** A stand-in for Cashfree serves the script as well, so that no test loads the real one. */
@@ -25,7 +28,12 @@ function hostedCheckout(baseUrl: string): HostedCheckout {
   };
 }
 
-export function cashfreePayments({ publicUrl, upiLinks, ...account }: CashfreeSettings): PaymentProvider {
+export function cashfreePayments({
+  publicUrl,
+  upiLinks,
+  callsPerMinute,
+  ...account
+}: CashfreeSettings): PaymentProvider {
   const call = cashfreeClient(account);
   return {
     async start(payment) {
@@ -49,6 +57,7 @@ export function cashfreePayments({ publicUrl, upiLinks, ...account }: CashfreeSe
     close: (paymentId) => terminateOrder(call, paymentId),
     refund: refunder(call),
     readWebhook: webhookReader(account.clientSecret),
+    allows: callsPerMinute && payerAllowance(callsPerMinute),
     hosted: hostedCheckout(account.baseUrl),
   };
 }

@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import * as v from 'valibot';
 import type { PaymentProvider } from '../../core/ports';
+import { toOurRefundId } from './refunds';
 
 // No id of ours has a NUL, and PostgreSQL would fail on one.
 const Id = v.pipe(v.string(), v.excludes('\0'));
@@ -26,6 +27,6 @@ export function webhookReader(clientSecret: string): PaymentProvider['readWebhoo
     // Settlements, disputes and the dashboard's test are signed too, and are about nothing of ours.
     if (!event.success) return {};
     const { order, refund } = event.output.data;
-    return { paymentId: (refund ?? order)?.order_id, refundId: refund?.refund_id };
+    return { paymentId: (refund ?? order)?.order_id, refundId: refund && toOurRefundId(refund.refund_id) };
   };
 }

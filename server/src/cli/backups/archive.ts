@@ -12,13 +12,16 @@ import { flushToDisk } from '../../core/flush-to-disk';
 import type { ImageStore } from '../../core/ports';
 import { CommandError, reasonOf } from '../command-error';
 import { shopFile, type Identity } from '../shop-file';
+import { photoCopier } from './photo-copier';
+import { checkRoomForBackup } from './room';
 
 export interface BackedUp extends Identity {
   database: Database;
   images: ImageStore;
 }
 
-const readsAtOnce = 8;
+/** Only a backup that lacks some photos has this, and it says why. */
+export const missingPhotosNote = 'missing-photos.txt';
 
 /** Straight from memory, so that a backup needs no room for a second copy of the photos. */
 async function addBytes(pack: Pack, path: string, bytes: Buffer, signal: AbortSignal): Promise<void> {
@@ -31,34 +34,13 @@ async function addBytes(pack: Pack, path: string, bytes: Buffer, signal: AbortSi
   await taken;
 }
 
-async function fill(
-  pack: Pack,
+/** The file gets its name only once it is whole and on disk. The answer says which photos it lacks, if any. */
+export async function writeArchive(
+  file: string,
   { database, images, mode, secret }: BackedUp,
-  workDir: string,
-  signal: AbortSignal,
-) {
-  const added = new Set<string>();
-  async function addNewPhotos() {
-    const names = (await images.names()).filter((name) => !added.has(name));
-    while (names.length > 0) {
-      const some = names.splice(-readsAtOnce).map(async (name) => ({ name, bytes: await images.read(name) }));
-      for (const { name, bytes } of await Promise.all(some)) {
-        added.add(name);
-        if (bytes) await addBytes(pack, `photos/${name}`, bytes, signal);
-      }
-    }
-  }
-
-  // Photos go in on both sides of the database's moment: those removed just after it, and those added just before.
-  await addNewPhotos();
-  await database.copyTo(join(workDir, 'shop.sqlite'), signal);
-  await addNewPhotos();
-  await addBytes(pack, 'shop.json', Buffer.from(JSON.stringify({ mode, secret })), signal);
-  pack.add('shop.sqlite').end();
-}
-
-/** The file gets its name only once it is whole and on disk. */
-export async function writeArchive(file: string, shop: BackedUp, stop?: AbortSignal): Promise<void> {
+  stop?: AbortSignal,
+): Promise<string | undefined> {
+  const hasRoomForPhotos = await checkRoomForBackup(dirname(file), database);
   const workDir = await mkdtemp(join(dirname(file), `.${basename(file)}-`));
   const unfinished = join(workDir, 'archive');
   const failure = new AbortController();
@@ -71,21 +53,33 @@ export async function writeArchive(file: string, shop: BackedUp, stop?: AbortSig
     // gzip is here for its checksum as much as for size: photos do not shrink.
     const gzip = createGzip({ level: constants.Z_BEST_SPEED });
     const output = createWriteStream(unfinished, { mode: 0o600, flush: true });
-    const halves = [
-      pipeline(pack as unknown as Readable, gzip, output, { signal }),
-      fill(pack, shop, workDir, signal),
-    ];
+    const add = (path: string, bytes: Buffer) => addBytes(pack, path, bytes, signal);
+    const photos = photoCopier(images, hasRoomForPhotos, (name, bytes) => add(`photos/${name}`, bytes));
+
+    async function fill() {
+      // Photos go in on both sides of the database's moment: those removed just after it, and those added just before.
+      await photos.copyNew();
+      await database.copyTo(join(workDir, 'shop.sqlite'), signal);
+      await photos.copyNew();
+      const missing = photos.whatIsMissing();
+      if (missing) await add(missingPhotosNote, Buffer.from(missing));
+      await add('shop.json', Buffer.from(JSON.stringify({ mode, secret })));
+      pack.add('shop.sqlite').end();
+    }
+    const halves = [pipeline(pack as unknown as Readable, gzip, output, { signal }), fill()];
     await Promise.all(halves.map((half) => half.catch((error: unknown) => failure.abort(error))));
     signal.throwIfAborted();
     await rename(unfinished, file);
     await flushToDisk(dirname(file));
+    return photos.whatIsMissing();
   } finally {
     stop?.removeEventListener('abort', abort);
     await rm(workDir, { recursive: true, force: true });
   }
 }
 
-const isExpected = (path: string) => /^(shop\.json|shop\.sqlite|photos\/[^./\\][^/\\]*)$/.test(path);
+const isExpected = (path: string) =>
+  path === missingPhotosNote || /^(shop\.json|shop\.sqlite|photos\/[^./\\][^/\\]*)$/.test(path);
 
 export async function unpackArchive(file: string, dir: string): Promise<void> {
   const notABackup = (reason: string) =>

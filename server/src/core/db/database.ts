@@ -32,6 +32,8 @@ export interface Database {
   unlessBusy(name: string, work: () => Promise<void>): Promise<void>;
   /** Writes one moment of it as a new SQLite file, while others go on writing. */
   copyTo(file: string, stop?: AbortSignal): Promise<void>;
+  /** About what such a copy takes. */
+  sizeInBytes(): Promise<number>;
   /** Fails if it cannot be reached, or has no room to write. */
   checkHealth(): Promise<void>;
   /** What the database itself finds wrong with its file. */

@@ -5,6 +5,7 @@ import { copyFromSqlite, copyToSqlite } from './copy-tables';
 import type { Database } from './database';
 import { listenerName, postgresPeers } from './postgres-peers';
 import { postgresPool } from './postgres-pool';
+import { only } from './prepared';
 import type { Tables } from './tables';
 
 export interface Postgres extends Database {
@@ -46,6 +47,10 @@ export function openPostgres(connectionString: string): Postgres {
         await work().finally(() => sql`select pg_advisory_unlock(${key})`.execute(connection));
       }),
     copyTo: (file, stop) => atOneMoment.execute((tx) => copyToSqlite(tx, file, stop)),
+    async sizeInBytes() {
+      const size = sql<{ bytes: number }>`select pg_database_size(current_database()) as bytes`;
+      return only((await size.execute(db)).rows).bytes;
+    },
     replaceWith: (file) => db.transaction().execute((tx) => copyFromSqlite(tx, file)),
     async isServed() {
       const { rows } = await sql`

@@ -15,6 +15,7 @@ import { setTimeout } from 'node:timers/promises';
 import { checkDiskRoom } from '../outage';
 import type { Database } from './database';
 import { groupCommits } from './group-commits';
+import { only } from './prepared';
 import type { Tables } from './tables';
 
 const pagesPerTurn = 200;
@@ -134,6 +135,12 @@ export function openSqlite(file: string): Database {
     snapshot: (read) => reads.transaction().execute(read),
     unlessBusy: (_name, work) => work(),
     copyTo: (copy, stop) => copyFile(file, copy, stop),
+    async sizeInBytes() {
+      const size = sql<{
+        bytes: number;
+      }>`select page_count * page_size as bytes from pragma_page_count, pragma_page_size`;
+      return only((await size.execute(reads)).rows).bytes;
+    },
     checkHealth: () => checkDiskRoom(dirname(file)),
     async integrityProblems() {
       const damage = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(reads);

@@ -291,6 +291,8 @@ export interface Tables {
     mismatchPaise: number | null;
     /** When to ask the provider for a result next. */
     checkAt: Instant | null;
+    /** The first of the polls that have failed since the provider last answered. */
+    unansweredSince: Instant | null;
     /** The closing at which a stylist handed this cash in. */
     closingId: string | null;
     actorId: string | null;
@@ -306,6 +308,10 @@ export interface Tables {
     byHand: Bit;
     /** The provider's idempotency key. Retrying a failed refund needs a new one. */
     attemptId: string;
+    /** The provider's last word on it, or why it could not be asked. */
+    providerNote: string | null;
+    /** It is on hold there, or the last try ended in an error. */
+    stuck: Generated<Bit>;
     settledBy: string | null;
     note: string | null;
     createdAt: Instant;

@@ -1,5 +1,4 @@
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import { limits } from '@home-saree/domain/rules/limits';
 import Fastify, { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
@@ -8,6 +7,7 @@ import { outageOf } from '../outage';
 import type { Clock } from '../ports';
 import { Refusal } from '../refusal';
 import type { Config } from '../shop';
+import { limitRequests } from './limit-requests';
 import { loggerOptions, logRequests } from './logging';
 import { addSecurityHeaders } from './security-headers';
 
@@ -66,6 +66,6 @@ export async function createServer(clock: Clock, config: Config, logLevel: strin
   );
 
   await app.register(multipart);
-  await app.register(rateLimit, { global: false });
+  await limitRequests(app, config);
   return app;
 }

@@ -80,6 +80,7 @@ export function routeServer(app: FastifyInstance, shop: Shop, authenticate: Auth
       app.route({
         method,
         url,
+        config: route.access === 'public' ? {} : { rateLimit: false },
         // Before the body is read, so that a stranger cannot make the server parse one.
         onRequest: (request) => admit(route, request),
         handler: async (request, reply) => {

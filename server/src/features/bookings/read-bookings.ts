@@ -55,7 +55,7 @@ export async function toBookings(
     rows.flatMap((row) => [row.userId, row.stylistId]),
   );
   const history = await historyOf<BookingStatus>(db, ids, viewer.role);
-  const money = await moneyOf(db, ids);
+  const money = await moneyOf(db, ids, viewer.role);
 
   return rows.map((row) => {
     const slot = found(slots.get(row.slotId));

@@ -52,7 +52,12 @@ export async function applyResult(
     return reportMismatch(tx, bill, payment, result.amountPaise);
 
   const refundReason = await bill.accept(payment);
-  await changePayment(tx, payment.id, { state: 'authorised', applied: bit(!refundReason), checkAt: null });
+  await changePayment(tx, payment.id, {
+    state: 'authorised',
+    applied: bit(!refundReason),
+    checkAt: null,
+    unansweredSince: null,
+  });
   bill.changed();
   if (!refundReason) return;
   await oweRefund(tx, payment, payment.amountPaise, refundReason);

@@ -1,13 +1,14 @@
 import type { PaymentAttempt, paymentRoutes } from '@home-saree/domain/contract';
+import { isOnline } from '@home-saree/domain/rules/payments';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { isPhoneApp } from '@home-saree/domain/rules/upi-apps';
 import type { Row } from '../../core/db/tables';
 import type { Handlers } from '../../core/http/handlers';
 import { userById } from '../accounts';
 import { paymentById, refundById, toPayment, toRefund } from '../payments';
+import { countStart, refreshIfAllowed } from './allowance';
 import { visiblePayment } from './bills';
 import { openPayment } from './open-payment';
-import { refreshPayment } from './poll-payments';
 import { payRefundByHand, retryRefund } from './settle-refund';
 import { startAtProvider, startedOf } from './start-at-provider';
 
@@ -17,6 +18,7 @@ function toAttempt(row: Row<'payments'>): PaymentAttempt {
 
 export const checkoutHandlers: Handlers<typeof paymentRoutes> = {
   async 'POST /payments'({ shop, db, write, caller, body }) {
+    if (isOnline(body.method)) countStart(shop, caller.id);
     const id = await write((tx) => openPayment(tx, body, caller));
     const { ownerType, ownerId, device, upiApp } = body;
     const { phone } = await userById(db, caller.id);
@@ -27,7 +29,7 @@ export const checkoutHandlers: Handlers<typeof paymentRoutes> = {
   async 'GET /payments/:id'({ shop, db, caller, params: { id } }) {
     const seen = await visiblePayment(db, id, caller);
     if (seen.state !== 'pending') return toAttempt(seen);
-    await refreshPayment(shop, id);
+    await refreshIfAllowed(shop, seen);
     return toAttempt(await paymentById(db, id));
   },
 

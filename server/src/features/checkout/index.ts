@@ -1,3 +1,4 @@
+export { countStart } from './allowance';
 export { applyResult } from './apply-result';
 export { lockPayment } from './bills';
 export { checkoutHandlers } from './handlers';

@@ -13,14 +13,16 @@ import { startedOf, type Started } from './start-at-provider';
 
 // A refused payment can still succeed, so it is watched for a day as well.
 const watchedSeconds = 24 * 60 * 60;
+const unansweredWaitSeconds = 60 * 60;
 // Expiry waits for the polls, so a slow provider must not be asked one payment at a time.
 const pollsAtOnce = 8;
 
-/** The wait grows with the payment's age. */
-function nextCheck({ createdAt }: Row<'payments'>, now: Instant): Instant | null {
+/** The wait grows with the payment's age. Only an answer ends the watch, since the money may have come. */
+function nextCheck({ createdAt }: Row<'payments'>, isAnswered: boolean, now: Instant): Instant | null {
   const ageSeconds = secondsBetween(createdAt, now);
-  if (ageSeconds >= watchedSeconds) return null;
-  const next = after(now, Math.max(15, Math.round(ageSeconds / 2)), 'second');
+  if (isAnswered && ageSeconds >= watchedSeconds) return null;
+  const seconds = Math.max(15, Math.round(ageSeconds / 2));
+  const next = after(now, isAnswered ? seconds : Math.min(seconds, unansweredWaitSeconds), 'second');
   return hasExpired(createdAt, now) || next < expiresAt(createdAt) ? next : expiresAt(createdAt);
 }
 
@@ -70,8 +72,13 @@ async function poll(shop: Shop, id: string): Promise<void> {
   const isWithdrawn = await shop.transact(async (tx) => {
     const { bill, payment } = await lockPayment(tx, id);
     if (!payment.checkAt) return false;
-    await changePayment(tx, id, { checkAt: nextCheck(payment, tx.now) });
-    const known = answer === 'no_answer' ? undefined : answer;
+    const isAnswered = answer !== 'no_answer';
+    await changePayment(tx, id, {
+      checkAt: nextCheck(payment, isAnswered, tx.now),
+      // She cannot have paid one that never started.
+      unansweredSince: isAnswered || !startedOf(payment) ? null : (payment.unansweredSince ?? tx.now),
+    });
+    const known = isAnswered ? answer : undefined;
     if (known) await applyResult(tx, bill, payment, known);
     return known?.outcome !== 'success' && withdrawIfUnwanted(tx, bill, await paymentById(tx, id));
   });

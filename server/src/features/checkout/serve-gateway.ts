@@ -5,12 +5,12 @@ import { done } from '../../core/http/handlers';
 import { found, Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { paymentById } from '../payments';
+import { refreshIfAllowed } from './allowance';
 import { sendCheckoutPage, sendReturnPage } from './gateway-pages';
 import { refreshPayment } from './poll-payments';
 import { refundJob } from './settle-refund';
 import { startedOf } from './start-at-provider';
 
-const returnsPerMinute = 10;
 const isUnpaid = ({ state }: { state: string }) => state === 'pending' || state === 'refused';
 
 /** A webhook only says what to ask the provider about, so its order, age and repeats do not matter. */
@@ -63,16 +63,9 @@ export async function serveGateway(app: FastifyInstance, shop: Shop): Promise<vo
     return reply.redirect(gatewayPaths.return(payment.id), 303);
   });
 
-  // Reloading this page must not use up the provider's allowance of calls.
-  const countReturn = app.createRateLimit({
-    max: returnsPerMinute,
-    timeWindow: '1 minute',
-    keyGenerator: idOf,
-  });
   app.get(gatewayPaths.return(':id'), async (request, reply) => {
     const { payment, returnTo } = await startedPayment(request);
-    const usage = await countReturn(request);
-    if (isUnpaid(payment) && (usage.isAllowed || !usage.isExceeded)) await refreshPayment(shop, payment.id);
+    if (isUnpaid(payment)) await refreshIfAllowed(shop, payment);
     // Browsers may ignore a redirect into an app, but never a tap.
     return returnTo.startsWith('/') ? reply.redirect(returnTo, 303) : sendReturnPage(reply, returnTo);
   });

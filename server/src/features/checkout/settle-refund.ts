@@ -1,8 +1,9 @@
 import { formatRupees, sumOf } from '@home-saree/domain/rules/money';
-import type { Row } from '../../core/db/tables';
+import { bit, type Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { enqueue, type JobRunners } from '../../core/outbox/jobs';
+import type { RefundResult } from '../../core/ports';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { refundById } from '../payments';
@@ -38,27 +39,41 @@ async function markPaid(
   });
 }
 
+async function recordResult(shop: Shop, asked: Row<'refunds'>, { state, note }: RefundResult): Promise<void> {
+  const word = { providerNote: note ?? null, stuck: bit(state === 'held') };
+  const isOver = state === 'succeeded' || state === 'failed';
+  if (!isOver && word.providerNote === asked.providerNote && word.stuck === asked.stuck) return;
+  await shop.transact(async (tx) => {
+    const locked = await lockRefund(tx, asked.id);
+    if (locked.refund.state !== 'pending' || locked.refund.attemptId !== asked.attemptId) return;
+    await updateRefund(tx, asked.id, { ...word, state: state === 'failed' ? state : 'pending' });
+    if (state === 'succeeded') await markPaid(tx, locked);
+  });
+}
+
 export function refundJob(shop: Shop): JobRunners['refund'] {
   return async ({ refundId }) => {
-    const { state, byHand, paymentId, attemptId, amountPaise } = await refundById(shop.db, refundId);
+    const refund = await refundById(shop.db, refundId);
+    const { state, byHand, paymentId, attemptId, amountPaise } = refund;
     if (state !== 'pending' || byHand) return 'done';
-    const outcome = await shop.payments.refund(paymentId, { refundId: attemptId, amountPaise });
-    if (outcome === 'pending') return 'again';
-
-    await shop.transact(async (tx) => {
-      const locked = await lockRefund(tx, refundId);
-      if (locked.refund.state !== 'pending' || locked.refund.attemptId !== attemptId) return;
-      if (outcome === 'succeeded') await markPaid(tx, locked);
-      else await updateRefund(tx, refundId, { state: 'failed' });
-    });
-    return 'done';
+    const result = await shop.payments
+      .refund(paymentId, { refundId: attemptId, amountPaise })
+      .catch(async (error: unknown) => {
+        await recordResult(shop, refund, {
+          state: 'held',
+          note: error instanceof Error ? error.message : undefined,
+        });
+        throw error;
+      });
+    await recordResult(shop, refund, result);
+    return result.state === 'pending' || result.state === 'held' ? 'again' : 'done';
   };
 }
 
 export async function retryRefund(tx: Tx, refundId: string): Promise<void> {
   const { refund } = await lockRefund(tx, refundId);
   if (refund.state !== 'failed') throw new Refusal('wrong_status');
-  await updateRefund(tx, refundId, { state: 'pending', attemptId: newId() });
+  await updateRefund(tx, refundId, { state: 'pending', attemptId: newId(), providerNote: null });
   await enqueue(tx, 'refund', { refundId });
 }
 

@@ -49,6 +49,14 @@ function queries(now: Instant): Record<Concern, Fragment> {
     undelivered: records('orders', sql`status = 'shipped' and ${hasEnded}`),
     unpaid: records('bookings', sql`status = 'awaiting_balance'`, sql`"balancePaise" - "balancePaidPaise"`),
     refund_failed: owners('refunds', sql`item.state = 'failed'`),
+    refund_stuck: owners(
+      'refunds',
+      sql`item.state = 'pending' and "byHand" = 0 and (stuck = 1 or item."createdAt" < ${after(now, -7, 'day')})`,
+    ),
+    unanswered: owners(
+      'payments',
+      sql`"checkAt" is not null and "unansweredSince" <= ${after(now, -1, 'hour')}`,
+    ),
     refund_by_hand: owners('refunds', sql`item.state = 'pending' and "byHand" = 1`),
     mismatch: owners(
       'payments',

@@ -52,7 +52,7 @@ export async function toOrders(db: Db, rows: Row<'orders'>[], viewer: Viewer): P
     rows.map((row) => row.userId),
   );
   const history = await historyOf<OrderStatus>(db, ids, viewer.role);
-  const money = await moneyOf(db, ids);
+  const money = await moneyOf(db, ids, viewer.role);
 
   return rows.map((row) => {
     const slot = slots.get(row.slotId) ?? null;

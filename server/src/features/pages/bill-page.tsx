@@ -12,7 +12,14 @@ import { readerOf } from '../../core/languages';
 import { found, Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { duePaiseOf, visibleBookings, type BookingRow } from '../bookings';
-import { applyResult, lockPayment, openOnlinePayment, startAtProvider, startedOf } from '../checkout';
+import {
+  applyResult,
+  countStart,
+  lockPayment,
+  openOnlinePayment,
+  startAtProvider,
+  startedOf,
+} from '../checkout';
 import { sendShopPage } from './parts';
 
 const Form = v.object({ amount: v.string(), phone: v.string(), method: v.picklist(onlineMethods) });
@@ -140,6 +147,7 @@ export function serveBillPage(pages: FastifyInstance, shop: Shop): void {
     const problem = problemOf(form, reader);
     if (problem) return sendBill(shop, reply.code(400), booking, problem, form);
     try {
+      countStart(shop, booking.id);
       const asked = {
         ownerType: 'booking_balance',
         ownerId: booking.id,

@@ -34,13 +34,10 @@ export async function servePages(app: FastifyInstance, shop: Shop): Promise<void
     await pages.register(formBody, { bodyLimit: 8 * 1024 });
     await pages.register(cookie);
 
-    const counters = {
-      read: pages.createRateLimit({ max: shop.config.requestsPerMinute, timeWindow: '1 minute' }),
-      form: pages.createRateLimit({ max: formsPerMinute, timeWindow: '1 minute' }),
-    };
+    const countForm = pages.createRateLimit({ max: formsPerMinute });
     pages.addHook('onRequest', async (request) => {
-      const usage = await counters[request.method === 'POST' ? 'form' : 'read'](request);
-      if (!usage.isAllowed && usage.isExceeded) throw new Refusal('too_many_requests');
+      const usage = request.method === 'POST' && (await countForm(request));
+      if (usage && !usage.isAllowed && usage.isExceeded) throw new Refusal('too_many_requests');
       // No id has a NUL, and PostgreSQL would fail on one.
       if (request.url.includes('%00')) throw new Refusal('not_found');
     });

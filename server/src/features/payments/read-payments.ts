@@ -1,4 +1,5 @@
 import type { Payment, Refund } from '@home-saree/domain/contract';
+import type { Role } from '@home-saree/domain/rules/roles';
 import type { Db } from '../../core/db/database';
 import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
@@ -31,11 +32,13 @@ export async function refundById(db: Db, id: string): Promise<Row<'refunds'>> {
 }
 
 /** A look-up of each record's payments and refunds, oldest first. */
-export async function moneyOf(db: Db, ownerIds: string[]) {
+export async function moneyOf(db: Db, ownerIds: string[], viewer: Role) {
   const payments = groupBy(await paymentsOf(db, ownerIds), (row) => row.ownerId);
   const refunds = groupBy(await refundsOf(db, ownerIds), (row) => row.ownerId);
   return (ownerId: string) => ({
     payments: payments(ownerId).map(toPayment),
-    refunds: refunds(ownerId).map(toRefund),
+    refunds: refunds(ownerId).map((row) =>
+      toRefund(viewer === 'operator' ? row : { ...row, providerNote: null }),
+    ),
   });
 }

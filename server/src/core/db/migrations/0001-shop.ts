@@ -220,8 +220,9 @@ create table payments (
   id text primary key, "ownerType" text not null, "ownerId" text not null,
   "amountPaise" bigint not null check ("amountPaise" > 0), method text not null, "providerRef" text not null,
   checkout text, state text not null, applied bigint not null default 0, "refundingPaise" bigint not null default 0,
-  "mismatchPaise" bigint, "checkAt" text, "actorId" text references users (id), "createdAt" text not null,
-  "closingId" text references closings (id), check ("refundingPaise" between 0 and "amountPaise")
+  "mismatchPaise" bigint, "checkAt" text, "unansweredSince" text, "actorId" text references users (id),
+  "createdAt" text not null, "closingId" text references closings (id),
+  check ("refundingPaise" between 0 and "amountPaise")
 );
 create index payments_owner on payments ("ownerId");
 create index payments_cash on payments ("closingId") where method = 'cash' and "ownerType" = 'booking_balance';
@@ -231,7 +232,7 @@ create table refunds (
   id text primary key, "paymentId" text not null references payments (id), "ownerId" text not null,
   "amountPaise" bigint not null check ("amountPaise" > 0), reason text not null, state text not null,
   "byHand" bigint not null, "attemptId" text not null, "settledBy" text references users (id), note text,
-  "createdAt" text not null
+  "providerNote" text, stuck bigint not null default 0, "createdAt" text not null
 );
 create index refunds_owner on refunds ("ownerId");
 create index refunds_state on refunds (state);
