@@ -90,3 +90,22 @@ test('the hosted page works signed out, and says so when Cashfree’s script doe
   await expect(link(page, 'Open the app')).toHaveAttribute('href', `homesaree://pay/order/${id}`);
   expect((await her.get(`/orders/${id}`)).status).toBe('paid');
 });
+
+test('the desk lists a refund that is on hold, and shows why it then failed', async ({ shop, open }) => {
+  const her = await shop.shopper();
+  const { id } = await shop.order(her);
+  const payment = await her.post('/payments', { ownerType: 'order', ownerId: id, method: 'card' });
+  await shop.deliver(shop.cashfree.pay(payment.id));
+  await her.post(`/orders/${id}/cancel`);
+  await expect.poll(() => shop.cashfree.orders.get(payment.id).refunds).toHaveLength(1);
+  await shop.deliver(shop.cashfree.settleRefund(payment.id, 'ONHOLD', 'Insufficient balance'));
+
+  const desk = await open('/desk', { as: await shop.operator(), size: 'laptop' });
+  await desk.getByRole('group', { name: 'Refunds that are held up' }).getByRole('link').click();
+  await expect(shown(desk, 'ONHOLD: Insufficient balance')).toBeVisible();
+  await expect(button(desk, 'Record it as paid by hand')).toBeHidden();
+  await shop.deliver(shop.cashfree.settleRefund(payment.id, 'CANCELLED', 'Refunded already'));
+  await expect(shown(desk, 'CANCELLED: Refunded already')).toBeVisible();
+  await expect(shown(desk, `Look for order ${payment.id}`)).toBeVisible();
+  await expect(button(desk, 'Record it as paid by hand')).toBeVisible();
+});

@@ -148,3 +148,18 @@ test('an offer reaches only those who opted in, and opens its saree', async ({ s
   await expect(her).toHaveURL(`/app/sarees/${saree.id}`);
   expect((await quiet.get('/notifications')).items).toEqual([]);
 });
+
+test('the owner signs a stylist out, and then removes her in spite of her visit', async ({ shop, open }) => {
+  const stylist = await shop.stylist();
+  await shop.assignedBooking(await shop.shopper());
+  const desk = await open('/desk/staff', { as: await shop.operator(), size: 'laptop' });
+  await button(desk, /Meena.*Stylist/).click();
+  await button(desk, 'Sign out everywhere').click();
+  await button(desk, 'Confirm').click();
+  await expect(button(desk, 'Confirm')).toBeHidden();
+  expect((await stylist.try('GET', '/me')).status).toBe(401);
+  await button(desk, 'Remove from staff').click();
+  await button(desk, 'Confirm').click();
+  await expect(button(desk, /Meena.*Stylist/)).toBeHidden();
+  expect((await (await shop.operator()).get('/bookings')).items).toMatchObject([{ status: 'confirmed' }]);
+});

@@ -58,3 +58,26 @@ test('signing out wipes the cart and the cache', async ({ shop, open }) => {
   await expect(page).toHaveURL('/app/sign-in');
   await expect.poll(kept).not.toContain(her.user.id);
 });
+
+test('when no code can be sent, one that she has already still signs her in', async ({
+  shop,
+  open,
+  allow,
+}) => {
+  const phone = shop.newPhone();
+  const { demoCode } = await shop.anyone.post('/auth/otp', { phone });
+  const page = await open('/sign-in');
+  allow.refusal(503, '/auth/otp');
+  await page.route('**/auth/otp', (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { 'x-shop-time': new Date().toISOString() },
+      json: { error: { code: 'code_not_sent' } },
+    }),
+  );
+  await page.getByLabel('Mobile number').fill(phone);
+  await button(page, 'Send code').click();
+  await button(page, 'I already have a code').click();
+  await page.getByLabel('6-digit code').fill(demoCode);
+  await expect(page).not.toHaveURL(/sign-in/);
+});

@@ -27,6 +27,16 @@ test('acceptance check 7: cancelling 10 hours ahead refunds ₹499, but not whil
   await screen.findByText('₹499 refunded');
 });
 
+test('she is told that nothing was charged only if she has not tried to pay', async () => {
+  const her = await shop.shopper();
+  const { id } = await shop.booking(her);
+  await openApp(`/bookings/${id}`, { as: her });
+  await press('Cancel visit');
+  await screen.findByText('Nothing has been charged.');
+  await shop.pay(her, 'booking_deposit', id, { outcome: 'failure' });
+  await screen.findByText(/it will be refunded by itself/);
+});
+
 test('acceptance check 8: 3 hours ahead, Reschedule and Cancel are disabled with the reason', async () => {
   const { her, path } = await hoursBeforeVisit(3);
   await openApp(path, { as: her });

@@ -33,6 +33,10 @@ test('codes go 30 s apart, 10 an hour and 20 a day to a phone, 300 an hour to an
     )
     .run(20_000 - 320 - 1, new Date(await shop.now()).toISOString());
   database.close();
+  // By now they go only to accounts.
+  const desk = await shop.operator();
+  for (const to of ['9500000000', '9500000001'])
+    await desk.post('/desk/shoppers', { phone: to, name: 'Asha' });
   expect(await untilRefused(toAnother(95_0000_0000))).toEqual([1, 'code_send_limit']);
 });
 

@@ -82,6 +82,7 @@ const counter = {
   'POST /desk/shoppers': ({ newPhone }) => ({ body: { phone: newPhone(), name: 'Radha' } }),
   'POST /desk/shoppers/:id/addresses': onHer(newAddress()),
   'POST /desk/shoppers/:id/unlock': onHer(),
+  'POST /users/:id/sign-out': onHer(),
   'POST /desk/sales': async (home) => ({
     body: {
       ...(await forCaller(home, 'delivery')),

@@ -1,4 +1,5 @@
 import { policyNames } from '@home-saree/domain/rules/screen-paths';
+import { createDecoder } from 'fast-jwt';
 import * as v from 'valibot';
 import { signAsGateway } from '../guarded-shop';
 import { allow, bare, on, theSaree } from './rule';
@@ -14,6 +15,7 @@ const api = {
   'GET /health': bare,
   'GET /demo': bare,
   'POST /auth/otp': ({ newPhone }) => ({ body: { phone: newPhone() } }),
+  'POST /auth/revoke': async ({ her }) => ({ body: { sessionId: createDecoder()((await her()).token).sid } }),
   'POST /auth/verify': async ({ shop, newPhone }) => {
     const phone = newPhone();
     return { body: { phone, code: (await shop.anyone.post('/auth/otp', { phone })).demoCode } };
