@@ -26,6 +26,9 @@ function cellText(value) {
 }
 
 export async function readXlsx(bytes, limits) {
+  // The library parses in pieces of 7 ms, and for each one copies every row so far and goes a call deeper, which a
+  // huge sheet does not survive. With this thread's clock stopped, each piece is twice as long as the last.
+  Date.now = () => 0;
   try {
     refuseIfHuge(bytes, limits);
     return (await readWorkbook(bytes)).map(({ sheet, data }) => {
