@@ -23,11 +23,14 @@ export function translator<Tree extends object>(sentences: Tree, code = 'en') {
     resources: { [code]: { translation: sentences } },
     initAsync: false,
     showSupportNotice: false,
-    // Sentences are never treated as markup, so nothing needs escaping.
-    interpolation: { escapeValue: false },
+    // Sentences are never markup. But i18next would fill a blank that it finds inside an earlier value, so a value's
+    // braces are hidden as NULs, which no text has.
+    interpolation: { escape: (value) => value.replaceAll('{', '\0') },
   });
   return (key: Dotted<Tree>, values: Record<string, string | number> = {}): string =>
-    i18n.t(typeof values.count === 'number' ? pluralKeys(key, values.count) : (key as string), {
-      replace: values,
-    });
+    i18n
+      .t(typeof values.count === 'number' ? pluralKeys(key, values.count) : (key as string), {
+        replace: values,
+      })
+      .replaceAll('\0', '{');
 }

@@ -160,3 +160,14 @@ test('formulas stay text in the month’s workbook, the export and her data', as
     complaints: [markAll('message')],
   });
 });
+
+test('a name that looks like one of a sentence’s own blanks stays as it is', async () => {
+  const shop = await guardedShop();
+  const [home, desk] = [household(shop), await shop.operator()];
+  const [{ slotId, number }, { user }] = [await home.booking(), await home.stylist()];
+  const name = '{{number}} {{slot}} $t(words.noon)';
+  await desk.post('/staff', { ...user, name });
+  const { id } = await shop.confirmedBooking(await home.her(), { slotId });
+  const { body } = await desk.try('POST', `/bookings/${id}/assign`, { stylistId: user.id });
+  expect(body.error.message).toBe(`${name} already has visit ${number} on Thu 14 Jan, 10 am to 12 noon.`);
+});
