@@ -2,6 +2,7 @@ import type { ColourFamily } from '@home-saree/domain/rules/sarees';
 import { distance } from 'fastest-levenshtein';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../../core/db/database';
+import { withFewJoins } from '../../core/db/few-joins';
 import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
@@ -101,5 +102,5 @@ export async function searchConditions(db: Db, { q = '', colour }: { q?: string;
     const onEachRow = sql<SqlBool>`exists ${sarees.where('sareeId', '=', sql.ref<string>('sarees.id'))}`;
     conditions.push(await narrowTo(db, sarees, onEachRow));
   }
-  return conditions;
+  return withFewJoins(conditions);
 }
