@@ -124,7 +124,7 @@ export function bundleWebApp() {
     'app/service-worker.ts',
     'app/app.config.ts',
     'app/metro.config.js',
-    'app/unused-on-web.js',
+    'app/unused-modules.js',
     'app/page',
     'scripts/web-page.js',
   ];

@@ -2,7 +2,7 @@
 // and what `expo prebuild` declares. It works in a scratch folder, so the tree stays clean.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -140,7 +140,14 @@ function checkBundles(scratch) {
     const bundle = read(output, fileMetadata[platform].bundle);
     assert.ok(bundle.includes('trip-position'), `The ${platform} bundle lacks the location task`);
     assert.ok(!bundle.includes('leaflet-container'), `The ${platform} bundle holds the web map`);
-    console.log(`The ${platform} bundle compiles: ${(bundle.length / 1e6).toFixed(1)} MB.`);
+    assert.ok(!bundle.includes('MaterialSymbols'), `The ${platform} bundle holds an unused icon font`);
+    const megabytes = (paths) =>
+      (paths.reduce((sum, path) => sum + statSync(join(output, path)).size, 0) / 1e6).toFixed(2);
+    const code = megabytes([fileMetadata[platform].bundle]);
+    const assets = megabytes(fileMetadata[platform].assets.map(({ path }) => path));
+    console.log(
+      `The ${platform} bundle compiles: ${code} MB of JavaScript, and ${assets} MB of fonts and pictures.`,
+    );
   }
 }
 

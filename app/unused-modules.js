@@ -1,6 +1,12 @@
-// Metro bundles whatever a library's index file names. The web app never runs these parts, so its release
+// Metro bundles whatever a library's index file names. The app never runs these parts, so a release
 // build gets an empty module for each. A rule that stops matching after an upgrade only costs bytes.
-const unused = [
+const onPhones = [
+  // Icons for native tabs, which on Android bring a font of 1 MB.
+  { from: /\/expo-router\//, parts: /\/materialIconConverter\.android\.js$/ },
+];
+
+// The browser tests run what is left.
+const onTheWeb = [
   {
     // Libraries take all of react-native-web by its index. Our own imports bypass that, and so this rule.
     from: /react-native-web\/dist\/index\.js$/,
@@ -24,5 +30,7 @@ const unused = [
 
 const slashed = (path) => path.replaceAll('\\', '/');
 
-exports.isUnusedOnWeb = (importer, file) =>
-  unused.some(({ from, parts }) => from.test(slashed(importer)) && parts.test(slashed(file)));
+exports.isUnused = (platform, importer, file) =>
+  (platform === 'web' ? onTheWeb : onPhones).some(
+    ({ from, parts }) => from.test(slashed(importer)) && parts.test(slashed(file)),
+  );
