@@ -21,6 +21,7 @@ import { Wordmark } from '@/ui/wordmark';
 import { CategoryTiles } from './category-tiles';
 import { HomeSearch } from './home-search';
 import { SuitcaseBanner } from './suitcase-banner';
+import { useCatalogAtHand } from './use-catalog-at-hand';
 
 export function HomeScreen() {
   const { wide } = useLayout();
@@ -29,6 +30,7 @@ export function HomeScreen() {
   const categories = useQuery(categoriesQuery);
   // The catalogue's own first page, so that it opens at once from here, and offline too.
   const newest = useInfiniteQuery(catalogQuery());
+  useCatalogAtHand();
   const categoryColumns = Math.ceil(columns * 1.5);
 
   return (
