@@ -35,7 +35,7 @@ img { display: block; width: 100%; aspect-ratio: 3 / 4; height: auto; object-fit
 .pair { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr)); gap: 8px 40px; align-items: start }
 .strip { display: flex; gap: 8px; overflow-x: auto; scroll-snap-type: x mandatory }
 .strip img { flex: none; width: min(88%, 440px); scroll-snap-align: start }
-.strip img:only-child { width: min(100%, 440px) }
+.strip img:only-of-type { width: min(100%, 440px) }
 .figure { font-size: 28px; font-weight: 600 }
 .notice { padding: 12px 16px; border-left: 3px solid var(--primary); background: var(--soft) }
 label { display: block; font-weight: 600; font-size: 15px; margin-top: 12px }

@@ -20,14 +20,20 @@ export function Picture({
   isFirst?: boolean;
 }) {
   if (!photo) return <div class="blank" />;
+  // A large photo takes seconds on a slow phone, so the grid's shows beneath it meanwhile, as in the app.
+  const beneath = isFirst && size === 'page' ? photoPath(photo.id, 'grid') : undefined;
   return (
-    <img
-      src={photoPath(photo.id, size)}
-      alt={alt}
-      width={photoWidths[size]}
-      loading={isFirst ? undefined : 'lazy'}
-      style={{ background: photo.placeholder }}
-    />
+    <>
+      {beneath && <link rel="preload" as="image" href={beneath} fetchpriority="high" />}
+      <img
+        src={photoPath(photo.id, size)}
+        alt={alt}
+        width={photoWidths[size]}
+        loading={isFirst ? undefined : 'lazy'}
+        fetchpriority={isFirst && !beneath ? 'high' : 'low'}
+        style={{ background: `${photo.placeholder}${beneath ? ` url(${beneath}) center / cover` : ''}` }}
+      />
+    </>
   );
 }
 
