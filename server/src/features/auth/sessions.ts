@@ -1,5 +1,6 @@
 import { after, type Instant } from '@home-saree/domain/rules/india-time';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { hash, randomUUID } from 'node:crypto';
 import type { Db } from '../../core/db/database';
 import { prepared } from '../../core/db/prepared';
@@ -60,8 +61,12 @@ export function authenticator({ db, clock, config }: Shop): Authenticate {
     }
   }
 
+  // A signature that was right once stays right.
+  const verified = new LRUCache<string, { id: string; keyHash: string }>({ max: 10_000 });
+
   return async (token) => {
-    const session = sessionOf(token);
+    const session = verified.get(token) ?? sessionOf(token);
+    if (session) verified.set(token, session);
     return session && (await selectCaller(db, session.id, session.keyHash, clock.now()))[0];
   };
 }

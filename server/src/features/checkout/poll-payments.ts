@@ -95,6 +95,7 @@ export async function pollPayments(shop: Shop): Promise<void> {
     .selectFrom('payments')
     .select('id')
     .where('checkAt', '<=', shop.clock.now())
+    .orderBy('checkAt')
     .orderBy('id')
     .execute();
   await pLimit(pollsAtOnce).map(due, ({ id }) => poll(shop, id));

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { custodyRoutes } from '@home-saree/domain/contract';
 import { newestFirst, paged } from '../../core/db/paged';
 import { groupBy } from '../../core/group-by';
@@ -29,7 +30,7 @@ export const custodyHandlers: Handlers<typeof custodyRoutes> = {
       .innerJoin('sarees', 'sarees.id', 'pieces_out.sareeId')
       .select(['closingId', 'sku', 'state'])
       .where('closingId', 'in', ['', ...page.items.map(({ id }) => id)])
-      .where('state', '!=', 'back')
+      .where('state', '<>', sql.lit('back'))
       .execute();
     const lostAt = groupBy(lost, (piece) => piece.closingId ?? '');
     return { ...page, items: page.items.map((closing) => ({ ...closing, lost: lostAt(closing.id) })) };

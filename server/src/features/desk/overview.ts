@@ -35,12 +35,14 @@ function visitsByDayAndStylist(db: Db, from: string) {
     .execute();
 }
 
-function neverKept(db: Db, from: string) {
+function neverKept(db: Db, from: string, to: string) {
   const carried = db
     .selectFrom('bookings')
     .innerJoin('booking_pieces', 'booking_pieces.bookingId', 'bookings.id')
     .select(['sareeId', sql<number>`count(*)`.as('carried')])
     .where('finishedOn', '>=', from)
+    // With both ends, SQLite starts from these days rather than from every piece ever carried.
+    .where('finishedOn', '<=', to)
     .groupBy('sareeId')
     .having(sql`count(*)`, '>=', oftenFrom)
     .having(sql`sum(kept)`, '=', 0);
@@ -83,6 +85,6 @@ export async function overview(db: Db, dayCount: number, now: Instant): Promise<
         return { id, name, visits: total('visits'), sales: total('sales'), keptPaise: total('paise') };
       })
       .sort((a, b) => b.keptPaise - a.keptPaise),
-    neverKept: await withFirstPhoto(db, await neverKept(db, from)),
+    neverKept: await withFirstPhoto(db, await neverKept(db, from, indiaDate(now))),
   };
 }

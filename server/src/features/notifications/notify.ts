@@ -1,3 +1,4 @@
+import { insertMany } from '../../core/db/insert-many';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
@@ -16,7 +17,7 @@ export async function sendNotifications(
   if (userIds.length === 0) return;
   const message = { ...subject, content: JSON.stringify(content) };
   const rows = userIds.map((userId) => ({ ...message, id: newId(), userId, at: tx.now }));
-  await tx.insertInto('notifications').values(rows).execute();
+  await insertMany(tx, 'notifications', rows);
   await enqueue(
     tx,
     'push',

@@ -1,4 +1,6 @@
 import { after, type Instant } from '@home-saree/domain/rules/india-time';
+import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import { enqueue, type JobRunners } from '../../core/outbox/jobs';
 import type { PushReport } from '../../core/ports';
 import type { Shop } from '../../core/shop';
@@ -18,28 +20,31 @@ async function followUp(shop: Shop, { invalidTokens, tickets, problems }: PushRe
   });
 }
 
+const selectPushes = prepared((db: Db, notificationIds: string[], now: Instant) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .innerJoin('push_tokens', 'push_tokens.sessionId', 'sessions.id')
+    .select([
+      'notifications.id as notificationId',
+      'notifications.userId',
+      'kind',
+      'content',
+      'language',
+      'path',
+      'token',
+    ])
+    .where('notifications.id', 'in', notificationIds)
+    .where('sessions.expiresAt', '>', now)
+    .where((eb) => eb('kind', '!=', 'offer').or('offersOptIn', '=', 1)),
+);
+
 /** A push that fails is logged and dropped: a late one would mislead, and the notification is in the app. */
 export function pushJob(shop: Shop): JobRunners['push'] {
   const { db, clock, push } = shop;
   return async ({ notificationIds }) => {
-    const rows = await db
-      .selectFrom('notifications')
-      .innerJoin('users', 'users.id', 'notifications.userId')
-      .innerJoin('sessions', 'sessions.userId', 'users.id')
-      .innerJoin('push_tokens', 'push_tokens.sessionId', 'sessions.id')
-      .select([
-        'notifications.id as notificationId',
-        'notifications.userId',
-        'kind',
-        'content',
-        'language',
-        'path',
-        'token',
-      ])
-      .where('notifications.id', 'in', notificationIds)
-      .where('sessions.expiresAt', '>', clock.now())
-      .where((eb) => eb('kind', '!=', 'offer').or('offersOptIn', '=', 1))
-      .execute();
+    const rows = await selectPushes(db, notificationIds, clock.now());
     const messages = rows.map(({ userId, token, content, language, ...subject }) => ({
       userId,
       token,

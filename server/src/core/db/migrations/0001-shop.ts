@@ -185,7 +185,8 @@ create table pieces_out (
 create index pieces_out_saree on pieces_out ("sareeId", state);
 create index pieces_out_state on pieces_out (state, "stylistId");
 create index pieces_out_owner on pieces_out ("ownerId") where "ownerId" is not null;
-create index pieces_out_closing on pieces_out ("closingId") where "closingId" is not null;
+create index pieces_out_absent on pieces_out (id) where state = 'out' or "ownerId" is not null;
+create index pieces_out_lost on pieces_out ("closingId") where state <> 'back';
 create table refused_steps (
   id text primary key, "ownerId" text not null references bookings (id),
   "stylistId" text not null references users (id), kind text not null, "keptSareeIds" text not null,
