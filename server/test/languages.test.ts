@@ -82,7 +82,7 @@ test('a shared page follows the browser until its switch is used, and remembers 
   const [cookie] = (await read(`${path}?lang=ta`)).headers['set-cookie'][0].split(';');
   for (const [link, words] of [
     [path, 'இன்னும் ஓட்டு இல்லை'],
-    ['/', 'வீட்டிலேயே கட்டிப் பாருங்கள்'],
+    ['/', 'வீட்டிலேயே கட்டிப் பார்த்து வாங்கலாம்'],
     [pagePaths.saree(saree.id), 'பட்டு'],
     [pagePaths.policy('terms'), '<h1>விதிகள்</h1><div lang="en">'],
     [pagePaths.shortlist('gone'), 'இந்த லிங்க் இனி வேலை செய்யாது'],

@@ -59,6 +59,8 @@ export function withShop(options) {
  */
 export async function openApp(path = '/', { as: person, size = 'phone' } = {}) {
   await cleanupAsync();
+  // With a cold cache this takes longer to compile than a test waits for a screen.
+  require('@/features/signed-in/signed-in-screens');
   if (person) await require('@/lib/session').startSession(person);
   forgetEverything();
   const window = { ...sizes[size], scale: 2, fontScale: 1 };

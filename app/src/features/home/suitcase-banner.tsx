@@ -24,7 +24,9 @@ const cloths = [0, 1, 2];
 /** It is dressed in the shop's own sarees: their photos behind, and their colours in the suitcase. */
 export const SuitcaseBanner = memo(function SuitcaseBanner({ sarees }: { sarees: readonly ListedSaree[] }) {
   const styles = useStyles();
-  const { wide, cramped } = useLayout();
+  const { width, wide, cramped } = useLayout();
+  // On a tablet the photos take the width that the headline needs beside the drawing.
+  const hasRoom = wide ? width >= 1100 : !cramped;
   const { data: shop } = useQuery(shopQuery);
   const pictured = sarees.filter((saree) => saree.photos.length > 0).slice(0, limits.suitcasePieces);
 
@@ -50,7 +52,7 @@ export const SuitcaseBanner = memo(function SuitcaseBanner({ sarees }: { sarees:
               {t('catalog.home.headline')}
             </Text>
           </Stack>
-          {!cramped && (
+          {hasRoom && (
             <View style={!wide && styles.overlapping}>
               <SuitcaseDrawing
                 colours={pictured.map((saree) => saree.photos[0]?.placeholder)}

@@ -16,7 +16,7 @@ export function HowItWorks() {
     <Panel tone="sunken" role="list" gap="xs">
       {(['choose', 'visit', 'keep'] as const).map((step, index) => (
         <Row key={step} role="listitem" align="baseline">
-          <Text variant="strong" tone="primary">
+          <Text variant="strong" tone="primary" style={{ flexShrink: 0 }}>
             {index + 1}
           </Text>
           <Text>{t(`catalog.home.steps.${step}`, { pieces: limits.suitcasePieces })}</Text>

@@ -293,7 +293,7 @@ export default {
     },
     catalog: {
       title: 'साड़ियाँ',
-      search: 'साड़ियाँ खोजें',
+      search: 'खोजें',
       searchHint: 'बुनाई, रंग या नाम',
       browse: 'साड़ियाँ देखें',
       noMatch: 'इन फ़िल्टर से कोई साड़ी नहीं मिली',
