@@ -82,9 +82,15 @@ test('a live shop sells through its providers, has nothing of the demo, and logs
     'x-content-type-options': 'nosniff',
   });
   await eventually(() => dailyBackups(join(shop.dir, 'backups'))).toHaveLength(1);
+  const [owner, targetId] = [await server.operator(), (await server.stylist()).user.id];
+  await owner.delete(`/staff/${targetId}`);
   expect(await server.stop()).toBe(0);
 
   const lines = server.log.map((line) => JSON.parse(line));
+  expect(lines.filter((line) => line.targetId)).toMatchObject([
+    { userId: owner.user.id, targetId, role: 'stylist' },
+    { userId: owner.user.id, targetId, msg: 'Removed a member of staff' },
+  ]);
   expect(lines).toContainEqual(
     expect.objectContaining({ reqId: headers.get('x-request-id'), route: '/health' }),
   );

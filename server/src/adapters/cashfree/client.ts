@@ -17,7 +17,7 @@ export class CashfreeError extends Error {
     endpoint: string,
     readonly status: number,
     readonly code: string,
-    detail = '',
+    readonly detail = '',
   ) {
     super(`Cashfree, ${endpoint}: HTTP ${status} ${code} ${detail}`.trim());
   }

@@ -37,7 +37,7 @@ export function refunder(call: CashfreeCall): PaymentProvider['refund'] {
     if (known) return known;
     const body = { refund_id: id, refund_amount: toRupees(amountPaise) };
     return call('POST /orders/:id/refunds', Refund, { ids: [paymentId], body }).catch((error: unknown) => {
-      if (isRefusal(error)) return { state: 'failed', note: error.message };
+      if (isRefusal(error)) return { state: 'failed', note: `${error.detail} (${error.code})`.trim() };
       throw error;
     });
   };
