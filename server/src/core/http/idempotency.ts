@@ -7,6 +7,8 @@ import type { Tx } from '../db/transact';
 import { Refusal } from '../refusal';
 
 const keptDays = 30;
+/** In place of a reply. No JSON is empty. */
+const erased = '';
 
 const claimKey = prepared((db: Writer, row: Omit<Row<'idempotency_keys'>, 'reply'>) =>
   db
@@ -28,11 +30,17 @@ export async function once<Result>(
   const fingerprint = createHash('sha256').update(JSON.stringify(request)).digest('base64');
   const row = only(await claimKey(tx, { userId, key, fingerprint, createdAt: tx.now }));
   if (row.fingerprint !== fingerprint) throw new Refusal('key_reused');
+  if (row.reply === erased) throw new Refusal('not_found');
   if (row.reply !== null) return JSON.parse(row.reply) as Result;
 
   const result = await work(tx);
   await keepReply(tx, userId, key, JSON.stringify(result ?? null));
   return result;
+}
+
+/** The keys stay, or a late retry of one of these requests would do its work again. */
+export async function eraseRepliesNaming(tx: Tx, id: string): Promise<void> {
+  await tx.updateTable('idempotency_keys').set({ reply: erased }).where('reply', 'like', `%${id}%`).execute();
 }
 
 export async function forgetOldKeys(tx: Tx): Promise<void> {

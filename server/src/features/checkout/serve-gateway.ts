@@ -21,7 +21,11 @@ async function followWebhook(shop: Shop, paymentId: string, attemptId?: string):
       .select('id')
       .where((eb) => eb.and({ paymentId, attemptId }))
       .executeTakeFirst();
-    if (refund) await refundJob(shop)({ refundId: refund.id });
+    if (!refund) return;
+    await refundJob(shop)({ refundId: refund.id }).catch((error: unknown) => {
+      shop.log.warn({ err: error, paymentId }, 'A refund could not be followed up');
+      throw new Refusal('provider_unavailable');
+    });
     return;
   }
   const payment = await shop.db

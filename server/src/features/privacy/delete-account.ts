@@ -2,6 +2,7 @@ import { activeBookingStatuses } from '@home-saree/domain/rules/booking-status';
 import { activeOrderStatuses } from '@home-saree/domain/rules/order-status';
 import { sql } from 'kysely';
 import type { Tx } from '../../core/db/transact';
+import { eraseRepliesNaming } from '../../core/http/idempotency';
 import { found, Refusal } from '../../core/refusal';
 import { lockUser, setName } from '../accounts';
 import { forgetSignIns, signOutEverywhere } from '../auth';
@@ -42,7 +43,7 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
   // The stored answers to the staff's requests repeat her address.
-  await tx.deleteFrom('idempotency_keys').where('reply', 'like', `%${userId}%`).execute();
+  await eraseRepliesNaming(tx, userId);
 
   const hers = (table: 'orders' | 'bookings') =>
     tx.selectFrom(table).select('id').where('userId', '=', userId);

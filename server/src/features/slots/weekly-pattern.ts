@@ -7,7 +7,7 @@ import type { Tx } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { addSlot, editSlot, isInUse, removeSlot } from './edit-slots';
-import { lockSlot, toSlot } from './places';
+import { toSlot } from './places';
 
 const noPattern: SlotPattern = { rows: [], holidays: [] };
 export const slotPattern = setting('slotPattern', noPattern);
@@ -33,7 +33,7 @@ async function changeDay(tx: Tx, date: string, from: SlotPattern, to: SlotPatter
   for (const slot of wanted.filter(({ start }) => indiaInstant(date, start) > tx.now)) {
     const [was, existing] = [before.find(isSame(slot)), slots.find(isSame(slot))];
     if (existing && was?.capacity !== slot.capacity) {
-      const capacity = Math.max(slot.capacity, (await lockSlot(tx, existing.id)).booked);
+      const capacity = Math.max(slot.capacity, existing.booked);
       await editSlot(tx, existing.id, was ? { capacity } : { capacity, closed: false });
     }
     if (!existing && !was) await addSlot(tx, slot);
@@ -53,6 +53,14 @@ async function changeDay(tx: Tx, date: string, from: SlotPattern, to: SlotPatter
 async function applyPattern(tx: Tx, change: (pattern: SlotPattern) => SlotPattern): Promise<Slot[]> {
   // Taking turns, so that no slot is made twice.
   await nextNumber(tx, 'settings');
+  // All at once and in the usual order, or one could be chosen while its day is changed.
+  await tx
+    .selectFrom('slots')
+    .select('id')
+    .where('startsAt', '>', tx.now)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   const [from, through] = [await slotPattern.read(tx), await filledThrough.read(tx)];
   const to = change(from);
   const dates = datesAhead(tx.now);
