@@ -92,7 +92,9 @@ async function sweep(shop: Shop): Promise<void> {
 
 export async function buildApp({ database, logLevel, webDir, ...parts }: AppParts) {
   const app = await createServer(parts.clock, parts.config, logLevel);
-  const transact = transactor(database, parts.clock, parts.live, () => void outbox.run());
+  // Like the timers, this waits until the server listens.
+  const wakeOutbox = () => void (app.server.listening && outbox.run());
+  const transact = transactor(database, parts.clock, parts.live, wakeOutbox);
   const shop: Shop = { ...parts, db: database.reads, transact, log: app.log };
 
   const authenticate = authenticator(shop);
