@@ -5,13 +5,13 @@ import { photoNameKey } from '@home-saree/domain/rules/photo-names';
 // Each of these gives undefined for text that it cannot be sure of.
 
 /** 1.9005E+03 is 1900.5. A spreadsheet that shows 1.25E+05 may have dropped digits, so that stays as it is. */
-function spelledOut(text: string): string {
+export function spelledOut(text: string): string {
   const [, decimals = '', exponent] = /^\d\.?(\d*)e\+?(\d+)$/i.exec(text) ?? [];
   return decimals.length >= Number(exponent) ? String(Number(text)) : text;
 }
 
 export function paiseIn(text: string, decimalComma: boolean): number | undefined {
-  const amount = spelledOut(text)
+  const amount = text
     .replace(/^(?:₹|rs\.?|inr)\s*|\s*(?:₹|rs\.?|inr|rupees|\/[-=]?)$/gi, '')
     .replace(/(?<=\d)[\s'’](?=\d{2,3}\b)/g, ',')
     .replace(/(?<=\d{4}\.\d\d)0+$|(?<=\.\d\d)00+$/, '');
@@ -23,7 +23,7 @@ export function countIn(text: string): number | undefined {
   if (/^(nil|sold|sold out|out of stock|no|false)$/i.test(text)) return 0;
   const digits =
     /^(\d+|\d{1,3}(?:[,\s]\d{2,3})*[,\s]\d{3})(?:[.,]00?)?\s*(?:pcs?|pieces?|nos?|units?)?\.?$/i.exec(
-      spelledOut(text),
+      text,
     )?.[1];
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }

@@ -4,7 +4,17 @@ import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { fabrics } from '@home-saree/domain/rules/sarees';
 import { td } from '@home-saree/domain/text/desk';
-import { countIn, flagIn, gstRateIn, hsnIn, isBlank, metresIn, paiseIn, photoNamesIn } from './cell-values';
+import {
+  countIn,
+  flagIn,
+  gstRateIn,
+  hsnIn,
+  isBlank,
+  metresIn,
+  paiseIn,
+  photoNamesIn,
+  spelledOut,
+} from './cell-values';
 import { fabricIn, occasionsIn } from './from-text';
 import { leftOut, note, type LeftOut, type Listing } from './listing';
 import { withoutHtml } from './without-html';
@@ -47,8 +57,11 @@ function draftOf({ texts, ...listing }: Listing, rules: ReadingRules): Draft {
     if (/^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!)$/.test(typed)) skip('sheetError', about(field, typed));
     return (rules.isVerbatim ? typed === '' : isBlank(typed)) ? undefined : typed;
   }
-  /** A number or a keyword, in which full-width digits and odd spaces mean the plain ones. */
-  const short = (field: ImportField, chars = 60) => cell(field)?.slice(0, chars).normalize('NFKC');
+  /** A number or a keyword, in which full-width digits, odd spaces and exponents mean the plain ones. */
+  function short(field: ImportField, chars = 60): string | undefined {
+    const typed = cell(field);
+    return typed && spelledOut(typed.slice(0, chars).normalize('NFKC'));
+  }
   function words(field: ImportField): string | undefined {
     const typed = cell(field)?.replace(/\r\n?/g, '\n');
     const limit = longest[field] ?? limits.nameChars;
