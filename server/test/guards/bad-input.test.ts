@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { expect, test } from 'vitest';
 import WebSocket from 'ws';
 import { fieldsOf, valueAt, withField } from './support/fields';
@@ -72,6 +73,23 @@ test('an upload that is cut short anywhere is refused', async () => {
     expect(status, `after ${length} bytes`).toBe(400);
   }
   expect((await (await home.her()).get(`/sarees/${request.params.id}`)).photos).toEqual([]);
+});
+
+test('a request whose body stops arriving is given up', async () => {
+  const shop = await guardedShop();
+  const { server } = shop.fastify;
+  expect(server.requestTimeout).toBeGreaterThan(0);
+  expect(server.requestTimeout).toBeLessThanOrEqual(15 * 60_000);
+  // Node looks for late requests on a timer, which starts with the listening.
+  Object.assign(server, { requestTimeout: 100, headersTimeout: 100, connectionsCheckingInterval: 50 });
+  server.emit('listening');
+
+  const socket = connect(Number(new URL(shop.url).port), '127.0.0.1');
+  socket.write(
+    'POST /auth/otp HTTP/1.1\r\nHost: shop\r\nContent-Type: application/json\r\nContent-Length: 99\r\n\r\n{',
+  );
+  expect(String(await once(socket, 'data'))).toMatch(/^HTTP\/1.1 408 /);
+  await once(socket, 'close');
 });
 
 test('every address answers a stranger’s HEAD, OPTIONS, PUT and request for a socket, without a 500', async () => {

@@ -38,6 +38,8 @@ export async function createServer(clock: Clock, config: Config, logLevel: strin
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID().slice(0, 8),
     bodyLimit: limits.jsonBytes,
+    // Fastify would wait for a body for ever. This is enough for the largest upload at 0.5 Mbit/s.
+    requestTimeout: 15 * 60_000,
     trustProxy: config.trustedProxies ?? false,
     forceCloseConnections: 'idle',
     frameworkErrors: answerError,
