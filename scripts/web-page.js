@@ -58,6 +58,7 @@ function fontTags(fontFiles) {
 
 // Expo puts these in the page: the map's styles, and the code that the shop's screens share with the desk's.
 const neededLater = /<link rel="stylesheet"[^>]*>|<script src="[^"]*\/__common-[^>]*><\/script>/g;
+const appScripts = /<script src="([^"]*)" defer><\/script>/g;
 const stylePreloads = /<link rel="preload"[^>]* as="style">/g;
 
 /** Writes index.html, and demo.html, which leaves room for the demo's strip. `urls` are those of the build. */
@@ -83,6 +84,8 @@ export async function finishWebPage(dir, urls) {
     const page = exported
       .replace(neededLater, '')
       .replace(stylePreloads, '')
+      // app/page/start.ts runs them.
+      .replace(appScripts, '<link rel="preload" href="$1" as="script" fetchpriority="low" data-app>')
       .replace('<html', demo ? '<html data-demo' : '<html')
       .replace('</head>', () => `${head}</head>`)
       .replace('</body>', () => `${body}</body>`);

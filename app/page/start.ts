@@ -12,9 +12,31 @@ function fetchHerScreens() {
   document.head.append(...(later?.content.querySelectorAll('[rel=preload]') ?? []));
 }
 
-void loadAccount().then((account) => (account ? fetchHerScreens() : showFirstPaint()));
+/** A tab in the background paints nothing, hence the time limit. */
+const painted = () =>
+  new Promise((resolve) => {
+    setTimeout(resolve, 1_000);
+    new PerformanceObserver((seen) => {
+      if (seen.getEntriesByName('first-contentful-paint').length > 0) resolve(undefined);
+    }).observe({ type: 'paint', buffered: true });
+  });
 
-// After the first screen has loaded. Without the worker the app still runs, but only online.
-addEventListener('load', () => {
-  navigator.serviceWorker?.register('/app/sw.js', { scope: '/app' }).catch(() => {});
-});
+function runApp() {
+  const scripts = [...document.querySelectorAll<HTMLLinkElement>('link[data-app]')].map(({ href }) =>
+    Object.assign(document.createElement('script'), { src: href, async: false }),
+  );
+  // Only now, so that the worker's downloads do not slow these. Without it the app still runs, but only online.
+  scripts.at(-1)?.addEventListener('load', () => {
+    navigator.serviceWorker?.register('/app/sw.js', { scope: '/app' }).catch(() => {});
+  });
+  document.body.append(...scripts);
+}
+
+async function prepare() {
+  if (await loadAccount()) return fetchHerScreens();
+  showFirstPaint();
+  // A script that is already on the device would otherwise keep a slow phone blank while it starts.
+  await painted();
+}
+
+void prepare().finally(runApp);
