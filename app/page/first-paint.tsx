@@ -1,4 +1,4 @@
-// Runs in Node, during the web build. See scripts/web-page.js.
+// Runs in Node, during the web build. See scripts/bundle/web-page.js.
 import { renderToStaticMarkup } from 'react-dom/server';
 import { Appearance, Dimensions, StyleSheet, View } from 'react-native';
 import { SignInFrame } from '@/features/auth/sign-in-frame';

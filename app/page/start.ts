@@ -1,4 +1,4 @@
-// Inlined in the page, and run while the app's own script is still on its way. See scripts/web-page.js.
+// Inlined in the page, and run while the app's own script is still on its way. See scripts/bundle/web-page.js.
 import { loadAccount } from '@/platform/token-store';
 
 function showFirstPaint() {

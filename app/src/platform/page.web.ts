@@ -1,4 +1,4 @@
-// The other half of scripts/web-page.js. The development server's page has none of these parts.
+// The other half of scripts/bundle/web-page.js. The development server's page has none of these parts.
 
 /** Known before the server is asked, so that the demo's strip does not push the first screen down. */
 export const pageSaysDemo = document.documentElement.hasAttribute('data-demo');

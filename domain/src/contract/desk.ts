@@ -59,7 +59,7 @@ export const deskRoutes = {
     query: v.object({ date: CalendarDate }),
     reply: v.object({ visits: v.array(BoardVisit) }),
   },
-  /** Each concern that has any, with its count and its 20 earliest records. */
+  /** Each concern that is not empty, with its count and its 20 earliest records. */
   'GET /desk/attention': {
     access,
     reply: v.object({

@@ -1,9 +1,9 @@
 import type * as v from 'valibot';
 import { accountRoutes, authRoutes } from './accounts';
 import { addressRoutes } from './addresses';
-import { bookingRoutes, visitRoutes } from './bookings';
-import { complaintRoutes, policyRoutes, privacyRoutes } from './care';
+import { bookingRoutes } from './bookings';
 import { catalogRoutes } from './catalog';
+import { complaintRoutes } from './complaints';
 import { counterRoutes } from './counter';
 import { custodyRoutes } from './custody';
 import { demoRoutes } from './demo';
@@ -14,6 +14,8 @@ import { offerRoutes } from './offers';
 import { orderRoutes } from './orders';
 import { paperRoutes } from './papers';
 import { paymentRoutes } from './payments';
+import { policyRoutes } from './policies';
+import { privacyRoutes } from './privacy';
 import { reportRoutes } from './reports';
 import { setUpRoutes } from './set-up';
 import { shopRoutes } from './shop';
@@ -21,12 +23,13 @@ import { shortlistRoutes } from './shortlist';
 import { slotRoutes } from './slots';
 import { stockRoutes } from './stock';
 import { tagRoutes } from './tags';
+import { visitRoutes } from './visits';
 
 export * from './accounts';
 export * from './addresses';
 export * from './bookings';
-export * from './care';
 export * from './catalog';
+export * from './complaints';
 export * from './counter';
 export * from './custody';
 export * from './demo';
@@ -39,6 +42,8 @@ export * from './offers';
 export * from './orders';
 export * from './papers';
 export * from './payments';
+export * from './policies';
+export * from './privacy';
 export * from './reports';
 export type * from './refusals';
 export type * from './route-table';
@@ -48,6 +53,7 @@ export * from './shortlist';
 export * from './slots';
 export * from './stock';
 export * from './tags';
+export * from './visits';
 
 export const routes = {
   ...accountRoutes,

@@ -1,26 +1,17 @@
-import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
 import { limits } from '@home-saree/domain/rules/limits';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { firstName } from '@home-saree/domain/rules/roles';
 import { photoPath } from '@home-saree/domain/rules/sarees';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { createHmac } from 'node:crypto';
 import * as v from 'valibot';
-import type { Db } from '../../core/db/database';
 import { networkOf } from '../../core/http/network-of';
 import { validate } from '../../core/http/validate';
 import { readerOf } from '../../core/languages';
-import { found } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
-import { withFirstPhoto } from '../photos';
-import { castVotes } from '../shortlist';
+import { ballotPaper, castVotes, earlierChoice, type Choice } from '../shortlist';
 import { Picture, sendShopPage } from './parts';
-
-interface Choice {
-  name: string;
-  sareeIds: string[];
-}
 
 const Form = v.object({
   name: v.pipe(v.optional(v.string(), ''), v.trim()),
@@ -30,52 +21,6 @@ const Form = v.object({
   ),
 });
 
-async function sareesOf(db: Db, userId: string) {
-  const rows = await db
-    .selectFrom('shortlist_items as item')
-    .innerJoin('sarees', 'sarees.id', 'item.sareeId')
-    .select(['item.sareeId', 'name', 'pricePaise', 'stock'])
-    .select((eb) => [
-      eb
-        .selectFrom('voters')
-        .innerJoin('votes', 'votes.voterId', 'voters.id')
-        .select(eb.fn.countAll<number>().as('count'))
-        .where('voters.userId', '=', userId)
-        .whereRef('votes.sareeId', '=', 'item.sareeId')
-        .as('votes'),
-      // A piece in her own suitcase is off the rack, but very much available to her.
-      eb
-        .selectFrom('bookings')
-        .innerJoin('booking_pieces as piece', 'piece.bookingId', 'bookings.id')
-        .select('number')
-        .where('bookings.userId', '=', userId)
-        .where('status', 'in', upcomingStatuses)
-        .whereRef('piece.sareeId', '=', 'item.sareeId')
-        .limit(1)
-        .as('packedFor'),
-    ])
-    .where('item.userId', '=', userId)
-    .where('active', '=', 1)
-    .orderBy('position')
-    .execute();
-  const marked = rows.map((row) => ({ ...row, isGone: row.stock === 0 && !row.packedFor }));
-  // Those that can still be chosen come first.
-  return withFirstPhoto(
-    db,
-    marked.toSorted((a, b) => Number(a.isGone) - Number(b.isGone)),
-  );
-}
-
-async function earlierChoice(db: Db, voterId = ''): Promise<Choice | undefined> {
-  const rows = await db
-    .selectFrom('voters')
-    .leftJoin('votes', 'votes.voterId', 'voters.id')
-    .select(['name', 'sareeId'])
-    .where('id', '=', voterId)
-    .execute();
-  return rows[0] && { name: rows[0].name, sareeIds: rows.flatMap(({ sareeId }) => sareeId ?? []) };
-}
-
 async function sendShortlist(
   shop: Shop,
   reply: FastifyReply,
@@ -84,15 +29,7 @@ async function sendShortlist(
   problem?: string,
 ) {
   const { t } = readerOf(reply.request);
-  const list = found(
-    await shop.db
-      .selectFrom('shortlists')
-      .innerJoin('users', 'users.id', 'shortlists.userId')
-      .select(['userId', 'hidePrices', 'name'])
-      .where('token', '=', token)
-      .executeTakeFirst(),
-  );
-  const sarees = await sareesOf(shop.db, list.userId);
+  const { sarees, ...list } = await ballotPaper(shop.db, token);
   const title = list.name
     ? t('pages.shortlist.title', { name: firstName(list.name) })
     : t('pages.shortlist.titleNoName');
@@ -157,13 +94,8 @@ export function serveShortlistPage(pages: FastifyInstance, shop: Shop): void {
   type Asked = { Params: { token: string }; Querystring: { again?: string } };
   const route = pagePaths.shortlist(':token');
   // With "?again", a second person is voting on a phone that the first has handed over.
-  const voterOf = ({
-    query,
-    cookies,
-  }: {
-    query: Asked['Querystring'];
-    cookies: Record<string, string | undefined>;
-  }) => (query.again === undefined && /^[\w-]{22}$/.test(cookies.voter ?? '') ? cookies.voter : undefined);
+  const voterOf = ({ query, cookies }: FastifyRequest<Asked>) =>
+    query.again === undefined && /^[\w-]{22}$/.test(cookies.voter ?? '') ? cookies.voter : undefined;
 
   pages.get<Asked>(route, async (request, reply) =>
     sendShortlist(shop, reply, request.params.token, await earlierChoice(shop.db, voterOf(request))),

@@ -54,6 +54,8 @@ export interface PaperContent extends Parties {
   ewayBill?: string | null;
 }
 
+export type Paper = Row<'documents'> & PaperContent;
+
 export type Owner = Row<'orders'> | Row<'bookings'>;
 
 export const contentOf = (paper: Row<'documents'>) => JSON.parse(paper.content) as PaperContent;

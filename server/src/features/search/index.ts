@@ -1,3 +1,4 @@
 export { narrowTo } from './narrow-to';
-export { indexSarees, searchConditions, unindexSarees } from './search-index';
+export { searchConditions } from './search-conditions';
+export { indexSarees, unindexSarees } from './search-index';
 export { isColourWord, termOf, wordsOf } from './terms';

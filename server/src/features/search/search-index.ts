@@ -1,24 +1,6 @@
-import type { ColourFamily } from '@home-saree/domain/rules/sarees';
-import { distance } from 'fastest-levenshtein';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Db } from '../../core/db/database';
-import { withFewJoins } from '../../core/db/few-joins';
 import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
-import { Refusal } from '../../core/refusal';
-import { narrowTo } from './narrow-to';
-import {
-  colourTerm,
-  knownWords,
-  searchedWords,
-  soundOf,
-  termOf,
-  termsOfSaree,
-  type Searchable,
-} from './terms';
-
-const mostWords = 40;
-const lastCharacter = '\u{10FFFF}';
+import { termsOfSaree, type Searchable } from './terms';
 
 export async function unindexSarees(tx: Tx, ids: string[]): Promise<void> {
   if (ids.length > 0) await tx.deleteFrom('saree_terms').where('sareeId', 'in', ids).execute();
@@ -35,72 +17,4 @@ export async function indexSarees(tx: Tx, sarees: (Searchable & { id: string })[
     words.map((term) => ({ term })),
     { skipExisting: true },
   );
-}
-
-/** What one typed word may mean: these terms exactly, or any that start with the prefix. */
-interface Meaning {
-  terms: string[];
-  prefix?: string;
-}
-
-/** The sarees that have the meaning, as a subquery. */
-function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
-  return db
-    .selectFrom('saree_terms')
-    .select('sareeId')
-    .where((eb) => {
-      const isExact = eb('term', 'in', terms);
-      return prefix ? isExact.or(eb('term', '>=', prefix).and('term', '<', prefix + lastCharacter)) : isExact;
-    });
-}
-
-async function nearestTerms(db: Db, sound: string): Promise<string[]> {
-  const slips = sound.length >= 8 ? 2 : Number(sound.length >= 4);
-  if (slips === 0 || /^\p{N}/u.test(sound)) return [];
-  // People rarely get the first letter wrong.
-  const [first = ''] = sound;
-  const inShop = await db
-    .selectFrom('search_words')
-    .select('term')
-    .where('term', '>=', first)
-    .where('term', '<', first + lastCharacter)
-    .execute();
-  const letters = (word: string) => [...word].sort().join('');
-  // Two letters swapped count as two edits, but are one slip.
-  const isNear = (word: string) => distance(word, sound) <= (letters(word) === letters(sound) ? 2 : slips);
-  return [...inShop.map(({ term }) => term), ...[...knownWords.keys()].map(soundOf)]
-    .filter((word) => word.startsWith(first) && isNear(word))
-    .map(termOf);
-}
-
-async function meaningOf(db: Db, word: string): Promise<Meaning> {
-  // A whole word that we know means itself: "kala" is black, and not the start of Kalamkari.
-  if (knownWords.has(word)) return { terms: [termOf(word)] };
-  const begun =
-    word.length < 3
-      ? []
-      : [...knownWords].filter(([known]) => known.startsWith(word)).map(([, term]) => term);
-  const meaning = { terms: [...new Set([termOf(word), ...begun])], prefix: soundOf(word) };
-  if (await sareesMeaning(db, meaning).limit(1).executeTakeFirst()) return meaning;
-  return { terms: [termOf(word), ...(await nearestTerms(db, meaning.prefix))] };
-}
-
-/** A saree must have every meaning. Typos are corrected only in a word that matches nothing as it stands. */
-async function meaningsOf(db: Db, typed: string): Promise<Meaning[]> {
-  const words = [...new Set(searchedWords(typed))];
-  if (words.length > mostWords)
-    throw new Refusal('invalid', { field: 'q', problem: `must have at most ${mostWords} words` });
-  return Promise.all(words.map((word) => meaningOf(db, word)));
-}
-
-/** Conditions on `sarees`. */
-export async function searchConditions(db: Db, { q = '', colour }: { q?: string; colour?: ColourFamily }) {
-  const meanings = [...(await meaningsOf(db, q)), ...(colour ? [{ terms: [colourTerm(colour)] }] : [])];
-  const conditions: Expression<SqlBool>[] = [];
-  for (const meaning of meanings) {
-    const sarees = sareesMeaning(db, meaning);
-    const onEachRow = sql<SqlBool>`exists ${sarees.where('sareeId', '=', sql.ref<string>('sarees.id'))}`;
-    conditions.push(await narrowTo(db, sarees, onEachRow));
-  }
-  return withFewJoins(conditions);
 }
