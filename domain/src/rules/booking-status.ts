@@ -27,21 +27,21 @@ export const upcomingStatuses: readonly BookingStatus[] = [
   'in_progress',
 ];
 
-const beforeTrip = ['confirmed', 'assigned'] as const;
+export const beforeTripStatuses = ['confirmed', 'assigned'] as const;
 
 export const bookingTransitions = {
   create: { from: [], to: ['awaiting_deposit'] },
   change_slot: { from: ['awaiting_deposit'] },
   pay_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
   waive_deposit: { from: ['awaiting_deposit'], to: ['confirmed'] },
-  wish: { from: beforeTrip },
-  pack: { from: beforeTrip },
+  wish: { from: beforeTripStatuses },
+  pack: { from: beforeTripStatuses },
   eway_bill: { from: upcomingStatuses },
-  assign: { from: beforeTrip, to: ['assigned'] },
+  assign: { from: beforeTripStatuses, to: ['assigned'] },
   unassign: { from: ['assigned'], to: ['confirmed'] },
-  reschedule: { from: beforeTrip, to: ['confirmed'] },
-  move: { from: beforeTrip },
-  cancel: { from: ['awaiting_deposit', ...beforeTrip], to: ['cancelled'] },
+  reschedule: { from: beforeTripStatuses, to: ['confirmed'] },
+  move: { from: beforeTripStatuses },
+  cancel: { from: ['awaiting_deposit', ...beforeTripStatuses], to: ['cancelled'] },
   start_trip: { from: ['assigned'], to: ['on_the_way'] },
   recall: { from: ['on_the_way'], to: ['assigned'] },
   take_over: { from: ['on_the_way', 'in_progress', 'awaiting_balance'] },

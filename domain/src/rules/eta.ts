@@ -32,6 +32,9 @@ export function pointOf({ lat, lng }: { lat: number | null; lng: number | null }
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+export const stylistPoint = (visit: { stylistLat: number | null; stylistLng: number | null }) =>
+  pointOf({ lat: visit.stylistLat, lng: visit.stylistLng });
+
 /** Her own pin if she set one, else the centre of her PIN code. */
 export function destinationOf(address: { lat: number | null; lng: number | null; pinCentre: Point | null }) {
   return pointOf(address) ?? address.pinCentre;

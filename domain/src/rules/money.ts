@@ -82,11 +82,14 @@ export function formatRupees(paise: number): string {
   return `${paise < 0 ? '−' : ''}₹${rupees}${fraction}`;
 }
 
-const typedRupees = /^(?:₹|rs\.?|inr)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{1,2}))?\s*(?:\/-)?$/i;
+/** An amount as a field holds it, after the field's own ₹. */
+export const typedRupees = (paise: number) => formatRupees(paise).slice(1);
+
+const rupeesPattern = /^(?:₹|rs\.?|inr)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{1,2}))?\s*(?:\/-)?$/i;
 
 /** Paise from "₹1,25,000" or "Rs. 1150.1", or undefined if the text is not plainly an amount. */
 export function parseRupees(typed: string): number | undefined {
-  const [, rupees, fraction = ''] = typedRupees.exec(withPlainDigits(typed).trim()) ?? [];
+  const [, rupees, fraction = ''] = rupeesPattern.exec(withPlainDigits(typed).trim()) ?? [];
   if (rupees === undefined) return undefined;
   return Number(rupees.replace(/,/g, '')) * 100 + Number(fraction.padEnd(2, '0'));
 }

@@ -2,12 +2,10 @@ import { routes } from '@home-saree/domain/contract';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import * as v from 'valibot';
-import { systemClock } from '../adapters/system-clock';
 import { holdsShop, migrate } from '../core/db/database';
-import { transactor } from '../core/db/transact';
-import { createLiveHub } from '../core/live/hub';
 import { ensureUser } from '../features/accounts';
 import { CommandError } from './command-error';
+import { commandTransactor } from './command-transactor';
 import { ensureSettingsFile, settingsFile } from './live-settings';
 import { makePrivateDir, newIdentity, shopFile, writeIdentity } from './shop-file';
 import { reachDatabase, storageOf } from './storage';
@@ -36,7 +34,7 @@ export async function init({ data, phone, name }: InitOptions): Promise<void> {
     );
   }
   await migrate(database);
-  const transact = transactor(database, systemClock, createLiveHub(), () => undefined);
+  const transact = commandTransactor(database);
   await transact((tx) => ensureUser(tx, operator.output));
   await database.close();
   writeIdentity(data, newIdentity('live'));

@@ -6,13 +6,12 @@ import { existsSync, readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import type { Database } from '../core/db/database';
-import { transactor } from '../core/db/transact';
-import { createLiveHub } from '../core/live/hub';
 import { outageOf } from '../core/outage';
 import { Refusal } from '../core/refusal';
 import { demoClock } from '../demo/demo-clock';
 import * as imports from '../features/imports';
 import { CommandError } from './command-error';
+import { commandTransactor } from './command-transactor';
 import { openDataFolder } from './data-folder';
 import type { ImportOptions } from './import';
 import type { ImportReport } from './import-report';
@@ -37,7 +36,7 @@ async function shopIn(database: Database): Promise<imports.ImportShop> {
   return {
     db: database.reads,
     clock,
-    transact: transactor(database, clock, createLiveHub(), () => undefined),
+    transact: commandTransactor(database, clock),
   };
 }
 

@@ -1,16 +1,14 @@
 import { normalisePhone } from '@home-saree/domain/rules/patterns';
-import { systemClock } from '../adapters/system-clock';
-import { transactor } from '../core/db/transact';
-import { createLiveHub } from '../core/live/hub';
 import { codeLifeMinutes, issuePrintedCode } from '../features/auth';
 import { CommandError } from './command-error';
+import { commandTransactor } from './command-transactor';
 import { openDataFolder } from './data-folder';
 
 /** It is safe while the shop is selling. */
 export async function unlock({ data, phone: typed }: { data: string; phone: string }): Promise<void> {
   const phone = normalisePhone(typed);
   const { database, secret } = await openDataFolder(data, 'live');
-  const transact = transactor(database, systemClock, createLiveHub(), () => undefined);
+  const transact = commandTransactor(database);
   const { code, role } = await transact(async (tx) => {
     const user = await tx.selectFrom('users').select('role').where('phone', '=', phone).executeTakeFirst();
     if (!user) throw new CommandError(`No account has the number ${typed}.`);

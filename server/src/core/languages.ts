@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import {
   asLanguageCode,
   english,
@@ -22,9 +23,9 @@ export function switchedTo({ query }: FastifyRequest): LanguageCode | undefined 
 
 /** The language of whoever reads the reply: the one she has switched to, or else her browser's. */
 export function readerOf(request: FastifyRequest): Language {
-  const remembered = asLanguageCode(/(?:^|; *)lang=(\w+)/.exec(request.headers.cookie ?? '')?.[1]);
+  const remembered = asLanguageCode(cookie.parse(request.headers.cookie ?? '').lang);
   return languageCalled(switchedTo(request) ?? remembered ?? new Negotiator(request).language(languageCodes));
 }
 
 export const languageCookie = (code: LanguageCode) =>
-  `lang=${code}; Path=/; Max-Age=${365 * 86_400}; HttpOnly; SameSite=Lax`;
+  cookie.serialize('lang', code, { path: '/', maxAge: 365 * 86_400, httpOnly: true, sameSite: 'lax' });

@@ -1,5 +1,5 @@
 import type { Booking } from '@home-saree/domain/contract';
-import { pointOf } from '@home-saree/domain/rules/eta';
+import { stylistPoint } from '@home-saree/domain/rules/eta';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { formatSlot, t } from '@home-saree/domain/text';
@@ -27,10 +27,7 @@ function Story({ booking }: { booking: Booking }) {
       <BookingHeadline booking={booking} />
       <Complaints ownerId={booking.id} />
       {status === 'on_the_way' && addressSnapshot && (
-        <AddressMap
-          address={addressSnapshot}
-          stylist={pointOf({ lat: booking.stylistLat, lng: booking.stylistLng })}
-        />
+        <AddressMap address={addressSnapshot} stylist={stylistPoint(booking)} />
       )}
       {isAhead && status !== 'in_progress' && <ChangeBooking booking={booking} />}
       {isAhead && <SuitcaseContents booking={booking} />}

@@ -1,6 +1,6 @@
 import type { Booking } from '@home-saree/domain/contract';
 import { activeBookingStatuses, bookingAllows } from '@home-saree/domain/rules/booking-status';
-import { pointOf } from '@home-saree/domain/rules/eta';
+import { stylistPoint } from '@home-saree/domain/rules/eta';
 import { formatSlot, t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -58,7 +58,7 @@ function Suitcase({ booking }: { booking: Booking }) {
 }
 
 function BookingDetail({ booking }: { booking: Booking }) {
-  const stylist = pointOf({ lat: booking.stylistLat, lng: booking.stylistLng });
+  const stylist = stylistPoint(booking);
   return (
     <>
       <Row>

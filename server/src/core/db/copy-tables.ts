@@ -1,6 +1,7 @@
 // Copies between PostgreSQL and a SQLite file. The file's own schema says which tables and columns there are.
 import Sqlite from 'better-sqlite3';
 import { sql, type Transaction } from 'kysely';
+import { batchesOf } from '../batches-of';
 import { appliedMigrations, migrate } from './database';
 import { openSqlite } from './sqlite';
 import type { Tables } from './tables';
@@ -75,16 +76,6 @@ async function withoutForeignKeys(tx: Transaction<Tables>, tables: string[], fil
   }
 }
 
-function* batchesOf<Item>(items: Iterable<Item>): Generator<Item[]> {
-  let batch: Item[] = [];
-  for (const item of items) {
-    if (batch.push(item) < batchRows) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
-}
-
 export async function copyFromSqlite(to: Transaction<Tables>, path: string): Promise<void> {
   const file = new Sqlite(path, { fileMustExist: true });
   try {
@@ -96,7 +87,7 @@ export async function copyFromSqlite(to: Transaction<Tables>, path: string): Pro
         const select = file.prepare<[], unknown[]>(
           `select ${columns.map(quoted).join()} from ${quoted(name)}`,
         );
-        for (const rows of batchesOf(select.raw().iterate())) {
+        for (const rows of batchesOf(select.raw().iterate(), batchRows)) {
           const values = sql.join(rows.map((row) => sql`(${sql.join(row)})`));
           await sql`insert into ${sql.id(name)} (${ids(columns)}) values ${values}`.execute(to);
         }

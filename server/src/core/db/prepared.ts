@@ -16,7 +16,10 @@ const isLeaf = (value: unknown) => typeof value !== 'object' || value === null;
 /** Collects the values, and describes everything else: the keys, the lengths, and what is undefined. */
 function shapeOf(value: unknown, values: unknown[]): string {
   if (value === undefined) return '-';
-  if (isLeaf(value)) return (values.push(value), '?');
+  if (isLeaf(value)) {
+    values.push(value);
+    return '?';
+  }
   let shape = '(';
   if (Array.isArray(value)) for (const item of value) shape += shapeOf(item, values);
   else for (const [key, item] of Object.entries(value as object)) shape += key + shapeOf(item, values);

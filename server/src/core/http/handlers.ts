@@ -12,6 +12,9 @@ export interface Caller {
   expiresAt: Instant;
 }
 
+/** Whoever is reading a record, which decides how much of it she gets. */
+export type Viewer = Pick<Caller, 'id' | 'role'>;
+
 export type Authenticate = (token: string) => Promise<Caller | undefined>;
 
 export interface Call<Key extends RouteKey> {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
+import { batchesOf } from '../batches-of';
 
 /** Text is always stored as text, so one that starts with "=" is never a formula. */
 export type Cell = string | number | { rupees: number } | { date: string };
@@ -18,8 +19,8 @@ const partRows = 1_000;
 /** Text crosses to a thread far quicker than objects do, and in parts it holds up no request. */
 async function inParts({ name, rows }: Sheet) {
   const parts: string[] = [];
-  for (let start = 0; start < rows.length; start += partRows) {
-    parts.push(JSON.stringify(rows.slice(start, start + partRows)));
+  for (const part of batchesOf(rows, partRows)) {
+    parts.push(JSON.stringify(part));
     await setImmediate();
   }
   return { name, parts };

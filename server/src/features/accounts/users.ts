@@ -1,6 +1,7 @@
 import type { User } from '@home-saree/domain/contract';
 import { staffRoles, type Role } from '@home-saree/domain/rules/roles';
 import type { Db, Writer } from '../../core/db/database';
+import { insertMany } from '../../core/db/insert-many';
 import { only, prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
@@ -27,7 +28,7 @@ export async function setName(tx: Tx, userId: string, name: string): Promise<voi
   await tx.updateTable('users').set({ name }).where('id', '=', userId).execute();
   await tx.deleteFrom('name_words').where('userId', '=', userId).execute();
   const rows = nameWords(name).map((word) => ({ word, userId }));
-  if (rows.length > 0) await tx.insertInto('name_words').values(rows).execute();
+  await insertMany(tx, 'name_words', rows);
 }
 
 export async function setLanguage(tx: Tx, userId: string, language: User['language']): Promise<void> {

@@ -3,6 +3,7 @@ import { reminderAt } from '@home-saree/domain/rules/cutoffs';
 import { formatRupees, netPaise, shareOut } from '@home-saree/domain/rules/money';
 import { whyNoPlace } from '@home-saree/domain/rules/slots';
 import type { Tx } from '../../core/db/transact';
+import type { Viewer } from '../../core/http/handlers';
 import { Refusal, refuseIf } from '../../core/refusal';
 import { enterInBooks, issueReceipt } from '../papers';
 import type { Bill } from '../payments';
@@ -18,7 +19,7 @@ import {
 } from './booking-steps';
 import { expireIfLate } from './cancel-booking';
 import { keptPiecesOf, updatePiece } from './pack-suitcase';
-import { duePaiseOf, type BookingRow, type Viewer } from './read-bookings';
+import { duePaiseOf, type BookingRow } from './read-bookings';
 
 function billOf(tx: Tx, booking: BookingRow): Omit<Bill, 'duePaise' | 'accept'> {
   return {

@@ -9,10 +9,11 @@ import { t } from '@home-saree/domain/text';
 import type { Updateable } from 'kysely';
 import type { Tables } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
+import type { Viewer } from '../../core/http/handlers';
 import { found, refuseIf } from '../../core/refusal';
 import { notify, type Notice, type NoticeValues, type Subject } from '../notifications';
 import { appendHistory, peopleById, slotTime } from '../records';
-import { visibleBookings, type BookingRow, type Viewer } from './read-bookings';
+import { visibleBookings, type BookingRow } from './read-bookings';
 
 export async function lockBooking(tx: Tx, id: string, viewer?: Viewer): Promise<BookingRow> {
   return found(await visibleBookings(tx, viewer).where('id', '=', id).forNoKeyUpdate().executeTakeFirst());

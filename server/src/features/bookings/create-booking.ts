@@ -1,10 +1,11 @@
 import type { NewBooking } from '@home-saree/domain/contract';
-import { countRows } from '../../core/db/count-rows';
 import { nextNumber } from '../../core/db/counters';
+import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
 import { snapshotAddress } from '../addresses';
+import { requireSarees } from '../catalog';
 import { appendHistory, checkUnpaidLimit } from '../records';
 import { shopSettings } from '../shop';
 import { chooseSlot } from '../slots';
@@ -23,13 +24,9 @@ async function checkNoDebt(tx: Tx, userId: string): Promise<void> {
 
 async function addWishes(tx: Tx, bookingId: string, preferredSareeIds: string[]): Promise<void> {
   const ids = [...new Set(preferredSareeIds)];
-  if (ids.length === 0) return;
-  if ((await countRows(tx.selectFrom('sarees').where('id', 'in', ids))) < ids.length)
-    throw new Refusal('not_found');
-  await tx
-    .insertInto('booking_wishes')
-    .values(ids.map((sareeId, position) => ({ bookingId, sareeId, position })))
-    .execute();
+  await requireSarees(tx, ids);
+  const rows = ids.map((sareeId, position) => ({ bookingId, sareeId, position }));
+  await insertMany(tx, 'booking_wishes', rows);
 }
 
 export async function changeWishes(tx: Tx, booking: BookingRow, sareeIds: string[]): Promise<void> {

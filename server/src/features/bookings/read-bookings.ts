@@ -4,7 +4,7 @@ import {
   closedBookingStatuses,
   type BookingStatus,
 } from '@home-saree/domain/rules/booking-status';
-import { destinationOf, etaMin, isStale, pointOf } from '@home-saree/domain/rules/eta';
+import { destinationOf, etaMin, isStale, stylistPoint } from '@home-saree/domain/rules/eta';
 import type { Instant } from '@home-saree/domain/rules/india-time';
 import { sumOf } from '@home-saree/domain/rules/money';
 import { firstName } from '@home-saree/domain/rules/roles';
@@ -13,14 +13,13 @@ import { placesLeft } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
 import { paged } from '../../core/db/paged';
 import type { Row } from '../../core/db/tables';
-import type { Caller } from '../../core/http/handlers';
+import type { Viewer } from '../../core/http/handlers';
 import { found } from '../../core/refusal';
 import { moneyOf } from '../payments';
 import { historyOf, peopleById, recordOrdering, slotsById } from '../records';
 import { suitcasesOf } from './read-suitcases';
 
 export type BookingRow = Row<'bookings'>;
-export type Viewer = Pick<Caller, 'id' | 'role'>;
 
 /** With no viewer, the shop itself is looking. */
 export function visibleBookings(db: Db, viewer?: Viewer) {
@@ -32,7 +31,7 @@ export function visibleBookings(db: Db, viewer?: Viewer) {
 export const duePaiseOf = (row: BookingRow) => row.balancePaise - row.balancePaidPaise - row.writtenOffPaise;
 
 function etaOf(row: BookingRow, address: AddressSnapshot, now: Instant): number | null {
-  const from = pointOf({ lat: row.stylistLat, lng: row.stylistLng });
+  const from = stylistPoint(row);
   const to = destinationOf(address);
   return from && to && row.positionAt && !isStale(row.positionAt, now) ? etaMin(from, to) : null;
 }

@@ -1,4 +1,4 @@
-import { bookingAllows, bookingTransitions } from '@home-saree/domain/rules/booking-status';
+import { beforeTripStatuses, bookingAllows } from '@home-saree/domain/rules/booking-status';
 import { abandonedAfterHours, changeCutoff, isPastCutoff } from '@home-saree/domain/rules/cutoffs';
 import { after } from '@home-saree/domain/rules/india-time';
 import type { Tx } from '../../core/db/transact';
@@ -27,9 +27,7 @@ export async function sweepBookings({ db, clock, transact }: Shop): Promise<void
   await each(await ids.where('remindAt', '<=', now).execute(), remind);
 
   const latestStart = after(now, -abandonedAfterHours, 'hour');
-  const neverStarted = ids
-    .where('status', 'in', bookingTransitions.move.from)
-    .where('startsAt', '<=', latestStart);
+  const neverStarted = ids.where('status', 'in', beforeTripStatuses).where('startsAt', '<=', latestStart);
   await each(await neverStarted.execute(), async (tx, booking) => {
     if (bookingAllows(booking.status, 'move') && booking.startsAt <= latestStart) {
       await cancelBooking(tx, booking, 'not_started');

@@ -1,5 +1,4 @@
 import type { NewSaree, Parsed, Saree } from '@home-saree/domain/contract';
-import type { Occasion } from '@home-saree/domain/rules/sarees';
 import { nextNumber } from '../../core/db/counters';
 import { bit } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
@@ -9,6 +8,7 @@ import { showPhotoFirst } from '../photos';
 import { indexSarees, unindexSarees } from '../search';
 import { lockSarees, moveStock } from '../stock';
 import { requireCategory } from './categories';
+import { setOccasions } from './occasions';
 import { sareeById } from './read-sarees';
 
 export const skuKeyOf = (sku: string) => sku.toLowerCase();
@@ -29,12 +29,6 @@ async function claimTag(tx: Tx, sareeId: string, wanted: string | undefined) {
     if (!holder || holder.id === sareeId) return { sku, skuKey };
     if (wanted) throw new Refusal('sku_taken', { sku, name: holder.name });
   }
-}
-
-export async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Promise<void> {
-  await tx.deleteFrom('saree_occasions').where('sareeId', '=', sareeId).execute();
-  const rows = [...new Set(occasions)].map((occasion) => ({ sareeId, occasion }));
-  if (rows.length > 0) await tx.insertInto('saree_occasions').values(rows).execute();
 }
 
 async function announce(tx: Tx, id: string): Promise<Saree> {

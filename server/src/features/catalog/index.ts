@@ -1,7 +1,7 @@
-export { ensureCategory } from './categories';
-export { addSaree, setOccasions, skuKeyOf } from './edit-sarees';
+export { ensureCategory, listCategories } from './categories';
+export { addSaree, skuKeyOf } from './edit-sarees';
 export { catalogHandlers } from './handlers';
-export { isPublished, publishImport, unpublishedImportNo } from './published';
-export { listCategories } from './categories';
 export { listSarees } from './list-sarees';
-export { sareeById } from './read-sarees';
+export { setOccasions, suitsOccasion } from './occasions';
+export { isPublished, publishImport, unpublishedImportNo } from './published';
+export { requireSarees, sareeById } from './read-sarees';

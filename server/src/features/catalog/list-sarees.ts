@@ -5,6 +5,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { paged, type Ordering } from '../../core/db/paged';
 import { narrowTo, searchConditions } from '../search';
+import { suitsOccasion } from './occasions';
 import { selectListed, toListed } from './read-sarees';
 
 // Sold-out pieces come last in each.
@@ -26,7 +27,6 @@ async function inBudget(
 }
 
 export async function listSarees(db: Db, query: SareeQuery) {
-  const { occasion } = query;
   let sarees = selectListed(db);
   if (!query.includeInactive) sarees = sarees.where('active', '=', 1);
   if (query.ids) sarees = sarees.where('id', 'in', query.ids);
@@ -35,17 +35,7 @@ export async function listSarees(db: Db, query: SareeQuery) {
   if (query.inStock) sarees = sarees.where('inStock', '=', 1);
   if (query.minPricePaise !== undefined || query.maxPricePaise !== undefined)
     sarees = sarees.where(await inBudget(db, query));
-  if (occasion) {
-    sarees = sarees.where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('saree_occasions')
-          .select('sareeId')
-          .whereRef('sareeId', '=', 'id')
-          .where('occasion', '=', occasion),
-      ),
-    );
-  }
+  if (query.occasion) sarees = sarees.where(suitsOccasion(query.occasion));
   for (const condition of await searchConditions(db, query)) sarees = sarees.where(condition);
 
   const page = await paged(sarees, orderings[query.sort], query);

@@ -1,10 +1,11 @@
 import type { ListedSaree, Saree } from '@home-saree/domain/contract';
 import { occasions, photoPath } from '@home-saree/domain/rules/sarees';
+import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
 import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
-import { found } from '../../core/refusal';
+import { found, Refusal } from '../../core/refusal';
 import { photosOf } from '../photos';
 import { isPublished } from './published';
 
@@ -56,4 +57,10 @@ export async function toListed(
 export async function sareeById(db: Db, id: string): Promise<Saree> {
   const row = found((await selectWhole(db, id))[0]);
   return { ...row, ...found((await toListed(db, [row]))[0]) };
+}
+
+/** Refuses unless each of these different ids is a saree's, on sale or not. */
+export async function requireSarees(db: Db, ids: string[]): Promise<void> {
+  if (ids.length > 0 && (await countRows(db.selectFrom('sarees').where('id', 'in', ids))) < ids.length)
+    throw new Refusal('not_found');
 }

@@ -3,9 +3,11 @@ import type { RefundReason } from '@home-saree/domain/rules/payments';
 import { homePaths } from '@home-saree/domain/rules/screen-paths';
 import { bit, type Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
+import type { Caller } from '../../core/http/handlers';
 import type { PaymentResult } from '../../core/ports';
 import { notify, type Notice } from '../notifications';
 import { changePayment, oweRefund, type Bill } from '../payments';
+import { lockPayment } from './bills';
 
 const refundNotices: Partial<Record<RefundReason, Notice>> = {
   out_of_stock: 'orderSoldOut',
@@ -64,4 +66,15 @@ export async function applyResult(
   await bill.tell(refundNotices[refundReason] ?? 'paymentNotDue', {
     amount: formatRupees(payment.amountPaise),
   });
+}
+
+/** Only in the demo does a payer report her own result. */
+export async function applyPretendResult(
+  tx: Tx,
+  id: string,
+  outcome: PaymentResult['outcome'],
+  caller?: Caller,
+): Promise<void> {
+  const { bill, payment } = await lockPayment(tx, id, caller);
+  await applyResult(tx, bill, payment, { outcome, amountPaise: payment.amountPaise });
 }

@@ -1,6 +1,5 @@
 export { countStart } from './allowance';
-export { applyResult } from './apply-result';
-export { lockPayment } from './bills';
+export { applyPretendResult } from './apply-result';
 export { checkoutHandlers } from './handlers';
 export { openOnlinePayment, takePayment } from './open-payment';
 export { pollPayments } from './poll-payments';

@@ -6,7 +6,7 @@ import { enqueue, type JobRunners } from '../../core/outbox/jobs';
 import type { RefundResult } from '../../core/ports';
 import { Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
-import { refundById } from '../payments';
+import { changePayment, refundById } from '../payments';
 import { lockPayment } from './bills';
 
 async function lockRefund(tx: Tx, id: string) {
@@ -31,7 +31,7 @@ async function markPaid(
   const refunds = await tx.selectFrom('refunds').selectAll().where('ownerId', '=', refund.ownerId).execute();
   const paidBack = refunds.filter((each) => each.paymentId === payment.id && each.state === 'succeeded');
   if (sumOf(paidBack, (each) => each.amountPaise) === payment.amountPaise) {
-    await tx.updateTable('payments').set({ state: 'refunded' }).where('id', '=', payment.id).execute();
+    await changePayment(tx, payment.id, { state: 'refunded' });
   }
   if (refunds.every((each) => each.state === 'succeeded')) await bill.refundsSettled?.();
   await bill.tell(byHandNote === undefined ? 'refunded' : 'refundedByHand', {

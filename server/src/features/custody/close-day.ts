@@ -1,5 +1,4 @@
 import type { NewClosing } from '@home-saree/domain/contract';
-import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
 import { formatRupees, sumOf } from '@home-saree/domain/rules/money';
 import { td } from '@home-saree/domain/text/desk';
 import type { Row } from '../../core/db/tables';
@@ -9,25 +8,13 @@ import { found, Refusal } from '../../core/refusal';
 import { lockUser } from '../accounts';
 import { lockSarees, moveStock, updatePiecesOut } from '../stock';
 import { refreshWishers } from '../wishes';
+import { ordersToShip, visitsPackedWith } from './promised-pieces';
 import { cashInHand } from './read-custody';
 
 /** The latest order or visit that counts on this saree, and is not already waiting for a lost piece of it. */
 async function whoWaitsFor(tx: Tx, sareeId: string): Promise<string | undefined> {
-  const orders = await tx
-    .selectFrom('orders')
-    .innerJoin('order_lines', 'order_lines.orderId', 'orders.id')
-    .select(['id', 'qty'])
-    .where('sareeId', '=', sareeId)
-    .where('status', 'in', ['paid', 'packed'])
-    .execute();
-  const visits = await tx
-    .selectFrom('bookings')
-    .innerJoin('booking_pieces', 'booking_pieces.bookingId', 'bookings.id')
-    .select('id')
-    .where('sareeId', '=', sareeId)
-    .where('status', 'in', upcomingStatuses)
-    .where('carrierId', 'is', null)
-    .execute();
+  const orders = await ordersToShip(tx, sareeId).select(['id', 'qty']).execute();
+  const visits = await visitsPackedWith(tx, sareeId).select('id').where('carrierId', 'is', null).execute();
   const lost = await tx.selectFrom('pieces_out').select('ownerId').where('sareeId', '=', sareeId).execute();
   // A visit can do without the piece more easily than an order can.
   return [...orders, ...visits.map(({ id }) => ({ id, qty: 1 }))].findLast(

@@ -1,11 +1,12 @@
 import type { Custody, Whereabout } from '@home-saree/domain/contract';
-import { activeBookingStatuses, upcomingStatuses } from '@home-saree/domain/rules/booking-status';
+import { activeBookingStatuses } from '@home-saree/domain/rules/booking-status';
 import { sumOf } from '@home-saree/domain/rules/money';
 import { sql } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { found } from '../../core/refusal';
 import { withFirstPhoto } from '../photos';
 import { isAbsent } from '../stock';
+import { ordersToShip, visitsPackedWith } from './promised-pieces';
 
 function piecesOut(db: Db) {
   return db
@@ -74,21 +75,11 @@ export async function whereaboutsOf(db: Db, sareeId: string): Promise<Whereabout
     await db.selectFrom('sarees').select('stock').where('id', '=', sareeId).executeTakeFirst(),
   );
   const away = await piecesOut(db).where('sareeId', '=', sareeId).where('state', '!=', 'back').execute();
-  const packed = await db
-    .selectFrom('booking_pieces')
-    .innerJoin('bookings', 'bookings.id', 'booking_pieces.bookingId')
+  const packed = await visitsPackedWith(db, sareeId)
     .leftJoin('users', 'users.id', 'bookings.carrierId')
     .select(['number', 'users.name as stylistName'])
-    .where('sareeId', '=', sareeId)
-    .where('status', 'in', upcomingStatuses)
     .execute();
-  const unshipped = await db
-    .selectFrom('orders')
-    .innerJoin('order_lines', 'order_lines.orderId', 'orders.id')
-    .select(['number', 'qty'])
-    .where('sareeId', '=', sareeId)
-    .where('status', 'in', ['paid', 'packed'])
-    .execute();
+  const unshipped = await ordersToShip(db, sareeId).select(['number', 'qty']).execute();
   const { sold } = await db
     .selectFrom('stock_moves')
     .select(

@@ -2,7 +2,7 @@ import type { Booking, SareeLine } from '@home-saree/domain/contract';
 import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
 import { sumOf } from '@home-saree/domain/rules/money';
 import type { Db } from '../../core/db/database';
-import { isPublished } from '../catalog';
+import { isPublished, suitsOccasion } from '../catalog';
 import { withFirstPhoto } from '../photos';
 
 const suggested = 6;
@@ -60,17 +60,7 @@ export async function suggestionsFor(db: Db, booking: Booking): Promise<SareeLin
       ),
     );
   if (packedSareeIds.length > 0) fitting = fitting.where('id', 'not in', packedSareeIds);
-  if (occasion) {
-    fitting = fitting.where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('saree_occasions')
-          .select('occasion')
-          .whereRef('saree_occasions.sareeId', '=', 'sarees.id')
-          .where('occasion', '=', occasion),
-      ),
-    );
-  }
+  if (occasion) fitting = fitting.where(suitsOccasion(occasion));
   const ceilingPaise =
     budgetPaise ?? Math.round(1.25 * Math.max(0, ...wishes.map((wish) => wish.pricePaise)));
   if (ceilingPaise) fitting = fitting.where('pricePaise', '<=', ceilingPaise).orderBy('pricePaise', 'desc');

@@ -1,22 +1,11 @@
 import { indiaDate } from '@home-saree/domain/rules/india-time';
 import { insertMany } from '../../core/db/insert-many';
 import { bit } from '../../core/db/tables';
-import type { Tx } from '../../core/db/transact';
 import { silentSeconds, type ImportShop, type Run } from './import-run';
 import { planImport } from './planning/plan-import';
 import type { PlannedRow } from './planning/planned-row';
 import type { CatalogFile } from './reading/open-file';
-
-/** Removes some of an import's planned rows, and answers whether there were any. */
-export async function removeSomeRows(tx: Tx, importId: string): Promise<boolean> {
-  const some = tx.selectFrom('import_rows').select('row').where('importId', '=', importId).limit(1_000);
-  const removed = await tx
-    .deleteFrom('import_rows')
-    .where('importId', '=', importId)
-    .where('row', 'in', some)
-    .executeTakeFirst();
-  return removed.numDeletedRows > 0;
-}
+import { removeSome } from './remove-some';
 
 const stored = (importId: string, planned: PlannedRow) => ({
   importId,
@@ -36,7 +25,7 @@ export async function checkImport(
   const { id } = run.record;
   for (let hadRows = true; hadRows;) {
     await run.step(async (tx) => {
-      hadRows = await removeSomeRows(tx, id);
+      hadRows = await removeSome(tx, 'import_rows', id);
       return { done: 0 };
     });
   }

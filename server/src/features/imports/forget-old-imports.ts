@@ -1,22 +1,12 @@
 import { busyStatuses } from '@home-saree/domain/rules/imports';
 import { after } from '@home-saree/domain/rules/india-time';
 import type { Tx } from '../../core/db/transact';
-import { removeSomeRows } from './check-import';
 import { thenRest, type ImportShop } from './import-run';
 import { usableHours } from './import-steps';
+import { removeSome } from './remove-some';
 
 // An hour longer than a preview can be used, so that none is removed while it is being applied.
 const keptHours = usableHours + 1;
-
-async function removeSomeCells(tx: Tx, importId: string): Promise<boolean> {
-  const some = tx.selectFrom('import_cells').select('part').where('importId', '=', importId).limit(5);
-  const removed = await tx
-    .deleteFrom('import_cells')
-    .where('importId', '=', importId)
-    .where('part', 'in', some)
-    .executeTakeFirst();
-  return removed.numDeletedRows > 0;
-}
 
 /** An upload that broke off never became an import, but its cells have a date of their own. */
 export async function forgetOldImports(shop: ImportShop, stop?: AbortSignal): Promise<void> {
@@ -29,12 +19,12 @@ export async function forgetOldImports(shop: ImportShop, stop?: AbortSignal): Pr
     .except(shop.db.selectFrom('imports').select('id').where('status', 'in', busyStatuses))
     .execute();
 
-  async function removeSome(tx: Tx, id: string): Promise<boolean> {
-    if ((await removeSomeRows(tx, id)) || (await removeSomeCells(tx, id))) return true;
+  async function forgetSome(tx: Tx, id: string): Promise<boolean> {
+    if ((await removeSome(tx, 'import_rows', id)) || (await removeSome(tx, 'import_cells', id))) return true;
     await tx.deleteFrom('imports').where('id', '=', id).execute();
     return false;
   }
   for (const { id } of old) {
-    while (!stop?.aborted && (await thenRest(() => shop.transact((tx) => removeSome(tx, id)))));
+    while (!stop?.aborted && (await thenRest(() => shop.transact((tx) => forgetSome(tx, id)))));
   }
 }

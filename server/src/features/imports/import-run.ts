@@ -1,5 +1,5 @@
-import { after } from '@home-saree/domain/rules/india-time';
-import type { Updateable } from 'kysely';
+import { after, type Instant } from '@home-saree/domain/rules/india-time';
+import type { ExpressionBuilder, Updateable } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
 import type { Row, Tables } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
@@ -67,13 +67,16 @@ export interface RunOptions {
 export const claimedBy = (tx: Tx) => ({ runId: newId(), workedAt: tx.now });
 export const unclaimed = { runId: null, workedAt: null };
 
+export const isUnattended = (now: Instant) => (eb: ExpressionBuilder<Tables, 'imports'>) =>
+  eb('runId', 'is', null).or('workedAt', '<', after(now, -silentSeconds, 'second'));
+
 /** Guarded, so that of two processes only one gets it. */
 export function claim(tx: Tx, id: string): Promise<Row<'imports'> | undefined> {
   return tx
     .updateTable('imports')
     .set(claimedBy(tx))
     .where('id', '=', id)
-    .where((eb) => eb('runId', 'is', null).or('workedAt', '<', after(tx.now, -silentSeconds, 'second')))
+    .where(isUnattended(tx.now))
     .returningAll()
     .executeTakeFirst();
 }

@@ -13,7 +13,3 @@ export async function eachPaced<Item>(items: Iterable<Item>, work: (item: Item) 
     turnEnds = performance.now() + turnMs;
   }
 }
-
-export function* batchesOf<Item>(items: readonly Item[], size: number): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}

@@ -1,5 +1,4 @@
 import { busyStatuses, writingStatuses } from '@home-saree/domain/rules/imports';
-import { after } from '@home-saree/domain/rules/india-time';
 import { td } from '@home-saree/domain/text/desk';
 import { newId } from '../../core/ids';
 import { outageOf } from '../../core/outage';
@@ -9,8 +8,8 @@ import { forgetOldImports } from './forget-old-imports';
 import {
   claim,
   claimedBy,
+  isUnattended,
   runOf,
-  silentSeconds,
   Superseded,
   unclaimed,
   type ImportShop,
@@ -57,9 +56,7 @@ export async function runImports(shop: ImportShop, stop?: AbortSignal): Promise<
     .selectFrom('imports')
     .select('id')
     .where('status', 'in', busyStatuses)
-    .where((eb) =>
-      eb('runId', 'is', null).or('workedAt', '<', after(shop.clock.now(), -silentSeconds, 'second')),
-    )
+    .where(isUnattended(shop.clock.now()))
     .orderBy('id', 'desc')
     .execute();
   for (const { id } of waiting) {

@@ -4,6 +4,7 @@ import { orderAllows, whyOrderRefuses } from '@home-saree/domain/rules/order-sta
 import { whyNoPlace } from '@home-saree/domain/rules/slots';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
+import type { Viewer } from '../../core/http/handlers';
 import { Refusal, refuseIf } from '../../core/refusal';
 import { enterInBooks, issueInvoice } from '../papers';
 import type { Bill } from '../payments';
@@ -21,7 +22,6 @@ import {
   tellBuyer,
   type OrderRow,
 } from './order-steps';
-import type { Viewer } from './read-orders';
 import { closeIfRefunded } from './return-lines';
 
 /** Locks what the order needs, and says what is missing. */

@@ -6,11 +6,12 @@ import type { Writer } from '../../core/db/database';
 import { only, prepared } from '../../core/db/prepared';
 import type { Row, Tables } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
+import type { Viewer } from '../../core/http/handlers';
 import { found, refuseIf } from '../../core/refusal';
 import { notify, type Notice, type NoticeValues, type Subject } from '../notifications';
 import { appendHistory, slotTime } from '../records';
 import { accountForAbsent } from '../stock';
-import { onlyOf, ordersOf, selectLines, type Viewer } from './read-orders';
+import { onlyOf, ordersOf, selectLines } from './read-orders';
 
 export type OrderRow = Row<'orders'>;
 

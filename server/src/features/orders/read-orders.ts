@@ -6,13 +6,11 @@ import { paged } from '../../core/db/paged';
 import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
-import type { Caller } from '../../core/http/handlers';
+import type { Viewer } from '../../core/http/handlers';
 import { found } from '../../core/refusal';
 import { moneyOf } from '../payments';
 import { photosOf } from '../photos';
 import { historyOf, peopleById, recordOrdering, slotsById } from '../records';
-
-export type Viewer = Pick<Caller, 'id' | 'role'>;
 
 /** Whose orders she may see, if not everyone's. With no viewer, the shop itself is looking. */
 export const onlyOf = (viewer?: Viewer) => (!viewer || viewer.role === 'operator' ? undefined : viewer.id);

@@ -10,14 +10,7 @@ import { readerOf } from '../../core/languages';
 import { found, Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { visibleBookings } from '../bookings';
-import {
-  applyResult,
-  countStart,
-  lockPayment,
-  openOnlinePayment,
-  startAtProvider,
-  startedOf,
-} from '../checkout';
+import { applyPretendResult, countStart, openOnlinePayment, startAtProvider, startedOf } from '../checkout';
 import { Form, sendBill, sendChecking } from './bill-views';
 
 const bookingOf = async (db: Db, token: string) =>
@@ -100,10 +93,7 @@ export function serveBillPage(pages: FastifyInstance, shop: Shop): void {
   pages.post<Asked>(attemptPath(':token', ':id'), async ({ params: { token, id }, body }, reply) => {
     const { outcome } = validate(v.object({ outcome: v.picklist(['success', 'failure']) }), body);
     await paymentOf(shop.db, token, id);
-    await shop.transact(async (tx) => {
-      const { bill, payment } = await lockPayment(tx, id);
-      await applyResult(tx, bill, payment, { outcome, amountPaise: payment.amountPaise });
-    });
+    await shop.transact((tx) => applyPretendResult(tx, id, outcome));
     return reply.redirect(attemptPath(token, id), 303);
   });
 }

@@ -1,4 +1,4 @@
-import { formatRupees } from '@home-saree/domain/rules/money';
+import { formatRupees, typedRupees } from '@home-saree/domain/rules/money';
 import { onlineMethods, upiLimitPaise } from '@home-saree/domain/rules/payments';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
 import type { FastifyReply } from 'fastify';
@@ -50,7 +50,7 @@ export function sendBill(
                 name="amount"
                 inputMode="decimal"
                 required
-                value={typed?.amount ?? formatRupees(duePaise).slice(1)}
+                value={typed?.amount ?? typedRupees(duePaise)}
               />
             </label>
             {duePaise > upiLimitPaise && !typed && <small>{t('refusals.upi_limit')}</small>}

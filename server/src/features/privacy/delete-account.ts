@@ -7,6 +7,7 @@ import { found, Refusal } from '../../core/refusal';
 import { lockUser, setName } from '../accounts';
 import { forgetSignIns, signOutEverywhere } from '../auth';
 import { visitHeldBy } from '../custody';
+import { recordIdsOf } from '../records';
 import { forgetShortlist } from '../shortlist';
 
 const records = [
@@ -45,13 +46,12 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   // The stored answers to the staff's requests repeat her address.
   await eraseRepliesNaming(tx, userId);
 
-  const hers = (table: 'orders' | 'bookings') =>
-    tx.selectFrom(table).select('id').where('userId', '=', userId);
-  await tx.deleteFrom('booking_wishes').where('bookingId', 'in', hers('bookings')).execute();
+  const herVisits = tx.selectFrom('bookings').select('id').where('userId', '=', userId);
+  await tx.deleteFrom('booking_wishes').where('bookingId', 'in', herVisits).execute();
   await tx
     .updateTable('history')
     .set({ note: null })
-    .where('ownerId', 'in', hers('orders').unionAll(hers('bookings')))
+    .where('ownerId', 'in', recordIdsOf(tx, userId))
     .where('actorId', '=', userId)
     .execute();
   await tx

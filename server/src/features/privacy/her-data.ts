@@ -5,12 +5,13 @@ import * as v from 'valibot';
 import type { Db } from '../../core/db/database';
 import type { PageRequest } from '../../core/db/paged';
 import type { Caller } from '../../core/http/handlers';
-import { toUser } from '../accounts';
+import { toUser, userById } from '../accounts';
 import { addressesOf } from '../addresses';
 import { listBookings } from '../bookings';
 import { wordingOf } from '../notifications';
 import { listOrders } from '../orders';
 import { contentOf } from '../papers';
+import { recordIdsOf } from '../records';
 import { shortlistOf } from '../shortlist';
 
 async function everyPage<Item>(
@@ -34,18 +35,14 @@ export async function dataOf(db: Db, caller: Caller, now: Instant) {
     v.array(Booking),
     await everyPage((request) => listBookings(db, request, caller, now)),
   );
-  const hers = (table: 'orders' | 'bookings') =>
-    db.selectFrom(table).select('id').where('userId', '=', userId);
+
   const papers = await db
     .selectFrom('documents')
     .selectAll()
-    .where('ownerId', 'in', hers('orders').unionAll(hers('bookings')))
+    .where('ownerId', 'in', recordIdsOf(db, userId))
     .orderBy('id')
     .execute();
-  const profile = v.parse(
-    User,
-    toUser(await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow()),
-  );
+  const profile = v.parse(User, toUser(await userById(db, userId)));
   const notifications = await db
     .selectFrom('notifications')
     .select(['content', 'at'])

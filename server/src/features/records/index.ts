@@ -1,3 +1,3 @@
 export { appendHistory, historyOf } from './history';
-export { ownRecord, peopleById, recordOrdering, slotsById, slotTime } from './record-rows';
+export { ownRecord, peopleById, recordIdsOf, recordOrdering, slotsById, slotTime } from './record-rows';
 export { checkUnpaidLimit, expiredRecords } from './unpaid';

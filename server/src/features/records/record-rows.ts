@@ -2,7 +2,7 @@ import type { SlotTime } from '@home-saree/domain/contract';
 import type { Db } from '../../core/db/database';
 import { newestFirst, type Ordering } from '../../core/db/paged';
 import { only, prepared } from '../../core/db/prepared';
-import type { Caller } from '../../core/http/handlers';
+import type { Viewer } from '../../core/http/handlers';
 import { found, Refusal } from '../../core/refusal';
 import { toSlot } from '../slots';
 
@@ -38,7 +38,7 @@ export async function peopleById(db: Db, ids: (string | null)[]) {
 }
 
 /** The order or booking with this id, if the viewer may see it. */
-export async function ownRecord(db: Db, id: string, viewer: Pick<Caller, 'id' | 'role'>) {
+export async function ownRecord(db: Db, id: string, viewer: Viewer) {
   const order = await db
     .selectFrom('orders')
     .select(['userId', 'number'])
@@ -55,4 +55,11 @@ export async function ownRecord(db: Db, id: string, viewer: Pick<Caller, 'id' | 
   const holder = viewer.role === 'stylist' ? booking?.stylistId : record.userId;
   if (viewer.role !== 'operator' && holder !== viewer.id) throw new Refusal('not_found');
   return { ...record, kind: order ? ('order' as const) : ('booking' as const) };
+}
+
+/** Her orders and bookings, as a subquery. */
+export function recordIdsOf(db: Db, userId: string) {
+  const hers = (table: 'orders' | 'bookings') =>
+    db.selectFrom(table).select('id').where('userId', '=', userId);
+  return hers('orders').unionAll(hers('bookings'));
 }

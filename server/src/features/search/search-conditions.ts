@@ -3,12 +3,12 @@ import { distance } from 'fastest-levenshtein';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { withFewJoins } from '../../core/db/few-joins';
+import { startsWith } from '../../core/db/starts-with';
 import { Refusal } from '../../core/refusal';
 import { narrowTo } from './narrow-to';
 import { colourTerm, knownWords, searchedWords, soundOf, termOf } from './terms';
 
 const mostWords = 40;
-const lastCharacter = '\u{10FFFF}';
 
 /** What one typed word may mean: these terms exactly, or any that start with the prefix. */
 interface Meaning {
@@ -23,7 +23,7 @@ function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
     .select('sareeId')
     .where((eb) => {
       const isExact = eb('term', 'in', terms);
-      return prefix ? isExact.or(eb('term', '>=', prefix).and('term', '<', prefix + lastCharacter)) : isExact;
+      return prefix ? isExact.or(startsWith('term', prefix)) : isExact;
     });
 }
 
@@ -35,8 +35,7 @@ async function nearestTerms(db: Db, sound: string): Promise<string[]> {
   const inShop = await db
     .selectFrom('search_words')
     .select('term')
-    .where('term', '>=', first)
-    .where('term', '<', first + lastCharacter)
+    .where(startsWith('term', first))
     .execute();
   const letters = (word: string) => [...word].sort().join('');
   // Two letters swapped count as two edits, but are one slip.

@@ -1,11 +1,11 @@
 import type { Parsed, Shortlist } from '@home-saree/domain/contract';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
-import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
+import { insertMany } from '../../core/db/insert-many';
 import { bit, type Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { groupBy } from '../../core/group-by';
-import { Refusal } from '../../core/refusal';
+import { requireSarees } from '../catalog';
 import { withFirstPhoto } from '../photos';
 
 export async function shortlistOf(db: Db, userId: string): Promise<Shortlist> {
@@ -79,14 +79,9 @@ export async function setToken(tx: Tx, userId: string, token: string | null): Pr
 
 async function setSarees(tx: Tx, userId: string, ids: string[]): Promise<void> {
   await tx.deleteFrom('shortlist_items').where('userId', '=', userId).execute();
-  if (ids.length > 0) {
-    if ((await countRows(tx.selectFrom('sarees').where('id', 'in', ids))) < ids.length)
-      throw new Refusal('not_found');
-    await tx
-      .insertInto('shortlist_items')
-      .values(ids.map((sareeId, position) => ({ userId, sareeId, position })))
-      .execute();
-  }
+  await requireSarees(tx, ids);
+  const rows = ids.map((sareeId, position) => ({ userId, sareeId, position }));
+  await insertMany(tx, 'shortlist_items', rows);
   await tx
     .deleteFrom('votes')
     .where('voterId', 'in', tx.selectFrom('voters').select('id').where('userId', '=', userId))

@@ -1,4 +1,5 @@
 import { limits } from '@home-saree/domain/rules/limits';
+import { insertMany } from '../../core/db/insert-many';
 import type { Tx } from '../../core/db/transact';
 import { newSecret } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
@@ -49,7 +50,7 @@ export async function castVotes(
   const votes = items
     .filter(({ sareeId }) => sareeIds.includes(sareeId))
     .map(({ sareeId }) => ({ voterId: id, sareeId }));
-  if (votes.length > 0) await tx.insertInto('votes').values(votes).execute();
+  await insertMany(tx, 'votes', votes);
   shortlistChanged(tx, userId);
   return id;
 }

@@ -1,5 +1,6 @@
 import { upcomingStatuses } from '@home-saree/domain/rules/booking-status';
 import { sql } from 'kysely';
+import { insertMany } from '../../core/db/insert-many';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
@@ -27,12 +28,10 @@ export async function updatePiecesOut(
 
 /** These go back on sale now, though the suitcase's carrier still has them. */
 export async function markOut(tx: Tx, { id, carrierId }: Row<'bookings'>, sareeIds: string[]): Promise<void> {
-  if (!carrierId || sareeIds.length === 0) return;
-  const piece = { bookingId: id, stylistId: carrierId, state: 'out', at: tx.now } as const;
-  await tx
-    .insertInto('pieces_out')
-    .values(sareeIds.map((sareeId) => ({ ...piece, id: newId(), sareeId })))
-    .execute();
+  if (!carrierId) return;
+  const piece = { bookingId: id, stylistId: carrierId, state: 'out' } as const;
+  const rows = sareeIds.map((sareeId) => ({ ...piece, id: newId(), sareeId }));
+  await insertMany(tx, 'pieces_out', rows);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { beforeTripStatuses } from '@home-saree/domain/rules/booking-status';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import type { Db } from '../../core/db/database';
 import { prepared } from '../../core/db/prepared';
@@ -15,7 +16,7 @@ const selectWaiting = prepared((db: Db, sareeIds: string[]) =>
     )
     .select(['bookings.id', 'bookings.number', 'bookings.userId', 'sarees.name', 'sarees.stock'])
     .where('wish.sareeId', 'in', sareeIds)
-    .where('bookings.status', 'in', ['confirmed', 'assigned'])
+    .where('bookings.status', 'in', beforeTripStatuses)
     .where('piece.sareeId', 'is', null),
 );
 

@@ -180,7 +180,7 @@ create table closings (
 create table pieces_out (
   id text primary key, "sareeId" text not null references sarees (id),
   "bookingId" text not null references bookings (id), "stylistId" text not null references users (id),
-  state text not null, "ownerId" text, "closingId" text references closings (id), at text not null
+  state text not null, "ownerId" text, "closingId" text references closings (id)
 );
 create index pieces_out_saree on pieces_out ("sareeId", state);
 create index pieces_out_state on pieces_out (state, "stylistId");

@@ -19,7 +19,6 @@ export interface DoorstepTables {
     /** The order or visit that is waiting for it, if it was lost after being sold or packed again. */
     ownerId: string | null;
     closingId: string | null;
-    at: Instant;
   };
   closings: {
     id: string;

@@ -1,6 +1,7 @@
 import { td } from '@home-saree/domain/text/desk';
+import { batchesOf } from '../../../core/batches-of';
 import { writeWorkbook } from '../../../core/workbook/write-workbook';
-import { batchesOf, eachPaced } from '../pace';
+import { eachPaced } from '../pace';
 
 export type SheetFormat = 'csv' | 'xlsx';
 export type SheetRow = (string | number)[];

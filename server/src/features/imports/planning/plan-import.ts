@@ -1,9 +1,10 @@
 import type { ImportSummary } from '@home-saree/domain/contract';
 import { importLimits } from '@home-saree/domain/rules/imports';
 import { td } from '@home-saree/domain/text/desk';
+import { batchesOf } from '../../../core/batches-of';
 import type { Db } from '../../../core/db/database';
 import { piecesGone } from '../../stock';
-import { batchesOf, eachPaced } from '../pace';
+import { eachPaced } from '../pace';
 import type { CatalogFile } from '../reading/open-file';
 import { readDrafts } from '../reading/read-drafts';
 import { sareeFacts } from '../saree-facts';
