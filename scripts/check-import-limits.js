@@ -3,8 +3,8 @@
 // Usage: node scripts/check-import-limits.js [WORDS OF A CASE]
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { setTimeout } from 'node:timers/promises';
 import supertest from 'supertest';
+import { importReaches } from '../test-kit/import-reaches.js';
 import { startShop } from '../test-kit/start-shop.js';
 import { frameBytes, rowXml, workbookOf } from '../test-kit/workbooks.js';
 
@@ -59,17 +59,10 @@ async function outcomeOf(shop, content, isApplied) {
   const { id, error } = reply.body;
   assert.ok(reply.status < 500);
   if (error) return error.message;
-  async function until(wanted) {
-    for (; ; await setTimeout(250)) {
-      const record = await desk.get(`/imports/${id}`);
-      assert.notEqual(record.status, 'failed', record.problem);
-      if (record.status === wanted) return record;
-    }
-  }
-  const { summary } = await until('ready');
+  const { summary } = await importReaches(desk, id, 'ready');
   if (!isApplied) return summary.rows.created;
   await desk.post(`/imports/${id}/apply`);
-  return (await until('done')).summary.rows.created;
+  return (await importReaches(desk, id, 'done')).summary.rows.created;
 }
 
 const heapMegabytes = process.env.HEAP_MB ?? 2_048;

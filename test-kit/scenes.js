@@ -152,7 +152,24 @@ export function scenes(send) {
   }
 
   return {
-    ...{ anyone, caller, signIn, operator, stylist, shopper, newPhone, now, clockTo, leapTo },
-    ...{ saree, slot, pay, order, paidOrder, booking, confirmedBooking, assignedBooking, visitInProgress },
+    anyone,
+    caller,
+    signIn,
+    operator,
+    stylist,
+    shopper,
+    newPhone,
+    now,
+    clockTo,
+    leapTo,
+    saree,
+    slot,
+    pay,
+    order,
+    paidOrder,
+    booking,
+    confirmedBooking,
+    assignedBooking,
+    visitInProgress,
   };
 }

@@ -62,7 +62,10 @@ export async function serve({ data, port, host }: ServeOptions, webDir: string):
   const { database, images, secret } = folder;
   const live = createLiveHub();
   const server = await buildApp({
-    ...{ database, images, live, webDir },
+    database,
+    images,
+    live,
+    webDir,
     ...providers(env, sharedHub(database, live)),
     clock: systemClock,
     geocoder: localGeocoder(),

@@ -16,7 +16,10 @@ export function summary({ papers, entries, dues, deposits }: Month): Cell[][] {
     { label: td('month.summary.creditNotes'), paise: -issued('credit_note') },
   ];
   const accounted = [
-    ...[booked('paid'), booked('deposit_applied'), booked('refunded', -1), booked('written_off')],
+    booked('paid'),
+    booked('deposit_applied'),
+    booked('refunded', -1),
+    booked('written_off'),
     { label: td('month.summary.closingDues'), paise: totalOf(dues.closing) },
     { label: td('month.summary.openingDues'), paise: -totalOf(dues.opening) },
   ];
@@ -26,12 +29,10 @@ export function summary({ papers, entries, dues, deposits }: Month): Cell[][] {
     [{ label: td('month.summary.difference'), paise: totalOf(sales) - totalOf(accounted) }],
     [
       { label: td('month.summary.openingDeposits'), paise: totalOf(deposits.opening) },
-      ...[
-        booked('deposit_received'),
-        booked('deposit_applied', -1),
-        booked('deposit_forfeited', -1),
-        booked('deposit_refunded', -1),
-      ],
+      booked('deposit_received'),
+      booked('deposit_applied', -1),
+      booked('deposit_forfeited', -1),
+      booked('deposit_refunded', -1),
       { label: td('month.summary.closingDeposits'), paise: totalOf(deposits.closing) },
     ],
   ];

@@ -23,13 +23,14 @@ export function register({ papers }: Month, kind: 'invoice' | 'credit_note'): Ce
     .flatMap((paper) => {
       const { record, buyer, placeOfSupply, invoice, lines } = contentOf(paper);
       return grouped(lines, (line) => String(line.gstRate)).map(([{ gstRate }, atRate]) => [
-        ...[paper.number, { date: paper.issuedOn }, ...(invoice ? [invoice.number] : [])],
-        ...[
-          t(`words.${record.kind}Number`, record),
-          buyer.name,
-          placeOfSupply ? td('printed.state', placeOfSupply) : '',
-        ],
-        ...[gstRate, ...taxCells(atRate)],
+        paper.number,
+        { date: paper.issuedOn },
+        ...(invoice ? [invoice.number] : []),
+        t(`words.${record.kind}Number`, record),
+        buyer.name,
+        placeOfSupply ? td('printed.state', placeOfSupply) : '',
+        gstRate,
+        ...taxCells(atRate),
       ]);
     });
   return [
