@@ -36,6 +36,7 @@ export const pages = {
     paidHelp: 'There is nothing more to pay. Thank you.',
     amount: 'Amount in rupees',
     phone: 'Your mobile number',
+    upiLimit: 'One UPI payment can be up to ₹1,00,000. Use a card or net banking for more.',
     needPhone: 'Give your 10-digit mobile number, which the payment service asks for.',
     upi: 'Pay by UPI',
     card: 'Pay by card or net banking',

@@ -92,7 +92,6 @@ export const refusals = {
   cash_limit: 'The law does not allow ₹2 lakh or more in cash on one bill. Take the rest by UPI or card.',
   reference_needed: 'Give the reference of the payment, such as the card slip or transfer number.',
   online_minimum: 'A payment by UPI or card must be at least ₹1.',
-  upi_limit: 'One UPI payment can be up to ₹1,00,000. Use a card or net banking for more.',
   provider_unavailable: 'We could not reach the payment service. Nothing was charged. Please try again.',
 
   last_operator: 'The shop needs an operator. Make someone else one first.',

@@ -2,7 +2,7 @@ import type { NewPayment } from '@home-saree/domain/contract';
 import { after } from '@home-saree/domain/rules/india-time';
 import { limits } from '@home-saree/domain/rules/limits';
 import { cashBarPaise, formatRupees, sumOf } from '@home-saree/domain/rules/money';
-import { isOnline, upiLimitPaise } from '@home-saree/domain/rules/payments';
+import { isOnline } from '@home-saree/domain/rules/payments';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import type { Caller } from '../../core/http/handlers';
@@ -32,7 +32,6 @@ async function checkLimits(
   amountPaise: number,
 ): Promise<void> {
   if (isOnline(method) && amountPaise < leastOnlinePaise) throw new Refusal('online_minimum');
-  if (method === 'upi' && amountPaise > upiLimitPaise) throw new Refusal('upi_limit');
   const earlier = await paymentsOf(tx, [ownerId]);
   // Parts that were paid are not tries, and whoever has the bill's link cannot use up hers.
   const attempts = earlier.filter(

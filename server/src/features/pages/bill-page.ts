@@ -1,5 +1,6 @@
 import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { mobilePattern, normalisePhone } from '@home-saree/domain/rules/patterns';
+import { upiLimitPaise } from '@home-saree/domain/rules/payments';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
 import type { Language } from '@home-saree/domain/text';
 import type { FastifyInstance } from 'fastify';
@@ -26,9 +27,10 @@ async function paymentOf(db: Db, token: string, id: string) {
   return { booking, payment: found(await payments.where('id', '=', id).executeTakeFirst()) };
 }
 
-function problemOf({ amount, phone }: Form, { t }: Language): string | undefined {
+function problemOf({ amount, phone, method }: Form, { t }: Language): string | undefined {
   const paise = parseRupees(amount);
   if (!paise || !Number.isSafeInteger(paise)) return t('visits.record.needAmount');
+  if (method === 'upi' && paise > upiLimitPaise) return t('pages.bill.upiLimit');
   return mobilePattern.test(normalisePhone(phone)) ? undefined : t('pages.bill.needPhone');
 }
 

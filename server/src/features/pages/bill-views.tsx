@@ -53,7 +53,7 @@ export function sendBill(
                 value={typed?.amount ?? typedRupees(duePaise)}
               />
             </label>
-            {duePaise > upiLimitPaise && !typed && <small>{t('refusals.upi_limit')}</small>}
+            {duePaise > upiLimitPaise && !typed && <small>{t('pages.bill.upiLimit')}</small>}
             <label>
               {t('pages.bill.phone')}
               <input name="phone" type="tel" autocomplete="tel" required value={typed?.phone} />

@@ -3,8 +3,6 @@ import { is, operatorOf, recordOf } from '../model/basics';
 import { bills, isLawful, receiveInHand } from '../model/money';
 import { partOf, staffFor } from './moves';
 
-const upiLimitPaise = 1_00_000_00;
-
 const records = {
   order: ['orders', is('awaiting_payment')],
   booking_deposit: ['visits', is('awaiting_deposit')],
@@ -49,7 +47,7 @@ const payOnline = (ownerType) => (ledger, dice, world) => {
   const { record, body, amountAt, fits } = offer(ledger, dice, ownerType);
   if (!record || hasManyTries(world, record)) return undefined;
   const facts = { ownerType, born: dice.seed, payerId: record.userId };
-  const method = dice.chance(amountAt(ledger) > upiLimitPaise ? 0.1 : 0.5) ? 'upi' : 'card';
+  const method = dice.chance(0.5) ? 'upi' : 'card';
   return {
     ...{
       route: 'POST /payments',
@@ -59,7 +57,7 @@ const payOnline = (ownerType) => (ledger, dice, world) => {
       opensAttempt: true,
     },
     body: { ...body, method },
-    allowed: (at) => fits(at) && amountAt(at) >= 1_00 && (method === 'card' || amountAt(at) <= upiLimitPaise),
+    allowed: (at) => fits(at) && amountAt(at) >= 1_00,
     effect: (at, reply) => noteAttempt(world, at, reply.id, facts, amountAt(at)),
   };
 };
