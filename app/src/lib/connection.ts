@@ -1,3 +1,4 @@
+import { t } from '@home-saree/domain/text';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 import { confirmOnline, watchForeground, watchNetwork } from '@/platform/network';
@@ -27,4 +28,9 @@ export function watchConnection(): () => void {
   });
   focusManager.setEventListener(watchForeground);
   return watchNetwork((online) => store.set(deviceOnlineAtom, online));
+}
+
+/** For a write's button, which is off while there is no connection. */
+export function useOfflineReason(): string | undefined {
+  return useOnline() ? undefined : t('words.offline');
 }

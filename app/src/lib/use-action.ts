@@ -8,9 +8,12 @@ import { ApiError } from './api-error';
 import { topicOf } from './queries';
 import { refetchTopics } from './query-client';
 
+/** An `onError` for a screen that shows the error itself. */
+export const noToast = () => undefined;
+
 interface Options<Key extends RouteKey> {
   onSuccess?: (reply: Reply<Key>, input: ApiInput<Key>) => void;
-  /** Replaces the toast, for a screen that shows the error itself. */
+  /** Replaces the toast. */
   onError?: (error: Error, input: ApiInput<Key>) => void;
   /** Topics to refetch besides the route's own. */
   alsoRefetch?: string[];

@@ -1,3 +1,4 @@
+import { mobilePattern } from '@home-saree/domain/rules/patterns';
 import { t } from '@home-saree/domain/text';
 import { Linking } from 'react-native';
 import { toast } from './toast';
@@ -9,7 +10,7 @@ function open(url: string, failure: string) {
 
 export function callPhone(phone: string): void {
   const number = phone.replace(/[^\d+]/g, '');
-  open(`tel:${/^[6-9]\d{9}$/.test(number) ? `+91${number}` : number}`, t('platform.cannotCall', { phone }));
+  open(`tel:${mobilePattern.test(number) ? `+91${number}` : number}`, t('platform.cannotCall', { phone }));
 }
 
 // These links open the Google Maps app where it is installed, and the browser elsewhere.

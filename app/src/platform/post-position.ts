@@ -1,9 +1,10 @@
+import { positionEverySeconds } from '@home-saree/domain/rules/eta';
 import { serverUrl } from './server-url';
 import { loadAccount } from './token-store';
 import type { Point } from './types';
 
 /** Counted from the end of one post to the start of the next, so that the server never finds one too early. */
-export const positionIntervalMs = 30_000;
+export const positionIntervalMs = positionEverySeconds * 1000;
 
 const timeoutMs = 15_000;
 // Signed out, taken off the visit, or no longer on the way.

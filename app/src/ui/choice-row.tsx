@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Detail } from './detail';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { RowBody } from './row-body';
@@ -57,17 +58,9 @@ export function ChoiceRow(props: ChoiceRowProps) {
             {title}
           </Text>
         ) : null}
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
         {children}
-        {disabledReason ? (
-          <Text variant="small" tone="muted">
-            {disabledReason}
-          </Text>
-        ) : null}
+        <Detail>{disabledReason}</Detail>
       </RowBody>
     </Pressable>
   );

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Detail } from './detail';
 import { Icon, type IconComponent } from './icon';
 import { Pressable, type Action } from './pressable';
 import { RowBody } from './row-body';
@@ -32,11 +33,7 @@ export function ListRow(props: ListRowProps) {
         <Text variant={detail || children ? 'strong' : 'body'} tone={tone}>
           {title}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
         {children}
       </RowBody>
       {href ? <Icon icon={ChevronRight} size={18} tone="muted" /> : null}

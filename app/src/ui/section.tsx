@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './button';
+import { Detail } from './detail';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -24,11 +25,7 @@ export function Section({ title, detail, action, gap, children }: SectionProps) 
           </Text>
           {action && <Button variant="quiet" style={styles.action} {...action} />}
         </Row>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
       </Stack>
       <Stack gap={gap}>{children}</Stack>
     </Stack>

@@ -1,4 +1,5 @@
 import { t } from '@home-saree/domain/text';
+import { Detail } from './detail';
 import { Row } from './row';
 import { Stack } from './stack';
 import { SuitcaseDrawing } from './suitcase-drawing';
@@ -22,11 +23,7 @@ export function SuitcaseMeter({ colours, capacity, caption, size = 'regular' }: 
         <Text variant={small ? 'strong' : 'figure'}>
           {t('ui.suitcaseFill', { filled: colours.length, capacity })}
         </Text>
-        {caption ? (
-          <Text variant="small" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
+        <Detail>{caption}</Detail>
       </Stack>
     </Row>
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Detail } from './detail';
 import { Pressable } from './pressable';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -27,11 +28,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: SwitchRo
     >
       <Stack gap="none" grow>
         <Text>{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
       </Stack>
       <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />

@@ -2,6 +2,7 @@ import { t } from '@home-saree/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { Detail } from './detail';
 import { Icon } from './icon';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -38,11 +39,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }) {
               >
                 {label}
               </Text>
-              {detail ? (
-                <Text variant="small" tone="muted">
-                  {detail}
-                </Text>
-              ) : null}
+              <Detail>{detail}</Detail>
             </View>
           </View>
         );

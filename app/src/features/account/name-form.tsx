@@ -2,7 +2,7 @@ import { t } from '@home-saree/domain/text';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import { useOnline } from '@/lib/connection';
+import { useOfflineReason } from '@/lib/connection';
 import { shortText } from '@/lib/form-text';
 import { updateUser } from '@/lib/session';
 import { useAction } from '@/lib/use-action';
@@ -14,7 +14,7 @@ import { Stack } from '@/ui/stack';
 const schema = object({ name: shortText.required(() => t('account.nameMissing')) });
 
 export function NameForm({ name }: { name: string }) {
-  const online = useOnline();
+  const offline = useOfflineReason();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(schema),
     values: { name },
@@ -42,7 +42,7 @@ export function NameForm({ name }: { name: string }) {
         <Button
           label={t('account.saveName')}
           busy={save.isPending}
-          disabledReason={online ? null : t('words.offline')}
+          disabledReason={offline}
           onPress={submit}
         />
       )}

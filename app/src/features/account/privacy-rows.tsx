@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { api } from '@/lib/api';
 import { inHerLanguage } from '@/lib/language';
 import { wipeSession } from '@/lib/session';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { useDownload } from '@/lib/use-download';
 import { openLink } from '@/platform/links';
 import { serverUrl } from '@/platform/server-url';
@@ -19,7 +19,7 @@ export function PrivacyRows() {
   const [asking, setAsking] = useState(false);
   const download = useDownload(() => api('GET /me/data'));
   const remove = useAction('DELETE /me', {
-    onError: () => undefined,
+    onError: noToast,
     onSuccess() {
       toast.success(t('account.deleted'));
       void wipeSession();
@@ -37,7 +37,10 @@ export function PrivacyRows() {
         icon={Trash}
         tone="danger"
         title={t('account.delete')}
-        onPress={() => (remove.reset(), setAsking(true))}
+        onPress={() => {
+          remove.reset();
+          setAsking(true);
+        }}
       />
       <ConfirmDialog
         open={asking}

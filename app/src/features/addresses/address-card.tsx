@@ -2,8 +2,8 @@ import type { Address } from '@home-saree/domain/contract';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '@/lib/connection';
-import { useAction } from '@/lib/use-action';
+import { useOfflineReason } from '@/lib/connection';
+import { noToast, useAction } from '@/lib/use-action';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -15,10 +15,10 @@ import { AddressSummary } from './address-summary';
 
 export function AddressCard({ address }: { address: Address }) {
   const { id, label, isDefault } = address;
-  const online = useOnline();
+  const offline = useOfflineReason();
   const [asking, setAsking] = useState(false);
   const makeDefault = useAction('PATCH /addresses/:id');
-  const remove = useAction('DELETE /addresses/:id', { onError: () => undefined });
+  const remove = useAction('DELETE /addresses/:id', { onError: noToast });
   return (
     <Panel gap="xs" style={styles.card}>
       <Row gap="sm" wrap>
@@ -61,7 +61,7 @@ export function AddressCard({ address }: { address: Address }) {
         destructive
         busy={remove.isPending}
         error={remove.error?.message}
-        disabledReason={online ? null : t('words.offline')}
+        disabledReason={offline}
         onConfirm={() => remove.mutate({ params: { id } })}
       />
     </Panel>

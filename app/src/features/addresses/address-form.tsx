@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useOnline } from '@/lib/connection';
+import { useOfflineReason } from '@/lib/connection';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -36,7 +36,7 @@ interface AddressFormProps {
 
 export function AddressForm({ title, user, address, purpose, ...props }: AddressFormProps) {
   const { wide } = useLayout();
-  const online = useOnline();
+  const offline = useOfflineReason();
   // Saving changes both, and the form should not shift under her as it leaves.
   const [{ isFirst, asksOwnName }] = useState({ isFirst: props.isFirst, asksOwnName: !user.name });
   const form = useForm<AddressValues>({
@@ -84,7 +84,7 @@ export function AddressForm({ title, user, address, purpose, ...props }: Address
           <Button
             label={t('addresses.save')}
             busy={save.isPending || save.isSuccess}
-            disabledReason={online ? null : t('words.offline')}
+            disabledReason={offline}
             onPress={() => void submit()}
           />
         </>

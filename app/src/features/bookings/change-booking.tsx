@@ -9,9 +9,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { unpaidWords } from '@/features/records';
 import { useNow } from '@/lib/clock';
-import { useOnline } from '@/lib/connection';
+import { useOfflineReason } from '@/lib/connection';
 import { shopQuery } from '@/lib/queries';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { callPhone } from '@/platform/links';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -23,7 +23,7 @@ import { Text } from '@/ui/text';
 /** Why she cannot reschedule or cancel just now, ready to show. */
 export function useChangeRules(booking: Booking) {
   const now = useNow(5);
-  const offline = useOnline() ? undefined : t('words.offline');
+  const offline = useOfflineReason();
   const noReschedule = whyBookingRefuses(
     booking,
     booking.status === 'awaiting_deposit' ? 'change_slot' : 'reschedule',
@@ -43,7 +43,7 @@ export function ChangeBooking({ booking }: { booking: Booking }) {
   const [asking, setAsking] = useState(false);
   const cancel = useAction('POST /bookings/:id/cancel', {
     onSuccess: () => setAsking(false),
-    onError: () => undefined,
+    onError: noToast,
   });
   const isPaid = status !== 'awaiting_deposit';
   // Whatever bars cancelling bars rescheduling too, so one reason covers both buttons.

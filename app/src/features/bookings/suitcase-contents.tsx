@@ -1,8 +1,7 @@
 import type { Booking } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
-import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
-import { SareeRow } from '@/features/sarees';
+import { SareeRow, tagAndPrice } from '@/features/sarees';
 import { Badge } from '@/ui/badge';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -29,11 +28,7 @@ export function SuitcaseContents({
       />
       <Stack gap="none">
         {lines.map((line) => (
-          <SareeRow
-            key={line.sareeId}
-            line={line}
-            detail={forStaff ? `${line.sku} · ${formatRupees(line.pricePaise)}` : undefined}
-          >
+          <SareeRow key={line.sareeId} line={line} detail={forStaff ? tagAndPrice(line) : undefined}>
             <Badge
               tone={tones[line.state]}
               label={t(`bookings.${forStaff ? 'staffWish' : 'wish'}.${line.state}`)}

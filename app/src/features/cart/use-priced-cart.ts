@@ -3,7 +3,7 @@ import { orderTotals, type Charges } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import { toLine, useSavedSarees } from '@/features/sarees';
-import { useOnline } from '@/lib/connection';
+import { useOfflineReason } from '@/lib/connection';
 import { shopQuery } from '@/lib/queries';
 import { useCart } from './use-cart';
 
@@ -28,21 +28,20 @@ function problemOf(saree: ListedSaree, qty: number): PricedLine['problem'] {
   return qty > saree.stock ? 'short' : undefined;
 }
 
-function blockedReason(lines: PricedLine[], online: boolean): string | undefined {
-  if (!online) return t('words.offline');
+function blockedReason(lines: PricedLine[]): string | undefined {
   if (lines.length === 0) return t('cart.empty');
   const line = lines.find(({ problem }) => problem);
   return line?.problem && t(`cart.blocked.${line.problem}`, { name: line.name });
 }
 
-function price(lines: PricedLine[], charges: Charges, online: boolean): PricedCart {
+function price(lines: PricedLine[], charges: Charges, offline: string | undefined): PricedCart {
   const available = lines.map((line) => ({ ...line, qty: Math.min(line.qty, line.saree.stock) }));
   const totals = orderTotals(available, charges);
   return {
     lines,
     totals,
     toFreeDeliveryPaise: totals.deliveryPaise > 0 ? charges.freeDeliveryFromPaise - totals.subtotalPaise : 0,
-    blockedReason: blockedReason(lines, online),
+    blockedReason: offline ?? blockedReason(lines),
   };
 }
 
@@ -51,14 +50,14 @@ export function usePricedCart() {
   const stored = useCart().lines;
   const sarees = useSavedSarees(stored.map((line) => line.copy));
   const shop = useQuery(shopQuery);
-  const online = useOnline();
+  const offline = useOfflineReason();
 
   const lines = stored.map(({ copy, qty }) => {
     const saree = sarees.latest(copy);
     return { ...toLine(saree), qty, saree, problem: problemOf(saree, qty) };
   });
   return {
-    data: shop.data && price(lines, shop.data, online),
+    data: shop.data && price(lines, shop.data, offline),
     error: shop.error,
     fetchStatus: shop.fetchStatus,
     refetch: () => Promise.all([shop.refetch(), sarees.refetch()]),

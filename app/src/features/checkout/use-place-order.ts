@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import { addressLine } from '@home-saree/domain/text';
 import { addressesQuery } from '@/features/addresses';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { placedOrderIdAtom, usePlacedOrder } from './placed-order';
 
 const contents = (lines: NewOrder['lines']) => lines.map(({ sareeId, qty }) => `${sareeId}×${qty}`).join();
@@ -16,11 +16,10 @@ export function usePlaceOrder() {
   const client = useQueryClient();
   const placed = usePlacedOrder();
   const setPlacedId = useSetAtom(placedOrderIdAtom);
-  const shownOnScreen = () => undefined;
-  const withdraw = useAction('POST /orders/:id/cancel', { onError: shownOnScreen });
+  const withdraw = useAction('POST /orders/:id/cancel', { onError: noToast });
   const place = useAction('POST /orders', {
     alsoRefetch: ['sarees', 'slots', 'shop'],
-    onError: shownOnScreen,
+    onError: noToast,
     onSuccess(order) {
       setPlacedId(order.id);
       goToPayment(order);

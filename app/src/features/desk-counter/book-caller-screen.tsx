@@ -7,11 +7,12 @@ import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { PickRow, SareeFinder, useOfflineReason } from '@/features/desk';
+import { PickRow, SareeFinder } from '@/features/desk';
 import { SlotPicker } from '@/features/slots';
 import { BriefFields, type Draft } from '@/features/suitcase';
+import { useOfflineReason } from '@/lib/connection';
 import { shopQuery } from '@/lib/queries';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -32,7 +33,7 @@ export function BookCallerScreen() {
   const book = useAction('POST /desk/bookings', {
     alsoRefetch: ['bookings'],
     onSuccess: ({ id }) => router.replace(deskPaths.booking(id)),
-    onError: () => undefined,
+    onError: noToast,
   });
   const preferredSareeIds = wishes.map((wish) => wish.sareeId);
   const without = (line: SareeLine) => wishes.filter((wish) => wish.sareeId !== line.sareeId);

@@ -71,7 +71,14 @@ export function CallerAddress({
         </Stack>
       )}
       {isAdding && (
-        <NewAddress key={caller.id} caller={caller} onSaved={(id) => (choose(id), setAsked(false))} />
+        <NewAddress
+          key={caller.id}
+          caller={caller}
+          onSaved={(id) => {
+            choose(id);
+            setAsked(false);
+          }}
+        />
       )}
     </Section>
   );

@@ -1,11 +1,10 @@
 import type { SareeLine } from '@home-saree/domain/contract';
-import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import type { Dispatch, SetStateAction } from 'react';
 import { SareeFinder } from '@/features/desk';
 import { StillOut } from '@/features/desk-custody';
-import { SareeRow } from '@/features/sarees';
+import { SareeRow, tagAndPrice } from '@/features/sarees';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Stepper } from '@/ui/stepper';
@@ -43,7 +42,7 @@ export function SaleLines({
           <SareeRow
             key={line.sareeId}
             line={line}
-            detail={`${line.sku} · ${formatRupees(line.pricePaise)}`}
+            detail={tagAndPrice(line)}
             right={
               <Stepper
                 label={td('counter.pieces', { name: line.name })}

@@ -6,11 +6,11 @@ import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useOfflineReason } from '@/features/desk';
 import { OrderAmounts } from '@/features/records';
 import { SlotPicker } from '@/features/slots';
+import { useOfflineReason } from '@/lib/connection';
 import { shopQuery } from '@/lib/queries';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
@@ -36,7 +36,7 @@ export function SaleScreen() {
   const record = useAction('POST /desk/sales', {
     alsoRefetch: ['orders', 'sarees'],
     onSuccess: ({ id }) => router.replace(deskPaths.order(id)),
-    onError: () => undefined,
+    onError: noToast,
   });
 
   const isDelivered = channel === 'phone';

@@ -4,7 +4,7 @@ import { addressLine } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import Phone from 'lucide-react-native/icons/phone';
-import { SignOutEverywhere } from '@/features/desk';
+import { MoreButton, SignOutEverywhere } from '@/features/desk';
 import { apiPages } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { callPhone } from '@/platform/links';
@@ -23,9 +23,7 @@ function Records({ title, query }: { title: string; query: UseInfiniteQueryResul
       <QueryView query={query} empty={<Text tone="muted">{td('counter.nothingYet')}</Text>}>
         {(records) => records.map((record) => <RecordRow key={record.id} record={record} />)}
       </QueryView>
-      {query.hasNextPage && (
-        <Button variant="quiet" label={td('counter.showMore')} onPress={() => void query.fetchNextPage()} />
-      )}
+      <MoreButton label={td('counter.showMore')} query={query} />
     </Section>
   );
 }

@@ -6,9 +6,8 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import Moon from 'lucide-react-native/icons/moon';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { ScrollView } from 'react-native';
-import { useSelection } from '@/features/desk';
+import { MoreButton, useSelection } from '@/features/desk';
 import { apiPages } from '@/lib/queries';
-import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
@@ -62,9 +61,7 @@ function Earlier() {
           </ListRow>
         );
       })}
-      {query.hasNextPage && (
-        <Button variant="quiet" label={td('counter.showMore')} onPress={() => void query.fetchNextPage()} />
-      )}
+      <MoreButton label={td('counter.showMore')} query={query} />
     </Section>
   );
 }

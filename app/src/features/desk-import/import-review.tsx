@@ -3,7 +3,8 @@ import { busyStatuses, writingStatuses } from '@home-saree/domain/rules/imports'
 import { td } from '@home-saree/domain/text/desk';
 import { describeAssumptions } from '@home-saree/domain/text/desk/import-rows';
 import { useQuery } from '@tanstack/react-query';
-import { StepButton, useOfflineReason, useSelection } from '@/features/desk';
+import { StepButton, useSelection } from '@/features/desk';
+import { useOfflineReason } from '@/lib/connection';
 import { apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';

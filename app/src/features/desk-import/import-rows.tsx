@@ -4,8 +4,8 @@ import { td } from '@home-saree/domain/text/desk';
 import { describeRow } from '@home-saree/domain/text/desk/import-rows';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { MoreButton } from '@/features/desk';
 import { apiPages } from '@/lib/queries';
-import { Button } from '@/ui/button';
 import { QueryView } from '@/ui/query-view';
 import { Row } from '@/ui/row';
 import { SegmentedTabs } from '@/ui/segmented-tabs';
@@ -79,14 +79,7 @@ export function ImportRows({ id, summary }: { id: string; summary: ImportSummary
           </Stack>
         )}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={td('imports.moreRows')}
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <MoreButton label={td('imports.moreRows')} query={query} />
     </Stack>
   );
 }

@@ -3,10 +3,11 @@ import { formatMoment } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useOfflineReason, useSelection } from '@/features/desk';
+import { useSelection } from '@/features/desk';
 import { NotificationsButton } from '@/features/notifications';
+import { useOfflineReason } from '@/lib/connection';
 import { apiQuery } from '@/lib/queries';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { pickFile } from '@/platform/pick-file';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -22,7 +23,7 @@ export function ImportStart() {
   const [, open] = useSelection();
   const offline = useOfflineReason();
   const recent = useQuery({ ...apiQuery('GET /imports'), staleTime: 0 }).data?.items ?? [];
-  const upload = useAction('POST /imports', { onSuccess: ({ id }) => open(id), onError: () => undefined });
+  const upload = useAction('POST /imports', { onSuccess: ({ id }) => open(id), onError: noToast });
 
   async function choose() {
     const form = await pickFile();

@@ -1,10 +1,11 @@
 import type { Saree } from '@home-saree/domain/contract';
 import { hsnPattern, type gstRates } from '@home-saree/domain/rules/gst';
 import { limits } from '@home-saree/domain/rules/limits';
+import { typedRupees } from '@home-saree/domain/rules/money';
 import { fabrics, occasions } from '@home-saree/domain/rules/sarees';
 import { td } from '@home-saree/domain/text/desk';
 import { array, boolean, mixed, number, object, string } from 'yup';
-import { requiredText, rupees, typedRupees, wholeNumber } from '@/features/desk';
+import { requiredText, rupees, wholeNumber } from '@/features/desk';
 import { shortText } from '@/lib/form-text';
 
 const lengthMessage = td('sarees.badLength');

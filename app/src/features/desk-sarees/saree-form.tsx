@@ -4,10 +4,11 @@ import { fabrics, occasions } from '@home-saree/domain/rules/sarees';
 import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
-import { useOfflineReason, useSelection } from '@/features/desk';
+import { useSelection } from '@/features/desk';
 import { AddCategory } from '@/features/desk-categories';
+import { useOfflineReason } from '@/lib/connection';
 import { apiList, shopQuery } from '@/lib/queries';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { ChipGroup } from '@/ui/chip-group';
@@ -29,7 +30,7 @@ export function SareeForm({ saree }: { saree?: Saree }) {
   const isRegistered = Boolean(useQuery(shopQuery).data?.gstin);
   const usual = taxClassOf({ fabric: fields.fabric, hsn: null, gstRate: null });
   const options = {
-    onError: () => undefined,
+    onError: noToast,
     onSuccess({ id }: Saree) {
       draft.discard();
       toast.success(td(saree ? 'shell.saved' : 'sarees.added'));

@@ -4,9 +4,8 @@ import { formatMoment } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StepDialog, wholeNumber } from '@/features/desk';
+import { MoreButton, StepDialog, wholeNumber } from '@/features/desk';
 import { apiPages } from '@/lib/queries';
-import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
@@ -53,13 +52,7 @@ export function SareeStock({ saree }: { saree: Saree }) {
           {describe(move)}
         </Text>
       ))}
-      {moves.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={td('sarees.stock.earlier')}
-          onPress={() => void moves.fetchNextPage()}
-        />
-      )}
+      <MoreButton label={td('sarees.stock.earlier')} query={moves} />
     </Section>
   );
 }

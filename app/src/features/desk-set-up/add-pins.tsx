@@ -2,7 +2,7 @@ import { readPinList } from '@home-saree/domain/rules/pin-list';
 import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useOfflineReason } from '@/features/desk';
+import { useOfflineReason } from '@/lib/connection';
 import { apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';

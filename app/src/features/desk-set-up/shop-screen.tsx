@@ -1,12 +1,14 @@
 import type { ShopSettings } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
+import { typedRupees } from '@home-saree/domain/rules/money';
 import { emailPattern, gstinPattern, normalisePhone, phonePattern } from '@home-saree/domain/rules/patterns';
 import { td } from '@home-saree/domain/text/desk';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useQuery } from '@tanstack/react-query';
 import { useForm, type Resolver } from 'react-hook-form';
 import { object, string } from 'yup';
-import { requiredText, rupees, typedRupees, useOfflineReason } from '@/features/desk';
+import { requiredText, rupees } from '@/features/desk';
+import { useOfflineReason } from '@/lib/connection';
 import { shortText } from '@/lib/form-text';
 import { shopQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';

@@ -4,7 +4,7 @@ import { td } from '@home-saree/domain/text/desk';
 import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useOfflineReason } from '@/features/desk';
+import { useOfflineReason } from '@/lib/connection';
 import { apiQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
 import { toast } from '@/platform/toast';

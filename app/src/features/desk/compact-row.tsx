@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Detail } from '@/ui/detail';
 import { Row } from '@/ui/row';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -17,11 +18,7 @@ export function CompactRow({ title, detail, leading, trailing }: CompactRowProps
       {leading}
       <Stack gap="none" grow>
         <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
       </Stack>
       {trailing}
     </Row>

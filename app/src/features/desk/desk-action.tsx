@@ -1,18 +1,13 @@
 import type { RouteKey } from '@home-saree/domain/contract';
-import { t } from '@home-saree/domain/text';
 import { td } from '@home-saree/domain/text/desk';
 import { useState, type ReactNode } from 'react';
 import type { ApiInput } from '@/lib/api';
 import { hasCode } from '@/lib/api-error';
-import { useOnline } from '@/lib/connection';
-import { useAction } from '@/lib/use-action';
+import { useOfflineReason } from '@/lib/connection';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button, type ButtonProps } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Field } from '@/ui/field';
-
-export function useOfflineReason(): string | undefined {
-  return useOnline() ? undefined : t('words.offline');
-}
 
 interface StepProps<Key extends RouteKey> extends Pick<ButtonProps, 'label' | 'variant'> {
   route: Key;
@@ -59,7 +54,7 @@ export function StepDialog<Key extends RouteKey>(props: StepDialogProps<Key>) {
   const offline = useOfflineReason();
   const action = useAction(route, {
     alsoRefetch,
-    onError: () => undefined,
+    onError: noToast,
     onSuccess() {
       setOpen(false);
       setReason('');

@@ -23,5 +23,3 @@ export function rupees(minPaise: number) {
     .min(minPaise, message)
     .max(limits.maxPricePaise, message);
 }
-
-export const typedRupees = (paise: number) => formatRupees(paise).slice(1);

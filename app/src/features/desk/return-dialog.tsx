@@ -43,7 +43,10 @@ export function ReturnDialog({ record }: { record: Order | Booking }) {
     label: td('records.returns.action'),
     reason: 'required',
     disabledReason: lines.length > 0 ? undefined : td('records.returns.need'),
-    onDone: () => (setCounts({}), setRestock(true)),
+    onDone: () => {
+      setCounts({});
+      setRestock(true);
+    },
     children: (
       <>
         <Stack gap="none">

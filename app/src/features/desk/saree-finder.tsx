@@ -1,9 +1,8 @@
 import type { SareeLine } from '@home-saree/domain/contract';
-import { formatRupees } from '@home-saree/domain/rules/money';
 import { td } from '@home-saree/domain/text/desk';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { SareeRow, toLine } from '@/features/sarees';
+import { SareeRow, tagAndPrice, toLine } from '@/features/sarees';
 import { apiQuery } from '@/lib/queries';
 import { Button } from '@/ui/button';
 import { FieldMessage } from '@/ui/field-message';
@@ -27,7 +26,7 @@ export function PickRow({ line, verb, children, ...button }: PickRowProps) {
   return (
     <SareeRow
       line={line}
-      detail={`${line.sku} · ${formatRupees(line.pricePaise)}`}
+      detail={tagAndPrice(line)}
       right={<Button variant="secondary" label={verb} aria-label={`${verb} ${line.name}`} {...button} />}
     >
       {children}
@@ -67,7 +66,10 @@ export function SareeFinder({ verb, onPick, excludeIds = [], disabled }: SareeFi
           <SearchField
             label={td('sarees.search')}
             value={q}
-            onChangeText={(typed) => (setQ(typed), tag.isError && tag.reset())}
+            onChangeText={(typed) => {
+              setQ(typed);
+              if (tag.isError) tag.reset();
+            }}
             onSubmitEditing={enter}
             submitBehavior="submit"
             blurOnSubmit={false}

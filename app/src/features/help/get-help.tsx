@@ -1,55 +1,21 @@
-import type { Complaint } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
-import { formatMoment, t } from '@home-saree/domain/text';
-import { useQuery } from '@tanstack/react-query';
+import { t } from '@home-saree/domain/text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useState, type ReactNode } from 'react';
-import { apiList } from '@/lib/queries';
-import { useAction } from '@/lib/use-action';
+import { useState } from 'react';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Field } from '@/ui/field';
-import { Panel } from '@/ui/panel';
-import { Text } from '@/ui/text';
-
-const waiting = () => (
-  <Text variant="label" tone="warning">
-    {t('help.waiting')}
-  </Text>
-);
-
-/** `unanswered` draws what stands in place of a reply. */
-export function Complaints({
-  ownerId,
-  unanswered = waiting,
-}: {
-  ownerId: string;
-  unanswered?: (complaint: Complaint) => ReactNode;
-}) {
-  return useQuery(apiList('GET /complaints', { query: { ownerId } })).data?.map((complaint) => (
-    <Panel key={complaint.id} tone="sunken" gap="xs">
-      <Text variant="label">{`${t('help.complaint', { number: complaint.number })} · ${formatMoment(complaint.createdAt)}`}</Text>
-      <Text selectable>{complaint.message}</Text>
-      {complaint.repliedAt ? (
-        <>
-          <Text variant="label" tone="success">
-            {t('help.replied', { moment: formatMoment(complaint.repliedAt) })}
-          </Text>
-          <Text selectable>{complaint.reply}</Text>
-        </>
-      ) : (
-        unanswered(complaint)
-      )}
-    </Panel>
-  ));
-}
 
 export function GetHelp({ ownerId }: { ownerId: string }) {
   const [asking, setAsking] = useState(false);
   const [message, setMessage] = useState('');
   const send = useAction('POST /complaints', {
-    onSuccess: () => (setAsking(false), setMessage('')),
-    onError: () => undefined,
+    onSuccess: () => {
+      setAsking(false);
+      setMessage('');
+    },
+    onError: noToast,
   });
   const isReady = message.trim() && [...message].length <= limits.noteChars;
   return (

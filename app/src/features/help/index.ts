@@ -1,1 +1,2 @@
-export { Complaints, GetHelp } from './get-help';
+export { Complaints } from './complaints';
+export { GetHelp } from './get-help';

@@ -5,20 +5,20 @@ import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
 import { unpaidWords } from '@/features/records';
 import { useNow } from '@/lib/clock';
-import { useOnline } from '@/lib/connection';
-import { useAction } from '@/lib/use-action';
+import { useOfflineReason } from '@/lib/connection';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 
 export function CancelOrder({ order }: { order: Order }) {
   const [asking, setAsking] = useState(false);
-  const online = useOnline();
+  const offline = useOfflineReason();
   const refusal = whyOrderRefuses(order, 'cancel', useNow());
   const cancel = useAction('POST /orders/:id/cancel', {
     onSuccess: () => setAsking(false),
-    onError: () => undefined,
+    onError: noToast,
   });
-  const disabledReason = refusal ? t(`refusals.${refusal}`) : online ? undefined : t('words.offline');
+  const disabledReason = refusal ? t(`refusals.${refusal}`) : offline;
   const amount = formatRupees(order.totalPaise);
   return (
     <>

@@ -1,12 +1,12 @@
-import { expiresAt } from '@home-saree/domain/rules/cutoffs';
+import { expiresAt, unpaidMinutes } from '@home-saree/domain/rules/cutoffs';
 import { secondsBetween } from '@home-saree/domain/rules/india-time';
-import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
+import { formatRupees, parseRupees, typedRupees } from '@home-saree/domain/rules/money';
 import { upiLimitPaise } from '@home-saree/domain/rules/payments';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
 import { useNow } from '@/lib/clock';
-import { useOnline } from '@/lib/connection';
-import { useAction } from '@/lib/use-action';
+import { useOfflineReason } from '@/lib/connection';
+import { noToast, useAction } from '@/lib/use-action';
 import { payerDevice } from '@/platform/upi-apps';
 import { Button } from '@/ui/button';
 import { ChoiceRow } from '@/ui/choice-row';
@@ -22,7 +22,10 @@ import { topicOfOwner, type Payable } from './use-payable';
 import { useWaysToPay, type WayToPay } from './use-ways-to-pay';
 
 function Terms({ payable: { owner, record } }: { payable: Payable }) {
-  const count = Math.min(30, Math.ceil(secondsBetween(useNow(), expiresAt(record.createdAt)) / 60));
+  const count = Math.min(
+    unpaidMinutes,
+    Math.ceil(secondsBetween(useNow(), expiresAt(record.createdAt)) / 60),
+  );
   const expires = owner.ownerType !== 'booking_balance' && count > 0;
   return (
     <Text variant="small" tone="muted">
@@ -32,7 +35,7 @@ function Terms({ payable: { owner, record } }: { payable: Payable }) {
 }
 
 export function ChooseWay({ payable }: { payable: Payable }) {
-  const online = useOnline();
+  const offline = useOfflineReason();
   const { ways: allWays, areInstalled } = useWaysToPay();
   const [chosenName, setChosenName] = useState<string>();
   const [typed, setTyped] = useState<string>();
@@ -52,7 +55,7 @@ export function ChooseWay({ payable }: { payable: Payable }) {
 
   const start = useAction('POST /payments', {
     alsoRefetch: [topicOfOwner(payable.owner)],
-    onError: () => undefined,
+    onError: noToast,
     onSuccess({ checkout }) {
       // A browser cannot tell whether the app exists, so it does not leave the page for a pretend payment.
       if (checkout && (!checkout.simulated || (way?.app && areInstalled))) void openCheckout(checkout);
@@ -72,7 +75,7 @@ export function ChooseWay({ payable }: { payable: Payable }) {
         <Button
           label={t(hasFailed ? 'checkout.pay.retry' : 'checkout.pay.action', { amount })}
           busy={start.isPending || !way}
-          disabledReason={online ? partProblem : t('words.offline')}
+          disabledReason={offline ?? partProblem}
           onPress={() => way && pay(way)}
         />
       }
@@ -90,7 +93,7 @@ export function ChooseWay({ payable }: { payable: Payable }) {
           hint={t('checkout.pay.partHint')}
           prefix="₹"
           inputMode="decimal"
-          value={typed ?? due.slice(1)}
+          value={typed ?? typedRupees(payable.amountPaise)}
           onChangeText={setTyped}
         />
       )}

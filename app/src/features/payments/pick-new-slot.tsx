@@ -3,7 +3,7 @@ import { formatRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
 import { SlotPicker } from '@/features/slots';
-import { useOnline } from '@/lib/connection';
+import { useOfflineReason } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -12,7 +12,7 @@ import type { Payable } from './use-payable';
 
 export function PickNewSlot({ payable }: { payable: Payable }) {
   const { owner, attemptRefund } = payable;
-  const online = useOnline();
+  const offline = useOfflineReason();
   const [slot, setSlot] = useState<Slot>();
   const isOrder = owner.ownerType === 'order';
   const change = useAction(isOrder ? 'POST /orders/:id/change-slot' : 'POST /bookings/:id/reschedule');
@@ -26,7 +26,7 @@ export function PickNewSlot({ payable }: { payable: Payable }) {
         <Button
           label={t('checkout.pay.useSlot')}
           busy={change.isPending}
-          disabledReason={!online ? t('words.offline') : slot ? undefined : t('checkout.needSlot')}
+          disabledReason={offline ?? (slot ? undefined : t('checkout.needSlot'))}
           onPress={() => slot && change.mutate({ params: { id: owner.ownerId }, body: { slotId: slot.id } })}
         />
       }

@@ -4,6 +4,6 @@ export { SareeGrid } from './saree-grid';
 export { SareeRow } from './saree-row';
 export { stockWords, votesLine } from './stock-words';
 export { Tiles } from './tiles';
-export { toLine } from './to-line';
+export { tagAndPrice, toLine } from './to-line';
 export { useGrid } from './use-grid';
 export { copyToSave, useFollowedSaree, useSareesByIds, useSavedSarees } from './use-sarees-by-ids';

@@ -89,7 +89,10 @@ function flush(client: QueryClient): Promise<void> {
   if (isWaiting) return sending;
   isWaiting = true;
   sending = sending
-    .then(() => ((isWaiting = false), sendInOrder(client)))
+    .then(() => {
+      isWaiting = false;
+      return sendInOrder(client);
+    })
     // What is left is on the device, and shown as not sent.
     .catch(() => undefined);
   return sending;

@@ -10,8 +10,8 @@ import { useSavedSarees } from '@/features/sarees';
 import { SlotPicker } from '@/features/slots';
 import { useWishList } from '@/features/wish-list';
 import { hasCode } from '@/lib/api-error';
-import { useOnline } from '@/lib/connection';
-import { useAction } from '@/lib/use-action';
+import { useOfflineReason } from '@/lib/connection';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -21,14 +21,13 @@ import { draftAtom, type Draft } from './draft';
 import { PickWishes } from './pick-wishes';
 import { HowItWorks, VisitTerms } from './visit-terms';
 
-function whyNotYet({ addressId, slotId }: Draft, online: boolean): string | undefined {
-  if (!online) return t('words.offline');
+function whyNotYet({ addressId, slotId }: Draft): string | undefined {
   if (!addressId) return t('checkout.needAddress');
   return slotId ? undefined : t('checkout.needSlot');
 }
 
 export function SuitcaseScreen() {
-  const online = useOnline();
+  const offline = useOfflineReason();
   const [draft, setDraft] = useAtom(draftAtom);
   const change = useCallback(
     (changes: Draft) => setDraft((before) => ({ ...before, ...changes })),
@@ -45,7 +44,7 @@ export function SuitcaseScreen() {
 
   const book = useAction('POST /bookings', {
     alsoRefetch: ['slots'],
-    onError: () => undefined,
+    onError: noToast,
     onSuccess({ id }) {
       setDraft({});
       router.replace(screenPaths.pay('booking_deposit', id));
@@ -83,7 +82,7 @@ export function SuitcaseScreen() {
           <Button
             label={t('bookings.book.next')}
             busy={book.isPending}
-            disabledReason={whyNotYet(draft, online)}
+            disabledReason={offline ?? whyNotYet(draft)}
             onPress={submit}
           />
         </>

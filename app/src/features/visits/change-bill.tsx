@@ -3,10 +3,11 @@ import { formatRupees, parseRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { tagAndPrice } from '@/features/sarees';
 import { useOnline } from '@/lib/connection';
 import { shopQuery } from '@/lib/queries';
 import { useUser } from '@/lib/session-state';
-import { useAction } from '@/lib/use-action';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { ChoiceRow } from '@/ui/choice-row';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -16,7 +17,7 @@ import { Stack } from '@/ui/stack';
 function Discount({ visit, mostPaise, disabled }: { visit: Booking; mostPaise: number; disabled: boolean }) {
   const [form, setForm] = useState<{ amount: string; reason: string }>();
   const close = () => setForm(undefined);
-  const give = useAction('POST /bookings/:id/discount', { onSuccess: close, onError: () => undefined });
+  const give = useAction('POST /bookings/:id/discount', { onSuccess: close, onError: noToast });
   const amountPaise = parseRupees(form?.amount ?? '') ?? 0;
   const isReady = amountPaise > 0 && amountPaise <= mostPaise && form?.reason.trim();
   const label = t('visits.discount.action');
@@ -27,7 +28,10 @@ function Discount({ visit, mostPaise, disabled }: { visit: Booking; mostPaise: n
         variant="secondary"
         label={label}
         disabled={disabled}
-        onPress={() => (give.reset(), setForm({ amount: '', reason: '' }))}
+        onPress={() => {
+          give.reset();
+          setForm({ amount: '', reason: '' });
+        }}
       />
       {form && (
         <ConfirmDialog
@@ -63,7 +67,7 @@ function Discount({ visit, mostPaise, disabled }: { visit: Booking; mostPaise: n
 function TakeBack({ visit, disabled }: { visit: Booking; disabled: boolean }) {
   const [sareeId, setSareeId] = useState<string>();
   const close = () => setSareeId(undefined);
-  const take = useAction('POST /bookings/:id/take-back', { onSuccess: close, onError: () => undefined });
+  const take = useAction('POST /bookings/:id/take-back', { onSuccess: close, onError: noToast });
   const label = t('visits.takeBack.action');
   return (
     <>
@@ -71,7 +75,10 @@ function TakeBack({ visit, disabled }: { visit: Booking; disabled: boolean }) {
         variant="secondary"
         label={label}
         disabled={disabled}
-        onPress={() => (take.reset(), setSareeId(''))}
+        onPress={() => {
+          take.reset();
+          setSareeId('');
+        }}
       />
       <ConfirmDialog
         open={sareeId !== undefined}
@@ -91,7 +98,7 @@ function TakeBack({ visit, disabled }: { visit: Booking; disabled: boolean }) {
               <ChoiceRow
                 key={piece.sareeId}
                 title={piece.name}
-                detail={`${piece.sku} · ${formatRupees(piece.pricePaise)}`}
+                detail={tagAndPrice(piece)}
                 selected={piece.sareeId === sareeId}
                 onPress={() => setSareeId(piece.sareeId)}
               />

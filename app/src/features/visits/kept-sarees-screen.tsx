@@ -7,6 +7,7 @@ import { Redirect } from 'expo-router';
 import { useAtom } from 'jotai';
 import { useState } from 'react';
 import { bookingTitle, isFinished } from '@/features/bookings';
+import { tagAndPrice } from '@/features/sarees';
 import { deviceAtom } from '@/lib/device-state';
 import { photoProps } from '@/lib/photo-url';
 import { toggled } from '@/lib/toggled';
@@ -94,7 +95,7 @@ export function KeptSareesScreen() {
                 key={sareeId}
                 role="checkbox"
                 title={name}
-                detail={`${sku} · ${formatRupees(pricePaise)}`}
+                detail={tagAndPrice({ sku, pricePaise })}
                 leading={<Photo {...photoProps(photo, 'thumb')} alt="" width={60} />}
                 selected={keptIds.includes(sareeId)}
                 onPress={() => setTicks({ visitId: id, sareeIds: toggled(keptIds, sareeId) })}

@@ -8,7 +8,7 @@ import { useAtomValue } from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useUnsentSteps } from '@/features/step-queue';
 import { useNow } from '@/lib/clock';
-import { useOnline } from '@/lib/connection';
+import { useOfflineReason } from '@/lib/connection';
 import { useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -53,7 +53,7 @@ function Arrived({ visit }: { visit: Booking }) {
 }
 
 function BigButton({ visit }: { visit: Booking }) {
-  const offline = useOnline() ? undefined : t('words.offline');
+  const offline = useOfflineReason();
   switch (visit.status) {
     case 'assigned':
       return <StartTrip visit={visit} offline={offline} />;

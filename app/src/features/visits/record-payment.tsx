@@ -1,10 +1,10 @@
 import type { Booking } from '@home-saree/domain/contract';
-import { cashBarPaise, formatRupees, parseRupees, sumOf } from '@home-saree/domain/rules/money';
+import { cashBarPaise, formatRupees, parseRupees, sumOf, typedRupees } from '@home-saree/domain/rules/money';
 import { t } from '@home-saree/domain/text';
 import { useState } from 'react';
 import { useUnsentSteps } from '@/features/step-queue';
-import { useOnline } from '@/lib/connection';
-import { useAction } from '@/lib/use-action';
+import { useOfflineReason } from '@/lib/connection';
+import { noToast, useAction } from '@/lib/use-action';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Field } from '@/ui/field';
@@ -20,7 +20,7 @@ interface RecordPaymentProps {
 /** Money that staff took against a balance. */
 export function RecordPayment({ visit, method, atDoor }: RecordPaymentProps) {
   const { id, duePaise } = visit;
-  const online = useOnline();
+  const offline = useOfflineReason();
   const [typed, setTyped] = useState<string>();
   const [reference, setReference] = useState('');
   const close = () => setTyped(undefined);
@@ -29,7 +29,7 @@ export function RecordPayment({ visit, method, atDoor }: RecordPaymentProps) {
   const direct = useAction('POST /payments', {
     alsoRefetch: ['bookings'],
     onSuccess: close,
-    onError: () => undefined,
+    onError: noToast,
   });
 
   const due = formatRupees(duePaise);
@@ -58,8 +58,8 @@ export function RecordPayment({ visit, method, atDoor }: RecordPaymentProps) {
         size={atDoor ? 'big' : undefined}
         variant="secondary"
         label={t(`visits.record.${method}`)}
-        disabledReason={online || atDoor ? undefined : t('words.offline')}
-        onPress={() => setTyped(due.slice(1))}
+        disabledReason={atDoor ? undefined : offline}
+        onPress={() => setTyped(typedRupees(duePaise))}
       />
       <ConfirmDialog
         open={typed !== undefined}

@@ -1,7 +1,6 @@
 import type { Tax } from '@home-saree/domain/rules/gst';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { td } from '@home-saree/domain/text/desk';
-import { printed } from '../../core/pages/printed';
 import type { Paper, PaperLine } from './paper';
 
 const amount = (paise: number) => formatRupees(paise).replace('₹', '') + (paise % 100 === 0 ? '.00' : '');
