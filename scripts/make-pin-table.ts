@@ -3,7 +3,7 @@
 // because GeoNames' own are tens of kilometres off in some cities.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { distanceKm, type Point } from '@home-saree/domain/rules/eta';
+import { distanceKm, type Point } from '../domain/src/rules/eta';
 import type { PinTable } from '../server/src/adapters/local-geocoder';
 
 /** Cities that spill over several districts, or go by another name than their district, by PIN prefix. */

@@ -2,8 +2,6 @@ import * as Location from 'expo-location';
 import { giveUpAfter } from './give-up-after';
 import type { NoPosition, Point } from './types';
 
-export type { Point };
-
 const fixLimitMs = 20_000;
 
 export async function currentPosition(): Promise<Point | NoPosition> {

@@ -1,8 +1,6 @@
 import { giveUpAfter } from './give-up-after';
 import type { NoPosition, Point } from './types';
 
-export type { Point };
-
 const promptAndFixLimitMs = 30_000;
 
 export async function currentPosition(): Promise<Point | NoPosition> {

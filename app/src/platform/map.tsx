@@ -4,9 +4,9 @@ import { Platform, View } from 'react-native';
 import NativeMap, { Marker, type LatLng, type Region } from 'react-native-maps';
 import { MapFallback } from './map-fallback';
 import { defaultMapHeight, pointsToFrame } from './map-frame';
-import type { MapPin, MapPlace, MapViewProps, Point } from './types';
+import type { MapPin, MapViewProps, Point } from './types';
 
-export type { MapPin, MapPlace, MapViewProps };
+export type { MapPin, MapViewProps };
 
 const fewStreetsDegrees = 0.008;
 

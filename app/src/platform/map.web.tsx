@@ -1,9 +1,9 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { MapFallback } from './map-fallback';
 import { defaultMapHeight, pointsToFrame } from './map-frame';
-import type { MapPin, MapPlace, MapViewProps } from './types';
+import type { MapPin, MapViewProps } from './types';
 
-export type { MapPin, MapPlace, MapViewProps };
+export type { MapPin, MapViewProps };
 
 export function MapView(props: MapViewProps) {
   const [loaded, setLoaded] = useState<{ Map: ComponentType<MapViewProps> }>();

@@ -6,7 +6,7 @@ import { storage } from './storage';
 import type { Push, PushTap } from './types';
 
 export { phonePushToken as devicePushToken } from './phone-push-token';
-export type { Push, PushTap };
+export type { PushTap };
 
 const askedKey = 'asked-to-notify';
 

@@ -3,7 +3,7 @@ import type { Push, PushTap } from './types';
 
 export { devicePushToken } from './device-push-token';
 export { watchPushToastTaps as watchPushTaps } from './push-toast';
-export type { Push, PushTap };
+export type { PushTap };
 
 export async function askToNotify(): Promise<void> {
   // Toasts need no permission.

@@ -2,8 +2,6 @@ import * as SecureStore from 'expo-secure-store';
 import { storage } from './storage';
 import type { Account } from './types';
 
-export type { Account };
-
 const accountKey = 'account';
 // The iOS keychain outlives an uninstall and ordinary storage does not, so a token without this mark is a leftover.
 const savedByThisInstallKey = 'account-saved';

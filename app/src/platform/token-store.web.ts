@@ -1,7 +1,5 @@
 import type { Account } from './types';
 
-export type { Account };
-
 // Tokens are shared by the browser's tabs, but each tab remembers which account it shows.
 const tokenKey = (userId: string) => `token:${userId}`;
 const lastAccountKey = 'last-account';

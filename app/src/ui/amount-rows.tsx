@@ -6,7 +6,7 @@ import { Stack } from './stack';
 import { Text } from './text';
 import { useLayout } from './use-layout';
 
-export interface Amount {
+interface Amount {
   label: string;
   /** Negative for a credit. */
   paise: number;

@@ -8,7 +8,6 @@ import { space } from './tokens';
 export interface Option<Value> {
   value: Value;
   label: string;
-  disabled?: boolean;
 }
 
 type ChipGroupProps<Value> = {
@@ -46,7 +45,6 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
           key={option.value}
           role={props.multiple ? 'checkbox' : 'radio'}
           label={option.label}
-          disabled={option.disabled}
           selected={isChosen(option.value)}
           onPress={() => choose(option.value)}
         />

@@ -19,7 +19,6 @@ interface ChoiceRowProps {
   children?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
-  disabled?: boolean;
   /** Disables the row and says why inside it. */
   disabledReason?: string | null;
 }
@@ -37,7 +36,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
     disabledReason,
   } = props;
   const styles = useStyles();
-  const disabled = props.disabled || Boolean(disabledReason);
+  const disabled = Boolean(disabledReason);
   return (
     <Pressable
       role={role}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -10,7 +10,7 @@ import { useRefresh } from './use-refresh';
 
 export interface Column<Item> {
   title: string;
-  /** Text and numbers are set for you. A cell may hold a control only if rows cannot be selected. */
+  /** Text and numbers are set for you. It may hold no control, since the row is one. */
   cell: (item: Item) => ReactNode;
   /** A fixed width; otherwise the column takes `flex` shares (1 by default) of what is left. */
   width?: number;
@@ -28,11 +28,9 @@ interface DataTableProps<Item> {
   /** What a row holds where columns do not fit. */
   compactRow: (item: Item) => ReactNode;
   selectedKey?: string | null;
-  onSelect?: (item: Item) => void;
+  onSelect: (item: Item) => void;
   onEndReached?: () => void;
   onRefresh?: () => unknown;
-  empty?: ReactElement;
-  footer?: ReactElement | null;
 }
 
 const columnsFrom = 520;
@@ -61,7 +59,6 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
     const content = compact
       ? compactRow(item)
       : shown.map((column) => <Cell key={column.title} column={column} item={item} />);
-    if (!onSelect) return <View style={rowStyle}>{content}</View>;
     const selected = rowKey(item) === selectedKey;
     return (
       <Pressable
@@ -98,12 +95,9 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
         keyExtractor={rowKey}
         renderItem={renderRow}
         onEndReached={props.onEndReached}
-        ListEmptyComponent={props.empty}
-        ListFooterComponent={props.footer}
         keyboardShouldPersistTaps="handled"
         // A new row at the top must come into view, not be scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}
-        tabIndex={onSelect ? undefined : 0}
         {...refresh}
       />
     </View>

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { makeStyles, useTheme } from './theme';
 import { radius } from './tokens';
 
-interface PhotoProps extends Pick<ImageProps, 'recyclingKey' | 'priority' | 'contentFit'> {
+interface PhotoProps extends Pick<ImageProps, 'recyclingKey'> {
   uri?: string | null;
   /** Shown beneath the picture while it loads. */
   colour?: string | null;

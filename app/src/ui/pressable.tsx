@@ -15,7 +15,7 @@ export interface Action {
   onPress?: () => void;
 }
 
-export interface PressableProps extends Action, Omit<NativeProps, 'style' | 'children' | 'onPress'> {
+interface PressableProps extends Action, Omit<NativeProps, 'style' | 'children' | 'onPress'> {
   /** `wash` tints the background. `fade` suits pictures and anything with a fill of its own. */
   feedback?: 'wash' | 'fade';
   style?: StyleProp<ViewStyle>;

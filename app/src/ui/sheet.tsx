@@ -21,11 +21,9 @@ interface SheetProps {
   children?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** False when the content is a list that scrolls itself. The sheet then takes its full height. */
-  scroll?: boolean;
 }
 
-export function Sheet({ open, onClose, title, children, footer, scroll = true }: SheetProps) {
+export function Sheet({ open, onClose, title, children, footer }: SheetProps) {
   const styles = useStyles();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
@@ -50,11 +48,7 @@ export function Sheet({ open, onClose, title, children, footer, scroll = true }:
           />
           <View
             onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              !scroll && styles.fill,
-              wide ? styles.dialog : { paddingBottom: insets.bottom },
-            ]}
+            style={[styles.sheet, wide ? styles.dialog : { paddingBottom: insets.bottom }]}
           >
             <TempleBorder />
             <Row style={styles.header}>
@@ -63,18 +57,14 @@ export function Sheet({ open, onClose, title, children, footer, scroll = true }:
               </Text>
               <IconButton icon={X} label={t('ui.close')} onPress={onClose} />
             </Row>
-            {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroller}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.fill]}>{children}</View>
-            )}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
             {footer ? (
               <Stack gap="sm" padding="lg" style={styles.footer}>
                 {footer}

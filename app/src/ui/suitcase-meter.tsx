@@ -11,18 +11,14 @@ interface SuitcaseMeterProps {
   capacity: number;
   /** Words under the count, such as "sarees in your suitcase". */
   caption?: string;
-  size?: 'small' | 'regular';
 }
 
-export function SuitcaseMeter({ colours, capacity, caption, size = 'regular' }: SuitcaseMeterProps) {
-  const small = size === 'small';
+export function SuitcaseMeter({ colours, capacity, caption }: SuitcaseMeterProps) {
   return (
-    <Row gap={small ? 'md' : 'lg'} style={{ flexShrink: 1 }}>
-      <SuitcaseDrawing colours={colours} capacity={capacity} width={small ? 56 : 120} />
+    <Row gap="lg" style={{ flexShrink: 1 }}>
+      <SuitcaseDrawing colours={colours} capacity={capacity} width={120} />
       <Stack gap="none" aria-live="polite" accessible style={{ flexShrink: 1 }}>
-        <Text variant={small ? 'strong' : 'figure'}>
-          {t('ui.suitcaseFill', { filled: colours.length, capacity })}
-        </Text>
+        <Text variant="figure">{t('ui.suitcaseFill', { filled: colours.length, capacity })}</Text>
         <Detail>{caption}</Detail>
       </Stack>
     </Row>

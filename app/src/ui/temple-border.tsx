@@ -6,15 +6,12 @@ import { useLayout } from './use-layout';
 const pitch = 10;
 const height = 6;
 
-export function TempleBorder({ pointing = 'down' }: { pointing?: 'up' | 'down' }) {
+export function TempleBorder() {
   const { colours } = useTheme();
   const { width } = useLayout();
   const teeth = 'l1 0l4 5l4 -5l1 0'.repeat(Math.ceil(width / pitch));
   return (
-    <View
-      aria-hidden
-      style={{ height, alignSelf: 'stretch', transform: [{ scaleY: pointing === 'up' ? -1 : 1 }] }}
-    >
+    <View aria-hidden style={{ height, alignSelf: 'stretch' }}>
       <Svg width="100%" height={height}>
         <Path d={`M0 0v1${teeth}v-1z`} fill={colours.gold} />
       </Svg>

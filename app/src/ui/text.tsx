@@ -25,7 +25,7 @@ export const textStyles = StyleSheet.create({
 
 export type TextTone = 'text' | 'muted' | 'primary' | 'onPrimary' | 'success' | 'warning' | 'danger' | 'info';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
   tone?: TextTone;
   align?: 'left' | 'center' | 'right';

@@ -26,7 +26,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 const sizes = { phone: { width: 360, height: 740 }, laptop: { width: 1440, height: 900 } };
 
-export const user = userEvent.setup();
+const user = userEvent.setup();
 
 /** Call it once, at the top of a file. The answer holds the scenes from the first test on. */
 export function withShop(options) {

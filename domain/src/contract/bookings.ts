@@ -69,13 +69,12 @@ export type Booking = v.InferOutput<typeof Booking>;
 
 export const SuitcaseIds = listOf(Id, limits.suitcasePieces);
 
-export const Brief = v.object({
+const Brief = v.object({
   preferredSareeIds: v.optional(SuitcaseIds, []),
   note: v.nullish(Note),
   occasion: v.nullish(v.picklist(occasions)),
   budgetPaise: v.nullish(PricePaise),
 });
-export type Brief = v.InferOutput<typeof Brief>;
 
 export const NewBooking = v.object({ addressId: Id, slotId: Id, ...Brief.entries });
 export type NewBooking = v.InferOutput<typeof NewBooking>;

@@ -64,7 +64,7 @@ const Custody = v.object({
 });
 export type Custody = v.InferOutput<typeof Custody>;
 
-export const whereabouts = [
+const whereabouts = [
   'rack',
   'packed',
   'with_stylist',

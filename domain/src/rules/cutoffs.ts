@@ -1,7 +1,7 @@
 import { after, indiaDate, indiaInstant, type Instant } from './india-time';
 
 export const unpaidMinutes = 30;
-export const changeCutoffHours = 6;
+const changeCutoffHours = 6;
 /** A visit that nobody started this long after its slot is cancelled and refunded. */
 export const abandonedAfterHours = 24;
 export const codeResendSeconds = 30;

@@ -3,7 +3,7 @@ import { after, type Instant } from './india-time';
 export const slotKinds = ['delivery', 'visit'] as const;
 export type SlotKind = (typeof slotKinds)[number];
 
-export const bookableDays = 14;
+const bookableDays = 14;
 
 interface Places {
   capacity: number;

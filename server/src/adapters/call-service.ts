@@ -1,6 +1,6 @@
 const timeoutMs = 10_000;
 
-export interface ServiceCall {
+interface ServiceCall {
   method: string;
   headers: Record<string, string>;
   body?: unknown;

@@ -8,7 +8,7 @@ import type { PushReport, PushSender } from '../core/ports';
 import { callService } from './call-service';
 import { localPush } from './local-push';
 
-export interface ExpoSettings {
+interface ExpoSettings {
   accessToken?: string;
   /** Such as https://exp.host */
   baseUrl: string;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { SmsSender } from '../core/ports';
 import { callService } from './call-service';
 
-export interface Msg91Settings {
+interface Msg91Settings {
   authKey: string;
   /** MSG91's own id for the template, not the DLT one. */
   templateId: string;

@@ -49,7 +49,7 @@ async function finishedVisit(lane, sarees, kept) {
 }
 
 /** Each answers with the status in which its record must end. */
-export const journeys = {
+const journeys = {
   async buy(lane, sarees) {
     const { id } = await paidOrder(lane, sarees);
     sold(lane, sarees);

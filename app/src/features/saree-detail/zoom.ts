@@ -4,11 +4,11 @@ export interface Point {
 }
 
 /** The picture's scale, and how far its centre is from the centre of the frame. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

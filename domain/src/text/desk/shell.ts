@@ -8,7 +8,6 @@ export const shell = {
     visits: 'Visits',
     orders: 'Orders',
     sarees: 'Sarees',
-    import: 'Import',
     categories: 'Categories',
     slots: 'Slots',
     offers: 'Offers',

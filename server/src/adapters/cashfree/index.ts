@@ -7,7 +7,7 @@ import { refunder } from './refunds';
 import { startUpi } from './upi';
 import { webhookReader } from './webhook';
 
-export interface CashfreeSettings extends Account {
+interface CashfreeSettings extends Account {
   /** The shop's own origin. */
   publicUrl: string;
   /** False sends UPI through the hosted checkout too, until Cashfree has approved the account for links. */

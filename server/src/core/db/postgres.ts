@@ -8,7 +8,7 @@ import { postgresPool } from './postgres-pool';
 import { only } from './prepared';
 import type { Tables } from './tables';
 
-export interface Postgres extends Database {
+interface Postgres extends Database {
   /** Replaces every row with those of a SQLite file that has had the same migrations, wholly or not at all. */
   replaceWith(file: string): Promise<void>;
   isServed(): Promise<boolean>;

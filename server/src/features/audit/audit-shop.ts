@@ -7,7 +7,7 @@ import { moneyAndStockChecks } from './money-and-stock-checks';
 import { paperChecks } from './paper-checks';
 import { recordChecks } from './record-checks';
 
-export interface Finding {
+interface Finding {
   check: string;
   ids: string[];
 }

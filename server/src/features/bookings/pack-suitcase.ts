@@ -9,7 +9,7 @@ import { refreshWishers } from '../wishes';
 import { bookingCause, checkStep, stepBooking, tellShopper } from './booking-steps';
 import type { BookingRow } from './read-bookings';
 
-export type Piece = Row<'booking_pieces'> & { qty: number };
+type Piece = Row<'booking_pieces'> & { qty: number };
 
 export async function piecesOf(tx: Tx, booking: BookingRow): Promise<Piece[]> {
   const rows = await tx

@@ -16,7 +16,7 @@ export async function lockSlot(tx: Tx, id: string): Promise<Slot> {
   return toSlot(found((await selectLocked(tx, id))[0]));
 }
 
-export interface SlotChoice {
+interface SlotChoice {
   slotId: string;
   kind: SlotKind;
   by: 'shopper' | 'staff';

@@ -1,4 +1,4 @@
 export { stockHandlers } from './handlers';
-export { lockSarees, moveStock, shortageOf, type LockedSaree, type Pieces } from './move-stock';
+export { lockSarees, moveStock, shortageOf, type Pieces } from './move-stock';
 export { accountForAbsent, isAbsent, markOut, piecesInShop, updatePiecesOut } from './pieces-out';
 export { piecesGone, recordOpeningStock } from './ledger';

@@ -20,8 +20,6 @@ interface Move {
   ownerId?: string;
 }
 
-export type LockedSaree = Awaited<ReturnType<typeof lockSarees>>[number];
-
 const selectLocked = prepared((db: Writer, ids: string[]) =>
   db
     .selectFrom('sarees')

@@ -17,7 +17,7 @@ export const signAsGateway = (bytes) => ({
 });
 
 /** Many samples sign in from one address. */
-export const roomForSignIns = { CODES_PER_IP_HOUR: '1000000', CODES_PER_DAY: '1000000' };
+const roomForSignIns = { CODES_PER_IP_HOUR: '1000000', CODES_PER_DAY: '1000000' };
 
 /** The demo's provider, with Cashfree's webhooks and a hosted page. Its refunds fail, so that they can be retried. */
 const payments = {

@@ -15,7 +15,7 @@ export function priced(ledger, cart) {
 }
 
 export const subtotalOf = (lines) => sum(all(lines), (line) => line.pricePaise * line.qty);
-export const isInStock = (ledger, lines) =>
+const isInStock = (ledger, lines) =>
   all(lines).every((line) => line.qty <= ledger.sarees[line.sareeId].stock);
 
 export function totalOf(ledger, { lines: cart, slotId, discountPaise = 0 }): number {

@@ -7,7 +7,7 @@ export const isBeforeTrip = is('confirmed', 'assigned');
 export const isFinished = is('awaiting_balance', 'completed');
 export const keptOf = (visit) => all(visit.pieces).filter((piece) => piece.kept);
 export const netOf = (piece) => piece.pricePaise - piece.discountPaise;
-export const balanceOf = (visit) => Math.max(0, sum(keptOf(visit), netOf) - visit.depositPaise);
+const balanceOf = (visit) => Math.max(0, sum(keptOf(visit), netOf) - visit.depositPaise);
 export const dueOf = (visit) => balanceOf(visit) - visit.balancePaidPaise - visit.writtenOffPaise;
 
 export const hasDebt = (ledger, userId) =>

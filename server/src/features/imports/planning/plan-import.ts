@@ -16,7 +16,7 @@ import { tagMaker, withoutRepeatedTags } from './tag-codes';
 
 const batchRows = 400;
 
-export interface Planning {
+interface Planning {
   db: Db | undefined;
   /** The Indian date, which decides whether a sale price is running. */
   today: string;

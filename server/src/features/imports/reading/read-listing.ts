@@ -30,7 +30,7 @@ export interface Draft extends Omit<Listing, 'texts'> {
   notes: string[];
 }
 
-export interface ReadingRules {
+interface ReadingRules {
   decimalComma: boolean;
   lengthHeading?: string;
   hasSalePrices: boolean;
