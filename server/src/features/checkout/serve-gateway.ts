@@ -2,6 +2,7 @@ import { gatewayPaths } from '@home-saree/domain/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { validate as isUuid } from 'uuid';
 import { done } from '../../core/http/handlers';
+import { outageOf } from '../../core/outage';
 import { found, Refusal } from '../../core/refusal';
 import type { Shop } from '../../core/shop';
 import { paymentById } from '../payments';
@@ -23,6 +24,7 @@ async function followWebhook(shop: Shop, paymentId: string, attemptId?: string):
       .executeTakeFirst();
     if (!refund) return;
     await refundJob(shop)({ refundId: refund.id }).catch((error: unknown) => {
+      if (outageOf(error)) throw error;
       shop.log.warn({ err: error, paymentId }, 'A refund could not be followed up');
       throw new Refusal('provider_unavailable');
     });
