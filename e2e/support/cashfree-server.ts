@@ -17,7 +17,10 @@ const database = await openSqlite(join(dir, 'shop.sqlite'));
 await migrate(database);
 const [clock, live] = [await demoClock(database.reads), createLiveHub()];
 const server = await buildApp({
-  ...{ database, clock, live, logLevel: 'warn' },
+  database,
+  clock,
+  live,
+  logLevel: 'warn',
   images: diskImages(join(dir, 'photos')),
   sms: localSms(() => undefined),
   payments: cashfreePayments(settings),

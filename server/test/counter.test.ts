@@ -7,8 +7,12 @@ const refundsOf = (record) => record.refunds.map(({ amountPaise, byHand }) => [a
 async function caller(desk, name = 'Padma Subramanian') {
   const { id } = await desk.post('/desk/shoppers', { phone: '+91 98450 11111', name });
   const address = await desk.post(`/desk/shoppers/${id}/addresses`, {
-    ...{ label: 'Home', recipient: name, phone: '9845011111' },
-    ...{ line1: '3 Temple Street', city: 'Bengaluru', pin: '560004' },
+    label: 'Home',
+    recipient: name,
+    phone: '9845011111',
+    line1: '3 Temple Street',
+    city: 'Bengaluru',
+    pin: '560004',
   });
   return { userId: id, addressId: address.id };
 }
@@ -29,7 +33,11 @@ test('a counter sale needs no shopper, is delivered at once, and cannot oversell
   expect((await desk.get('/orders')).items).toEqual([]);
 
   expect(await desk.post('/desk/sales', sale)).toMatchObject({
-    ...{ status: 'delivered', channel: 'counter', shopper: null, slot: null, deliveryPaise: 0 },
+    status: 'delivered',
+    channel: 'counter',
+    shopper: null,
+    slot: null,
+    deliveryPaise: 0,
     payments: [{ method: 'cash', amountPaise: 4_000_00, state: 'authorised' }],
   });
   expect(await outcomeOf(desk.try('POST', '/desk/sales', sale))).toBe('out_of_stock');
@@ -87,8 +95,11 @@ test('returns of a discounted order add up to what was paid, each unit once', as
     await shop.saree({ pricePaise: 7_000_00 }),
   ];
   const { id } = await desk.post('/desk/sales', {
-    ...{ channel: 'counter', method: 'cash', lines: [one(cotton, 3), one(silk)] },
-    ...{ discountPaise: 100_01, expectedTotalPaise: 9_899_99 },
+    channel: 'counter',
+    method: 'cash',
+    lines: [one(cotton, 3), one(silk)],
+    discountPaise: 100_01,
+    expectedTotalPaise: 9_899_99,
   });
   const giveBack = (lines, restock) =>
     desk.try('POST', `/orders/${id}/return`, { lines, restock, reason: 'Too heavy' });

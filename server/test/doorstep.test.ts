@@ -113,7 +113,10 @@ test('taking a piece back rebills, takes its share of the discount with it, and 
   await shop.pay(her, 'booking_balance', id, { amountPaise: 10_000_00 });
   const visit = await stylist.post(`/bookings/${id}/take-back`, { sareeId: kept[1].id });
   expect(visit).toMatchObject({
-    ...{ status: 'completed', keptSareeIds: [kept[0].id], discountPaise: 400_00, balancePaise: 7_101_00 },
+    status: 'completed',
+    keptSareeIds: [kept[0].id],
+    discountPaise: 400_00,
+    balancePaise: 7_101_00,
     refunds: [{ amountPaise: 2_899_00, reason: 'taken_back' }],
   });
   expect(await shop.stockOf(kept[1])).toBe(1);
@@ -131,7 +134,9 @@ async function closeDay(desk, fateOf, fields = {}) {
   const { pieces, cash } = await desk.get('/desk/custody');
   const recordedPaise = cash.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
   return desk.try('POST', '/desk/closings', {
-    ...{ stylistId: pieces[0].stylistId, recordedPaise, countedPaise: recordedPaise },
+    stylistId: pieces[0].stylistId,
+    recordedPaise,
+    countedPaise: recordedPaise,
     pieces: pieces.map((piece) => ({ id: piece.id, state: fateOf(piece) })),
     ...fields,
   });

@@ -118,8 +118,12 @@ test('a phone, a code and a PIN may be typed in Indic digits', async () => {
     code: inDevanagari(demoCode),
   });
   const address = await shop.caller(token).post('/addresses', {
-    ...{ label: 'घर', recipient: 'सीता', line1: '१४, इंदिरानगर', city: 'बेंगलुरु' },
-    ...{ phone: inDevanagari('9845054321'), pin: inTamil('560038') },
+    label: 'घर',
+    recipient: 'सीता',
+    line1: '१४, इंदिरानगर',
+    city: 'बेंगलुरु',
+    phone: inDevanagari('9845054321'),
+    pin: inTamil('560038'),
   });
   expect([user.phone, address.phone, address.pin]).toEqual(['9845012345', '9845054321', '560038']);
 });

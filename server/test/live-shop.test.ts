@@ -32,8 +32,14 @@ test('serve names every setting that is missing or wrong, and refuses a demo', a
   addSettings(dir, { TRUST_PROXY: 'true', S3_BUCKET_URL: 'http://127.0.0.1/bucket', S3_REGION: 'here' });
   const named = (await refusal('serve', '--data', dir)).match(/^[A-Z\d_]+(?= (is missing|must))/gm);
   expect(named.sort()).toEqual([
-    ...['CASHFREE_CLIENT_ID', 'CASHFREE_CLIENT_SECRET', 'MSG91_AUTH_KEY', 'MSG91_TEMPLATE_ID', 'PUBLIC_URL'],
-    ...['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'TRUST_PROXY'],
+    'CASHFREE_CLIENT_ID',
+    'CASHFREE_CLIENT_SECRET',
+    'MSG91_AUTH_KEY',
+    'MSG91_TEMPLATE_ID',
+    'PUBLIC_URL',
+    'S3_ACCESS_KEY_ID',
+    'S3_SECRET_ACCESS_KEY',
+    'TRUST_PROXY',
   ]);
   addSettings(dir, { PUBLIC_URL: 'http://shop.invalid' });
   expect(await refusal('serve', '--data', dir)).toContain(

@@ -214,14 +214,14 @@ test('each month reconciles, stays the same once it is over, and keeps a name th
 
   expect(await close('2027-01')).toEqual(january);
   expect(summaryOf(january)).toMatchObject({
-    ...{
-      Invoices: 14_598,
-      'Paid toward a sale': 10_099,
-      'Deposit applied to a sale': 499,
-      'Dues at the end': 4_000,
-      Difference: 0,
-    },
-    ...{ 'Deposit received': 1_497, 'Deposit forfeited': -499, 'Deposits held at the end': 499 },
+    Invoices: 14_598,
+    'Paid toward a sale': 10_099,
+    'Deposit applied to a sale': 499,
+    'Dues at the end': 4_000,
+    Difference: 0,
+    'Deposit received': 1_497,
+    'Deposit forfeited': -499,
+    'Deposits held at the end': 499,
   });
   expect(january['Sales register'][0].slice(0, 5)).toEqual([
     'INV/2627/000001',
@@ -237,13 +237,13 @@ test('each month reconciles, stays the same once it is over, and keeps a name th
     expect(strFromU8(part)).not.toContain('<f>');
 
   expect(summaryOf(await close('2027-02'))).toMatchObject({
-    ...{
-      'Net sales': -99,
-      'Written off': 4_000,
-      'Less dues at the start': -4_000,
-      'Dues at the end': 0,
-      Difference: 0,
-    },
-    ...{ 'Deposits held at the start': 499, 'Deposit refunded': -499, 'Deposits held at the end': 0 },
+    'Net sales': -99,
+    'Written off': 4_000,
+    'Less dues at the start': -4_000,
+    'Dues at the end': 0,
+    Difference: 0,
+    'Deposits held at the start': 499,
+    'Deposit refunded': -499,
+    'Deposits held at the end': 0,
   });
 });

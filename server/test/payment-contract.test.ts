@@ -28,7 +28,10 @@ const providers = {
 
 describe.each(Object.entries(providers))('the %s provider', (_name, { adapter, scene }) => {
   const newPayment = (fields = {}) => ({
-    ...{ paymentId: newId(), reference: newId(), amountPaise: 1_234_57, method: 'upi' },
+    paymentId: newId(),
+    reference: newId(),
+    amountPaise: 1_234_57,
+    method: 'upi',
     payer: { phone: '9876543210', device: 'ios', upiApp: 'phonepe' },
     ...fields,
   });

@@ -82,7 +82,9 @@ export async function startLoad({ cashfree }, server) {
   running.catch(() => undefined);
 
   return {
-    ...{ ledger, setbacks, desk },
+    ledger,
+    setbacks,
+    desk,
     settleRefunds: () => settleRefunds(cashfree, deliver),
     /** Waits for something, but fails as soon as a client does. */
     during: (waiting) => Promise.race([waiting, running]),

@@ -8,8 +8,12 @@ import { freshFolder } from '../support/places';
 
 // In a namespace of its own, a mount needs no root, and goes when its last process does.
 const mounting = (dir, then) => [
-  ...['--map-root-user', '--mount', 'sh', '-c'],
-  ...[`mount -t tmpfs -o size=48m,mode=700 small "$0" && ${then}`, dir],
+  '--map-root-user',
+  '--mount',
+  'sh',
+  '-c',
+  `mount -t tmpfs -o size=48m,mode=700 small "$0" && ${then}`,
+  dir,
 ];
 
 /** Linux only, and not in a container that forbids namespaces. */

@@ -24,8 +24,13 @@ test('a link that is wrong in any way gets the page of one that never existed', 
 
     const isBill = rule.key.includes('/b/');
     const wrongs = [
-      ...[token.slice(0, -1), `${token}A`, swapCase(token), '%', 'null'],
-      ...[(await home.her()).user.id, (await other.finished()).id],
+      token.slice(0, -1),
+      `${token}A`,
+      swapCase(token),
+      '%',
+      'null',
+      (await home.her()).user.id,
+      (await other.finished()).id,
       await (isBill ? other.shortlistToken() : other.billToken()),
       // A good link to another bill does not reach this bill's payment.
       ...(id ? [await other.billToken()] : []),

@@ -88,9 +88,14 @@ test('photos of odd shapes and colour spaces are taken', async () => {
   const plain = (width, height, channels = 3) =>
     sharp({ create: { width, height, channels, background: '#90203080' } });
   const pictures = [
-    ...[plain(1, 1).png(), plain(1, 60_000).png(), plain(60_000, 1).jpeg(), plain(16_000, 2).webp()],
-    ...[plain(9, 9).toColourspace('cmyk').jpeg(), plain(9, 9, 4).toColourspace('rgb16').png()],
-    ...[plain(9, 9, 4).toColourspace('grey16').png(), plain(9, 9, 4).png({ palette: true })],
+    plain(1, 1).png(),
+    plain(1, 60_000).png(),
+    plain(60_000, 1).jpeg(),
+    plain(16_000, 2).webp(),
+    plain(9, 9).toColourspace('cmyk').jpeg(),
+    plain(9, 9, 4).toColourspace('rgb16').png(),
+    plain(9, 9, 4).toColourspace('grey16').png(),
+    plain(9, 9, 4).png({ palette: true }),
   ];
   for (const picture of pictures) {
     const served = await upload(await picture.toBuffer());

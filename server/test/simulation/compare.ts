@@ -34,14 +34,20 @@ export function compareRecord(shown, record): void {
       shown.lines,
       record.lines,
       ({ pricePaise, qty, discountPaise, returnedQty }) => ({
-        ...{ pricePaise, qty, discountPaise, returnedQty },
+        pricePaise,
+        qty,
+        discountPaise,
+        returnedQty,
       }),
     );
   }
   const { stylistId, rescheduleCount, depositPaise, writtenOffPaise } = record;
   agree(about, shown, { stylistId, rescheduleCount, depositPaise, writtenOffPaise, duePaise: dueOf(record) });
   compareParts(about, shown.pieces, record.pieces, ({ pricePaise, kept, discountPaise, returned }) => ({
-    ...{ pricePaise, kept, discountPaise, returned },
+    pricePaise,
+    kept,
+    discountPaise,
+    returned,
   }));
 }
 

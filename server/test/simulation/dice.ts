@@ -26,7 +26,9 @@ export function diceOf(seed: number, focus?: string) {
   }
 
   return {
-    ...{ seed, int, chance },
+    seed,
+    int,
+    chance,
     oneOf: (values) => values[int(0, values.length - 1)],
     pick: (things) => shuffled(things)[0],
     some: (things, most) => shuffled(things).slice(0, int(1, most)),

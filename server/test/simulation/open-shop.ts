@@ -20,15 +20,13 @@ export async function openShop(database, photoFolder, { ledger, tokens }) {
   let sweeps = 0;
 
   const { app, shop, catchUp } = await buildApp({
-    ...{
-      config,
-      geocoder,
-      images,
-      live,
-      logLevel: 'silent',
-      payments: gateway.provider,
-      push: localPush(live),
-    },
+    config,
+    geocoder,
+    images,
+    live,
+    logLevel: 'silent',
+    payments: gateway.provider,
+    push: localPush(live),
     // Between sweeps the sweeper is told to stand down, so that requests meet records that are overdue.
     database: {
       ...database,
@@ -46,7 +44,11 @@ export async function openShop(database, photoFolder, { ledger, tokens }) {
   async function request({ by, route, id, query, body, key, headers, ...rest }) {
     const [method, path] = route.split(' ');
     const reply = await app.inject({
-      ...{ method, url: path.replace(':id', id), query, payload: body, remoteAddress: rest.remoteAddress },
+      method,
+      url: path.replace(':id', id),
+      query,
+      payload: body,
+      remoteAddress: rest.remoteAddress,
       headers: {
         ...headers,
         ...(by && { authorization: `Bearer ${tokens[by]}` }),
@@ -80,7 +82,12 @@ export async function openShop(database, photoFolder, { ledger, tokens }) {
   }
 
   return Object.assign(world, {
-    ...{ request, must, list, sweep, catchUp, transact: shop.transact },
+    request,
+    must,
+    list,
+    sweep,
+    catchUp,
+    transact: shop.transact,
     audit: () => auditShop(database, images),
     close: () => app.close(),
   });

@@ -19,7 +19,11 @@ export async function orderScene(payments) {
   const { id } = await shop.order(her, { sarees: [saree] });
   const asked = { ownerType: 'order', ownerId: id, method: 'upi', device: 'android', upiApp: 'gpay' };
   return {
-    ...{ shop, her, saree, id, asked },
+    shop,
+    her,
+    saree,
+    id,
+    asked,
     attempt: (fields = {}) => her.post('/payments', { ...asked, ...fields }),
     order: () => shop.catchUp().then(() => her.get(`/orders/${id}`)),
     /** Sends a webhook, and gives the status. */

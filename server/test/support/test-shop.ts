@@ -52,7 +52,13 @@ export async function testShop({
   const [smsLog, refundCalls] = [[], []];
   const provider = { ...localPayments(), ...payments };
   const server = await buildApp({
-    ...{ database, images, clock, live, geocoder, logLevel, webDir },
+    database,
+    images,
+    clock,
+    live,
+    geocoder,
+    logLevel,
+    webDir,
     sms: sms ?? localSms((line) => smsLog.push(line)),
     push: push(live),
     payments: {
@@ -105,7 +111,17 @@ export async function testShop({
 
   return {
     ...kit,
-    ...{ http, database, images, audit, wait, listen, smsLog, refundCalls, stockOf, bookedIn, titlesFor },
+    http,
+    database,
+    images,
+    audit,
+    wait,
+    listen,
+    smsLog,
+    refundCalls,
+    stockOf,
+    bookedIn,
+    titlesFor,
     url,
     catchUp: server.catchUp,
   };

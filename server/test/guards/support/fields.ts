@@ -9,10 +9,14 @@ export function factsOf(wrapped) {
   const steps = stepsOf(schema);
   const bound = (type) => steps.find((step) => step.type === type)?.requirement;
   return {
-    ...{ type: schema.type, item: schema.item, entries: entriesOf(schema) },
+    type: schema.type,
+    item: schema.item,
+    entries: entriesOf(schema),
     choices: schema.type === 'picklist' ? schema.options : schema.type === 'literal' ? [schema.literal] : [],
-    ...{ maxChars: bound('max_code_points'), maxItems: bound('max_length') },
-    ...{ min: bound('min_value'), max: bound('max_value') },
+    maxChars: bound('max_code_points'),
+    maxItems: bound('max_length'),
+    min: bound('min_value'),
+    max: bound('max_value'),
   };
 }
 

@@ -57,7 +57,10 @@ export async function guardedShop() {
 
   subscribe('fastify.initialization', watch);
   const shop = await testShop({
-    ...{ payments, env: roomForSignIns, logLevel: 'warn', webDir: webFolder() },
+    payments,
+    env: roomForSignIns,
+    logLevel: 'warn',
+    webDir: webFolder(),
     // As behind a proxy, so that a test can speak for many visitors.
     config: { secret: tokenSecret, trustedProxies: ['127.0.0.1'] },
   }).finally(() => unsubscribe('fastify.initialization', watch));

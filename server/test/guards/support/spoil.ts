@@ -4,9 +4,23 @@ import { anyJunk, oddText, oddValue } from './odd-values';
 import { boundary, multipartOf, wireOf, type Wire } from './send';
 
 const headerNames = [
-  ...['idempotency-key', 'authorization', 'content-type', 'content-encoding', 'accept', 'accept-encoding'],
-  ...['accept-language', 'cookie', 'host', 'range', 'if-none-match', 'if-modified-since', 'origin'],
-  ...['x-forwarded-for', 'x-forwarded-host', 'x-forwarded-proto', 'x-webhook-signature'],
+  'idempotency-key',
+  'authorization',
+  'content-type',
+  'content-encoding',
+  'accept',
+  'accept-encoding',
+  'accept-language',
+  'cookie',
+  'host',
+  'range',
+  'if-none-match',
+  'if-modified-since',
+  'origin',
+  'x-forwarded-for',
+  'x-forwarded-host',
+  'x-forwarded-proto',
+  'x-webhook-signature',
 ];
 const headerValues = fc.oneof(
   fc.constantFrom(

@@ -21,7 +21,8 @@ function takeBack(ledger, dice) {
   if (!sareeId) return undefined;
   const by = staffFor(ledger, dice, visit);
   return stepOn(visit, 'take-back', {
-    ...{ by, body: { sareeId } },
+    by,
+    body: { sareeId },
     allowed: (visit, at) => isOwing(visit) && worksOn(at, by, visit) && visit.pieces[sareeId].kept,
     effect(visit, at) {
       Object.assign(visit.pieces[sareeId], { kept: false, discountPaise: 0 });
@@ -41,7 +42,8 @@ function discount(ledger, dice) {
   };
   const amountPaise = partOf(dice, mostFor(visit, ledger));
   return stepOn(visit, 'discount', {
-    ...{ by, body: { amountPaise, reason } },
+    by,
+    body: { amountPaise, reason },
     allowed: (visit, at) => isOwing(visit) && worksOn(at, by, visit) && amountPaise <= mostFor(visit, at),
     effect(visit, _at, reply) {
       spread(visit, 'discountPaise', amountPaise, reply);

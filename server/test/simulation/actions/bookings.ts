@@ -26,7 +26,9 @@ function book(ledger, dice) {
   if (!her?.addressId || !slotId) return undefined;
   const preferredSareeIds = dice.some(all(ledger.sarees), 2).map(({ id }) => id);
   return {
-    ...{ route: 'POST /bookings', by: her.id, body: { addressId: her.addressId, slotId, preferredSareeIds } },
+    route: 'POST /bookings',
+    by: her.id,
+    body: { addressId: her.addressId, slotId, preferredSareeIds },
     allowed: (at) =>
       !hasDebt(at, her.id) && mayChoose(at, slotId, 'visit', 'shopper') && mayStartAnother(at, her.id),
     effect: (at, reply) =>

@@ -6,14 +6,21 @@ export const somePrice = (dice) =>
   dice.oneOf([dice.int(1_00, 600_00), dice.int(1_00, 9_000_00), 2_500_00, 5_000_00]);
 
 export const sareeFields = ({ categoryId }, born) => ({
-  ...{ sku: `T${born}`, name: `Saree ${born}`, categoryId, fabric: 'silk', colour: 'Red' },
-  ...{ occasions: ['wedding'], lengthM: 6.2, gstRate: born % 3 === 2 ? 18 : 5 },
+  sku: `T${born}`,
+  name: `Saree ${born}`,
+  categoryId,
+  fabric: 'silk',
+  colour: 'Red',
+  occasions: ['wedding'],
+  lengthM: 6.2,
+  gstRate: born % 3 === 2 ? 18 : 5,
 });
 
 function add(ledger, dice) {
   const body = { ...sareeFields(ledger, dice.seed), pricePaise: somePrice(dice), stock: dice.int(0, 2) };
   return {
-    ...{ route: 'POST /sarees', body },
+    route: 'POST /sarees',
+    body,
     effect: (at, { id }) => (at.sarees[id] = newSaree({ ...body, id, born: dice.seed })),
   };
 }
@@ -25,7 +32,9 @@ function edit(ledger, dice) {
   const changes = isPrice ? { pricePaise: somePrice(dice) } : { active: !active };
   return {
     // An editor that was opened before a sale still shows the old stock.
-    ...{ route: 'PATCH /sarees/:id', id, body: { ...changes, stock: 9 } },
+    route: 'PATCH /sarees/:id',
+    id,
+    body: { ...changes, stock: 9 },
     effect: (at) => Object.assign(at.sarees[id], changes),
   };
 }
@@ -35,7 +44,9 @@ const changeStock = (sign, fits) => (ledger, dice) => {
   const delta = sign * dice.int(1, sign > 0 ? 3 : 2);
   if (!id) return undefined;
   return {
-    ...{ route: 'POST /sarees/:id/stock', id, body: { delta, reason } },
+    route: 'POST /sarees/:id/stock',
+    id,
+    body: { delta, reason },
     allowed: (at) => at.sarees[id].stock + delta >= 0,
     effect(at, reply) {
       const saree = at.sarees[id];
@@ -59,7 +70,8 @@ function changeCharges(_ledger, dice) {
     { discountCapPaise: dice.int(0, 2_000_00) },
   ]);
   return {
-    ...{ route: 'PATCH /shop', body },
+    route: 'PATCH /shop',
+    body,
     effect: (at, reply) => agree('the charges', reply, Object.assign(at.charges, body)),
   };
 }

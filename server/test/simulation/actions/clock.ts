@@ -4,7 +4,11 @@ import { overdueRecords } from '../model/time';
 import { isBeforeTrip } from '../model/visits';
 
 export const passTime = (instant: number, sweeps: boolean) => ({
-  ...{ name: 'time passes', by: undefined, isSolo: true, sweeps, note: sweeps ? '' : 'with no sweep' },
+  name: 'time passes',
+  by: undefined,
+  isSolo: true,
+  sweeps,
+  note: sweeps ? '' : 'with no sweep',
   send(world) {
     world.ledger.now = instant;
     return sweeps ? world.sweep() : undefined;
@@ -26,7 +30,11 @@ function nextDeadline(ledger, dice) {
     .filter(isUnpaid)
     .map(({ createdAt }) => createdAt + 30 * minute);
   const deadlines = dice.oneOf([
-    ...[cutoffs, cutoffs, cutoffs, expiries, expiries],
+    cutoffs,
+    cutoffs,
+    cutoffs,
+    expiries,
+    expiries,
     starts.map((start) => start + 24 * hour),
     all(ledger.slots).flatMap(({ startsAt }) => [0, 24, 336].map((hours) => startsAt - hours * hour)),
   ]);
@@ -34,7 +42,10 @@ function nextDeadline(ledger, dice) {
 }
 
 const sweep = (ledger) => ({
-  ...{ by: undefined, sweeps: true, isOnePerRace: true, send: (world) => world.sweep() },
+  by: undefined,
+  sweeps: true,
+  isOnePerRace: true,
+  send: (world) => world.sweep(),
   // Each record that it ends doubles the orders in which a race could have gone.
   isSolo: overdueRecords(ledger).length > 3,
   about: overdueRecords(ledger)[0]?.id,

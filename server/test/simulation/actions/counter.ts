@@ -37,14 +37,19 @@ const sell = (channel) => (ledger, dice) => {
   if (!her?.addressId || lines.length === 0 || (channel === 'phone' && !slotId)) return undefined;
   const discountPaise = dice.chance(0.5) ? 0 : dice.int(1, subtotalOf(priced(ledger, lines)));
   const body = {
-    ...{ channel, lines, discountPaise, method: dice.oneOf(['cash', 'external']), reference: 'Slip 12' },
+    channel,
+    lines,
+    discountPaise,
+    method: dice.oneOf(['cash', 'external']),
+    reference: 'Slip 12',
     ...(slotId
       ? { slotId, addressId: her.addressId, userId: her.id }
       : dice.chance(0.5) && { userId: her.id }),
     expectedTotalPaise: totalSeen(ledger, dice, { lines, slotId, discountPaise }),
   };
   return {
-    ...{ route: 'POST /desk/sales', body },
+    route: 'POST /desk/sales',
+    body,
     allowed: (at) =>
       maySell(at, body) &&
       discountPaise <= subtotalOf(priced(at, lines)) - 1_00 &&
@@ -62,7 +67,8 @@ function bookForCaller(ledger, dice) {
   const method = dice.oneOf(['cash', 'cash', 'external', 'waived']);
   const body = { userId: her.id, addressId: her.addressId, slotId, method, reference: 'Slip 34' };
   return {
-    ...{ route: 'POST /desk/bookings', body },
+    route: 'POST /desk/bookings',
+    body,
     allowed: (at) =>
       isShopper(at.people[her.id]) && !hasDebt(at, her.id) && mayChoose(at, slotId, 'visit', 'staff'),
     effect(at, reply) {

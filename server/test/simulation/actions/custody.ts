@@ -31,7 +31,8 @@ async function closeDay(ledger, dice, world) {
   };
   const placeOf = (at, { sareeId, tag }) => at.sarees[sareeId].out.findIndex((piece) => piece.tag === tag);
   return {
-    ...{ route: 'POST /desk/closings', body },
+    route: 'POST /desk/closings',
+    body,
     allowed: (at) =>
       body.recordedPaise === at.people[her.id].cashPaise &&
       (body.countedPaise === body.recordedPaise || Boolean(body.note)) &&
@@ -52,7 +53,10 @@ function reportRefusedStep(ledger, dice) {
   if (!visit) return undefined;
   const takenAt = new Date(ledger.now).toISOString();
   return {
-    ...{ route: 'POST /bookings/:id/refused-steps', id: visit.id, about: visit.id, by: visit.travellers[0] },
+    route: 'POST /bookings/:id/refused-steps',
+    id: visit.id,
+    about: visit.id,
+    by: visit.travellers[0],
     body: { kind: 'cash', amountPaise: 500_00, problem: 'Nothing was due', takenAt },
     effect: (at) => at.refusedSteps++,
   };
@@ -62,7 +66,9 @@ async function settleRefusedStep(ledger, _dice, world) {
   if (ledger.refusedSteps === 0) return undefined;
   const id = (await world.must('GET /desk/custody')).refusedSteps[0]?.id;
   return {
-    ...{ route: 'POST /desk/refused-steps/:id/settle', id, body: { note: reason } },
+    route: 'POST /desk/refused-steps/:id/settle',
+    id,
+    body: { note: reason },
     allowed: (at) => !at.settledSteps[id],
     effect(at) {
       at.settledSteps[id] = 1;

@@ -28,7 +28,11 @@ function upload(ledger, dice) {
   const rows = all(ledger.sarees).map(({ id, sku, name, pricePaise, stock, received }) => {
     const newPricePaise = dice.chance(0.3) ? somePrice(dice) : pricePaise;
     return {
-      ...{ id, sku, name, pricePaise: newPricePaise, isRepriced: newPricePaise !== pricePaise },
+      id,
+      sku,
+      name,
+      pricePaise: newPricePaise,
+      isRepriced: newPricePaise !== pricePaise,
       stock: dice.oneOf([0, stock, stock + 1, received, received + 2]),
     };
   });
@@ -48,7 +52,8 @@ function apply({ preview }) {
   if (!preview) return undefined;
   const { id, rows, addition } = preview;
   return {
-    ...{ id, isOnePerRace: true },
+    id,
+    isOnePerRace: true,
     async send(world, { by }) {
       const reply = await world.request({ route: 'POST /imports/:id/apply', id, by });
       if (reply.status !== 200) return reply;

@@ -6,12 +6,10 @@ export function stepOn(record, step: string, { allowed, effect, ...move }) {
   if (!record) return undefined;
   const { id } = record;
   return {
-    ...{
-      ...move,
-      id,
-      about: id,
-      route: `POST /${record.kind === 'order' ? 'orders' : 'bookings'}/:id/${step}`,
-    },
+    ...move,
+    id,
+    about: id,
+    route: `POST /${record.kind === 'order' ? 'orders' : 'bookings'}/:id/${step}`,
     allowed: (ledger) => allowed(recordOf(ledger, id), ledger),
     effect(ledger, reply) {
       effect?.(recordOf(ledger, id), ledger, reply);

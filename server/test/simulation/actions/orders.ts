@@ -26,7 +26,9 @@ function placeOrder(ledger, dice) {
   if (!her || !asked.slotId || asked.lines.length === 0) return undefined;
   const body = { ...asked, addressId: her.addressId, expectedTotalPaise: totalSeen(ledger, dice, asked) };
   return {
-    ...{ route: 'POST /orders', by: her.id, body },
+    route: 'POST /orders',
+    by: her.id,
+    body,
     allowed: (at) =>
       maySell(at, body) && mayChoose(at, body.slotId, 'delivery', 'shopper') && mayStartAnother(at, her.id),
     effect: (at, reply) =>

@@ -49,13 +49,11 @@ const payOnline = (ownerType) => (ledger, dice, world) => {
   const facts = { ownerType, born: dice.seed, payerId: record.userId };
   const method = dice.chance(0.5) ? 'upi' : 'card';
   return {
-    ...{
-      route: 'POST /payments',
-      by: record.userId,
-      about: record.id,
-      needsGateway: true,
-      opensAttempt: true,
-    },
+    route: 'POST /payments',
+    by: record.userId,
+    about: record.id,
+    needsGateway: true,
+    opensAttempt: true,
     body: { ...body, method },
     allowed: (at) => fits(at) && amountAt(at) >= 1_00,
     effect: (at, reply) => noteAttempt(world, at, reply.id, facts, amountAt(at)),
@@ -68,13 +66,11 @@ function payByLink(ledger, dice, world) {
   const amountPaise = Math.max(1_00, amountAt(ledger));
   const form = { amount: (amountPaise / 100).toFixed(2), phone: '9845012345', method: 'card' };
   return {
-    ...{
-      by: undefined,
-      about: record.id,
-      note: `${record.id} ${amountPaise}`,
-      needsGateway: true,
-      opensAttempt: true,
-    },
+    by: undefined,
+    about: record.id,
+    note: `${record.id} ${amountPaise}`,
+    needsGateway: true,
+    opensAttempt: true,
     async send() {
       const { status, location } = await world.request({
         route: `POST ${record.payPath}`,
@@ -98,7 +94,10 @@ const payInHand = (ownerType) => (ledger, dice) => {
   const isOnHerVisit = (at) =>
     method === 'cash' && ownerType === 'booking_balance' && by === at.visits[record.id].stylistId;
   return {
-    ...{ route: 'POST /payments', by, about: record.id, body: { ...body, method, reference: 'Slip 56' } },
+    route: 'POST /payments',
+    by,
+    about: record.id,
+    body: { ...body, method, reference: 'Slip 56' },
     allowed: (at) =>
       (isOperator || isOnHerVisit(at)) &&
       fits(at) &&

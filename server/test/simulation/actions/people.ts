@@ -29,7 +29,8 @@ export async function joinAsStylist(world, born) {
 
 const join = (role, wanted, joinAs) => (ledger, dice) =>
   all(ledger.people).filter(hasRole(role)).length < wanted && {
-    ...{ by: undefined, isSolo: true },
+    by: undefined,
+    isSolo: true,
     send: (world) => joinAs(world, dice.seed),
   };
 
@@ -42,7 +43,9 @@ function deleteAccount(ledger, dice) {
   const her = dice.target(all(ledger.people).filter(hasRole('shopper')), isNearlyFree);
   return (
     her && {
-      ...{ route: 'DELETE /me', by: her.id, key: undefined },
+      route: 'DELETE /me',
+      by: her.id,
+      key: undefined,
       allowed: (at) => isFree(at, her.id),
       effect: (at) => (at.people[her.id].isGone = true),
     }
@@ -55,7 +58,9 @@ function removeStylist(ledger, dice) {
   if (!id) return undefined;
   const openVisits = (at) => all(at.visits).filter((visit) => visit.stylistId === id && !isClosed(visit));
   return {
-    ...{ route: 'DELETE /staff/:id', id, about: dice.pick(openVisits(ledger))?.id },
+    route: 'DELETE /staff/:id',
+    id,
+    about: dice.pick(openVisits(ledger))?.id,
     effect(at) {
       at.people[id].isGone = true;
       for (const visit of openVisits(at)) {

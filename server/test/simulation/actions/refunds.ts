@@ -5,7 +5,9 @@ import { recordOf, recordsOf } from '../model/basics';
 import { awaitsRefund } from '../model/records';
 
 const onRefund = (record, { id }, step) => ({
-  ...{ route: `POST /refunds/:id/${step}`, id, about: record.id },
+  route: `POST /refunds/:id/${step}`,
+  id,
+  about: record.id,
   allowed: () => undefined,
 });
 

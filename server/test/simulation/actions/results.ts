@@ -65,7 +65,10 @@ function endRefund(_ledger, dice, world) {
   if (!refund) return undefined;
   const [state, isLost] = [dice.oneOf(['succeeded', 'succeeded', 'failed']), dice.chance(0.3)];
   return {
-    ...{ by: undefined, id: refund.id, about: refund.ownerId, needsGateway: true },
+    by: undefined,
+    id: refund.id,
+    about: refund.ownerId,
+    needsGateway: true,
     note: `${state}, webhook ${isLost ? 'lost' : 'sent'}`,
     send() {
       if (refund.state === 'pending') refund.state = state;

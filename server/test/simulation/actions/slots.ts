@@ -29,7 +29,9 @@ function add(ledger, dice) {
 
 const onSlot = (slot, route, { allowed = () => true, effect, body }) =>
   slot && {
-    ...{ route, id: slot.id, body },
+    route,
+    id: slot.id,
+    body,
     allowed: (at) => !at.slots[slot.id].isDeleted && allowed(at.slots[slot.id], at),
     effect: (at) => effect(at.slots[slot.id]),
   };
@@ -75,7 +77,9 @@ function declareHoliday(ledger, dice) {
   if (ledger.pattern.holidays.includes(date)) return undefined;
   const body = { ...ledger.pattern, holidays: [...ledger.pattern.holidays, date] };
   return {
-    ...{ route: 'POST /slots/pattern', body, isOnePerRace: true },
+    route: 'POST /slots/pattern',
+    body,
+    isOnePerRace: true,
     effect(at) {
       at.pattern = body;
       for (const slot of all(at.slots).filter(isAhead(at)))
@@ -94,7 +98,8 @@ function setPattern(ledger, dice) {
   };
   const body = { ...ledger.pattern, rows: [{ ...row, weekdays: [dice.int(2, 4)] }] };
   return {
-    ...{ body, isSolo: true },
+    body,
+    isSolo: true,
     async send({ must, list }) {
       await must('POST /slots/pattern', { body });
       return { status: 200, body: await list('GET /slots', { from: indiaTime(openingTime).date }) };

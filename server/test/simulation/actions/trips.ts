@@ -64,7 +64,8 @@ function reportPosition(ledger, dice) {
   const visit = dice.target(ledger.visits, is('on_the_way'));
   const by = visit && staffFor(ledger, dice, visit);
   return stepOn(visit, 'position', {
-    ...{ by, body: { lat: 12.97, lng: 77.64 } },
+    by,
+    body: { lat: 12.97, lng: 77.64 },
     allowed: (visit) => visit.status === 'on_the_way' && by === visit.stylistId,
   });
 }
@@ -87,7 +88,8 @@ function finish(ledger, dice) {
     ? []
     : idsOf(dice.some(all(dice.chance(0.04) ? ledger.sarees : visit.pieces), 4));
   return stepOn(visit, 'finish', {
-    ...{ by, body: { keptSareeIds } },
+    by,
+    body: { keptSareeIds },
     allowed: (visit, at) =>
       visit.status === 'in_progress' &&
       worksOn(at, by, visit) &&

@@ -16,15 +16,13 @@ export async function bundleWorker(plugins = []) {
       worker: 'server/test/simulation/cli/worker.ts',
       'sheet-worker': 'server/src/features/imports/files/sheet-worker.js',
     },
-    ...{
-      outdir,
-      plugins,
-      bundle: true,
-      format: 'esm',
-      platform: 'node',
-      target: 'node20',
-      logLevel: 'warning',
-    },
+    outdir,
+    plugins,
+    bundle: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    logLevel: 'warning',
     external: Object.keys(dependencies),
   });
   // The server makes its reports in a thread only when it runs from a .js file, and a thread for each history is slow.

@@ -14,7 +14,11 @@ export const closingTime = openingTime + 24 * day;
 export const emptyLedger = () => ({
   now: openingTime,
   charges: { deliveryFeePaise: 99_00, freeDeliveryFromPaise: 5_000_00, depositPaise: 499_00 },
-  ...{ people: {}, sarees: {}, slots: {}, orders: {}, visits: {} },
+  people: {},
+  sarees: {},
+  slots: {},
+  orders: {},
+  visits: {},
   pattern: { rows: [], holidays: [] },
   /** Each step that a stylist reported as refused, until the desk settles it. */
   refusedSteps: 0,

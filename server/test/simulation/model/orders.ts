@@ -32,7 +32,9 @@ export const maySell = (ledger, asked) =>
 export function addOrder(ledger, asked) {
   return (ledger.orders[asked.id] = {
     ...newRecord(ledger, asked),
-    ...{ kind: 'order', status: 'awaiting_payment', wasSold: false },
+    kind: 'order',
+    status: 'awaiting_payment',
+    wasSold: false,
     lines: priced(ledger, asked.lines),
     totalPaise: totalOf(ledger, asked),
   });

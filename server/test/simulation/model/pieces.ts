@@ -1,7 +1,15 @@
 import { all, is, sum } from './basics';
 
 export const newSaree = ({ id, born, sku, name, pricePaise, stock }) => ({
-  ...{ id, born, sku, name, pricePaise, stock, received: stock, writtenOff: 0, active: true },
+  id,
+  born,
+  sku,
+  name,
+  pricePaise,
+  stock,
+  received: stock,
+  writtenOff: 0,
+  active: true,
   /** On sale again, though a stylist still has them. Oldest first. */
   out: [],
   /** Found missing after they were promised again. The next pieces to arrive make up for them. */

@@ -1,7 +1,13 @@
 import { hour, recordsOf } from './basics';
 
 export const slotFrom = ({ id, kind, date, start, end, capacity, closed = false }, born) => ({
-  ...{ id, born, kind, capacity, closed, booked: 0, isDeleted: false },
+  id,
+  born,
+  kind,
+  capacity,
+  closed,
+  booked: 0,
+  isDeleted: false,
   startsAt: Date.parse(`${date}T${start}:00+05:30`),
   endsAt: Date.parse(`${date}T${end}:00+05:30`),
 });

@@ -19,15 +19,19 @@ export const isTravelling = (ledger, id) =>
 export function addVisit(ledger, asked) {
   return (ledger.visits[asked.id] = {
     ...newRecord(ledger, asked),
-    ...{ kind: 'visit', status: 'awaiting_deposit', rescheduleCount: 0, stylistId: null, pieces: {} },
+    kind: 'visit',
+    status: 'awaiting_deposit',
+    rescheduleCount: 0,
+    stylistId: null,
+    pieces: {},
     // Who has the suitcase, who has ever set out with it, and how many pieces have left it.
-    ...{ carrierId: null, travellers: [], released: 0 },
-    ...{
-      depositPaise: ledger.charges.depositPaise,
-      balancePaidPaise: 0,
-      writtenOffPaise: 0,
-      isForfeit: false,
-    },
+    carrierId: null,
+    travellers: [],
+    released: 0,
+    depositPaise: ledger.charges.depositPaise,
+    balancePaidPaise: 0,
+    writtenOffPaise: 0,
+    isForfeit: false,
   });
 }
 
@@ -67,8 +71,13 @@ export function fillSuitcase(ledger, visit, sareeIds): void {
     const saree = ledger.sarees[sareeId];
     if (!before[sareeId]) saree.stock--;
     visit.pieces[sareeId] = before[sareeId] ?? {
-      ...{ sareeId, born: saree.born, pricePaise: saree.pricePaise },
-      ...{ kept: false, returned: false, discountPaise: 0, writtenOffPaise: 0 },
+      sareeId,
+      born: saree.born,
+      pricePaise: saree.pricePaise,
+      kept: false,
+      returned: false,
+      discountPaise: 0,
+      writtenOffPaise: 0,
     };
   }
   for (const sareeId in before) if (!visit.pieces[sareeId]) releasePiece(ledger, visit, sareeId);

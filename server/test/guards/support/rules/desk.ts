@@ -9,12 +9,19 @@ const onHer =
   async ({ her }) => ({ params: { id: (await her()).user.id }, body });
 const times = { date: '2027-01-20', start: '10:00', end: '12:00', capacity: 3 };
 const sareeFields = {
-  ...{ name: 'Blue Patola', fabric: 'silk', occasions: ['wedding'], colour: 'Blue' },
-  ...{ lengthM: 6.2, pricePaise: price },
+  name: 'Blue Patola',
+  fabric: 'silk',
+  occasions: ['wedding'],
+  colour: 'Blue',
+  lengthM: 6.2,
+  pricePaise: price,
 };
 const forCaller = async ({ her, newSlot }, kind) => ({
-  ...{ userId: (await her()).user.id, addressId: (await her()).address.id },
-  ...{ slotId: (await newSlot(kind)).id, method: 'external', reference: 'Cheque 41' },
+  userId: (await her()).user.id,
+  addressId: (await her()).address.id,
+  slotId: (await newSlot(kind)).id,
+  method: 'external',
+  reference: 'Cheque 41',
 });
 
 const catalogue = {
@@ -53,14 +60,16 @@ const records = {
   'POST /orders/:id/deliver': on('shippedOrder'),
   'POST /orders/:id/return': on('shippedOrder', async ({ lines }) => ({
     ...reason,
-    ...{ lines: await lines(), restock: true },
+    lines: await lines(),
+    restock: true,
   })),
   'GET /orders/:id/packing-slip': on('paidOrder'),
   'POST /refunds/:id/retry': on('failedRefund'),
   'POST /refunds/:id/paid-by-hand': on('failedRefund', { note: 'Bank transfer' }),
   'POST /complaints/:id/reply': on('complaint', { reply: 'It ships today' }),
   'POST /bookings/:id/assign': on('booking', async ({ shop }) => ({
-    ...{ stylistId: (await shop.stylist()).user.id, confirmClash: true },
+    stylistId: (await shop.stylist()).user.id,
+    confirmClash: true,
   })),
   'POST /bookings/:id/unassign': on('booking'),
   'POST /bookings/:id/pack': on('booking', async (home) => ({ remove: await theSaree(home) })),
@@ -72,7 +81,8 @@ const records = {
   'POST /bookings/:id/write-off': on('finished', reason),
   'POST /bookings/:id/return': on('completed', async (home) => ({
     ...reason,
-    ...{ sareeIds: await theSaree(home), restock: true },
+    sareeIds: await theSaree(home),
+    restock: true,
   })),
 };
 
@@ -86,7 +96,9 @@ const counter = {
   'POST /desk/sales': async (home) => ({
     body: {
       ...(await forCaller(home, 'delivery')),
-      ...{ channel: 'phone', lines: await home.lines(), expectedTotalPaise: price },
+      channel: 'phone',
+      lines: await home.lines(),
+      expectedTotalPaise: price,
     },
   }),
   'POST /desk/bookings': async (home) => ({ body: await forCaller(home, 'visit') }),

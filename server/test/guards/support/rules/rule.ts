@@ -22,6 +22,12 @@ export const paging = { limit: 2, cursor: undefined };
 export const theSaree = async ({ saree }) => [(await saree()).id];
 
 export const newAddress = () => ({
-  ...{ label: 'Amma', recipient: 'Radha', phone: '9845012345', line1: '3, Temple Street' },
-  ...{ city: 'Bengaluru', pin: '560038', lat: 12.97, lng: 77.64 },
+  label: 'Amma',
+  recipient: 'Radha',
+  phone: '9845012345',
+  line1: '3, Temple Street',
+  city: 'Bengaluru',
+  pin: '560038',
+  lat: 12.97,
+  lng: 77.64,
 });

@@ -35,7 +35,9 @@ const forEveryone = {
   'GET /payments/:id': on('balancePayment'),
   'POST /payments': async ({ finished }, role) => ({
     body: {
-      ...{ ownerType: 'booking_balance', ownerId: (await finished()).id, amountPaise: 100_00 },
+      ownerType: 'booking_balance',
+      ownerId: (await finished()).id,
+      amountPaise: 100_00,
       method: role === 'shopper' ? 'upi' : 'cash',
     },
   }),
@@ -87,7 +89,9 @@ const forShoppersAndOperators = {
 const asTraveller = (sample) => async (home) => ({ ...(await sample(home)), as: await home.stylist() });
 
 export const refusedStep = {
-  ...{ kind: 'cash', problem: 'Nothing is due', amountPaise: 100_00 },
+  kind: 'cash',
+  problem: 'Nothing is due',
+  amountPaise: 100_00,
   takenAt: '2027-01-11T03:30:00.000Z',
 };
 
