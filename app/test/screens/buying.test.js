@@ -139,6 +139,23 @@ test('a failed payment says so, keeps the order and offers a retry', async () =>
   await screen.findByText('Your order is confirmed');
 });
 
+test('going back from Payment keeps her unpaid order, unless she has changed who receives it', async () => {
+  const { her } = await atPayment();
+  const unpaid = async () => (await her.get('/orders?status=awaiting_payment')).items;
+  await screen.findByText('Card');
+  const [first] = await unpaid();
+  for (const name of ['Back', 'Continue to payment']) await press(name);
+  await screen.findByText('Card');
+  expect(await unpaid()).toMatchObject([{ id: first.id }]);
+
+  await her.patch(`/addresses/${her.address.id}`, { recipient: 'Radha Rao' });
+  for (const name of ['Back', 'Back', /Radha Rao/, 'Choose a slot', /1 place left/, 'Continue to payment'])
+    await press(name);
+  await waitFor(async () =>
+    expect(await unpaid()).toMatchObject([{ addressSnapshot: { recipient: 'Radha Rao' } }]),
+  );
+});
+
 test('the cart’s quantity stops at the stock, and a sold-out saree cannot be added', async () => {
   const saree = await shop.saree({ stock: 2 });
   await openApp(`/sarees/${saree.id}`, { as: await shop.shopper() });

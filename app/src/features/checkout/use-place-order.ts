@@ -1,4 +1,4 @@
-import type { NewOrder, Order } from '@home-saree/domain/contract';
+import type { Address, NewOrder, Order } from '@home-saree/domain/contract';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -9,6 +9,8 @@ import { noToast, useAction } from '@/lib/use-action';
 import { placedOrderIdAtom, usePlacedOrder } from './placed-order';
 
 const contents = (lines: NewOrder['lines']) => lines.map(({ sareeId, qty }) => `${sareeId}×${qty}`).join();
+const destination = (to: Address) =>
+  JSON.stringify([to.recipient, to.phone, addressLine(to), to.lat, to.lng]);
 const goToPayment = ({ id }: Order) => router.push(screenPaths.pay('order', id));
 
 /** Going back from Payment and forward again leaves one unpaid order, not a pile. */
@@ -30,9 +32,7 @@ export function usePlaceOrder() {
     const address = client.getQueryData(addressesQuery.queryKey)?.find(({ id }) => id === asked.addressId);
     const sentTo = order.addressSnapshot;
     return (
-      Boolean(
-        address && sentTo && addressLine(address) === addressLine(sentTo) && address.phone === sentTo.phone,
-      ) &&
+      Boolean(address && sentTo && destination(address) === destination(sentTo)) &&
       order.slotId === asked.slotId &&
       order.totalPaise === asked.expectedTotalPaise &&
       contents(order.lines) === contents(asked.lines)
