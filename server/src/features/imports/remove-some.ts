@@ -4,7 +4,7 @@ import type { Tx } from '../../core/db/transact';
 // A part holds hundreds of a file's rows.
 const batches = { import_rows: { key: 'row', most: 1_000 }, import_cells: { key: 'part', most: 5 } } as const;
 
-/** Removes a short transaction's worth of what an import stored, and answers whether there was any. */
+/** Removes a short transaction's worth of what an import stored, and answers whether it found some. */
 export async function removeSome(tx: Tx, table: keyof typeof batches, importId: string): Promise<boolean> {
   const { key, most } = batches[table];
   const some = tx.selectFrom(table).select(key).where('importId', '=', importId).limit(most);
