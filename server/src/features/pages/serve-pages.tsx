@@ -31,7 +31,7 @@ function sendOutagePage(reply: FastifyReply, refusal: Refusal) {
 /** The pages that open with no app and no account. None runs a script. */
 export async function servePages(app: FastifyInstance, shop: Shop): Promise<void> {
   await app.register(async (pages) => {
-    await pages.register(formBody, { bodyLimit: 8 * 1024 });
+    await pages.register(formBody);
     await pages.register(cookie);
 
     const countForm = pages.createRateLimit({ max: formsPerMinute });
