@@ -13,6 +13,12 @@ test('new charges apply to new records and leave earlier ones alone', async () =
   await expect(shop.order(her)).rejects.toThrow('₹4,150');
 });
 
+test('the shop’s state, which papers print, must be a real one', async () => {
+  const desk = await (await testShop()).operator();
+  expect((await desk.try('PATCH', '/shop', { state: 'Karnatka' })).status).toBe(400);
+  expect((await desk.patch('/shop', { state: 'tamilnadu' })).state).toBe('Tamil Nadu');
+});
+
 test('a change of role signs her out, and she signs in to the new one', async () => {
   const shop = await testShop();
   const [her, desk] = [await shop.shopper(), await shop.operator()];

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { limits } from '../rules/limits';
 import { emailPattern, gstinPattern } from '../rules/patterns';
 import { staffRoles } from '../rules/roles';
-import { stateOfGstin } from '../rules/states';
+import { stateNamed, stateOfGstin } from '../rules/states';
 import { StaffMember } from './accounts';
 import {
   Done,
@@ -32,6 +32,12 @@ const Gstin = v.pipe(
   v.check((gstin) => stateOfGstin(gstin) !== undefined, 'must start with the code of a state'),
 );
 
+const State = v.pipe(
+  Name,
+  v.transform((typed) => stateNamed(typed)?.name ?? ''),
+  v.nonEmpty('must be the name of a state or union territory, such as Tamil Nadu'),
+);
+
 const ShopChanges = v.partial(
   v.object({
     name: Name,
@@ -44,7 +50,7 @@ const ShopChanges = v.partial(
     ewayAbovePaise: whole(0, limits.maxPricePaise),
     phone: Phone,
     address: Reason,
-    state: Name,
+    state: State,
     gstin: v.nullable(Gstin),
     deliveryFeePaise: whole(0, limits.maxPricePaise),
     freeDeliveryFromPaise: whole(0, limits.maxPricePaise),

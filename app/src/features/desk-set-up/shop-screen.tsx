@@ -2,6 +2,7 @@ import type { ShopSettings } from '@home-saree/domain/contract';
 import { limits } from '@home-saree/domain/rules/limits';
 import { typedRupees } from '@home-saree/domain/rules/money';
 import { emailPattern, gstinPattern, normalisePhone, phonePattern } from '@home-saree/domain/rules/patterns';
+import { stateNamed } from '@home-saree/domain/rules/states';
 import { td } from '@home-saree/domain/text/desk';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useQuery } from '@tanstack/react-query';
@@ -9,15 +10,19 @@ import { useForm, type Resolver } from 'react-hook-form';
 import { object, string } from 'yup';
 import { requiredText, rupees } from '@/features/desk';
 import { useOfflineReason } from '@/lib/connection';
+import { ShareButtons } from '@/features/sharing';
 import { shortText } from '@/lib/form-text';
 import { shopQuery } from '@/lib/queries';
 import { useAction } from '@/lib/use-action';
+import { serverUrl } from '@/platform/server-url';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
+import { Panel } from '@/ui/panel';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
 
 const schema = object({
   name: requiredText,
@@ -30,7 +35,7 @@ const schema = object({
     .required(td('shell.required'))
     .matches(phonePattern, td('setUp.shop.badPhone')),
   address: requiredText,
-  state: requiredText,
+  state: requiredText.test('state', td('setUp.shop.badState'), (name) => !name || Boolean(stateNamed(name))),
   gstin: string()
     .transform((typed: string) => typed.trim().toUpperCase() || null)
     .nullable()
@@ -109,10 +114,26 @@ function ShopForm({ shop }: { shop: ShopSettings }) {
   );
 }
 
+function ShopLink({ name }: { name: string }) {
+  return (
+    <Panel tone="sunken">
+      <Text selectable>{td('setUp.shop.link', { link: serverUrl })}</Text>
+      <ShareButtons message={name} path="/" />
+    </Panel>
+  );
+}
+
 export function ShopScreen() {
   return (
     <Screen title={td('shell.sections.shop')}>
-      <QueryView query={useQuery(shopQuery)}>{(shop) => <ShopForm shop={shop} />}</QueryView>
+      <QueryView query={useQuery(shopQuery)}>
+        {(shop) => (
+          <>
+            <ShopLink name={shop.name} />
+            <ShopForm shop={shop} />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

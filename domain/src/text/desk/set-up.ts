@@ -1,11 +1,13 @@
 export const setUp = {
   shop: {
+    link: 'Shoppers find you at {{link}}',
     name: 'Shop name',
     phone: 'Phone',
     phoneHint: 'Shoppers ring this when they tap Call shop.',
     badPhone: 'Type 10 digits, with the area code for a landline.',
     address: 'Address',
     state: 'State',
+    badState: 'Type the state’s full name, such as Tamil Nadu.',
     gstin: 'GSTIN',
     gstinHint: 'Leave it empty if the shop is not registered for GST.',
     badGstin: 'A GSTIN has 15 characters, such as 29ABCDE1234F1Z5.',

@@ -37,7 +37,7 @@ export const today = {
     slots: { title: 'Your week', help: 'Set the hours once, and slots make themselves.' },
     catalogue: { title: 'Your sarees', help: 'Import a spreadsheet, or a Shopify or WooCommerce export.' },
     photos: { title: 'Photos and tags', help: 'Drop in the photos, and print a label for each saree.' },
-    order: { title: 'A first order', help: 'Record a sale, or send shoppers the link to your shop.' },
+    order: { title: 'A first order', help: 'Record a sale, or send shoppers the link in Shop details.' },
   },
   overview: {
     period: 'Period',

@@ -8,7 +8,7 @@ type Services = Pick<ServiceArea, 'delivers' | 'visits'>;
 
 export async function toServiceArea(geocoder: Geocoder, row: Row<'service_areas'>): Promise<ServiceArea> {
   const place = await geocoder.lookUp(row.pin);
-  const locality = place ? `${place.locality}, ${place.city}` : null;
+  const locality = place ? [...new Set([place.locality, place.city])].join(', ') : null;
   return { ...row, locality, delivers: row.delivers === 1, visits: row.visits === 1 };
 }
 
