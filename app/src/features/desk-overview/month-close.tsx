@@ -13,13 +13,17 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
+function useMonthDownload(month: string) {
+  return useDownload(() => api('GET /reports/month', { query: { month } }));
+}
+
 export function MonthClose() {
   const [open, setOpen] = useState(false);
   const [monthsAgo, setMonthsAgo] = useState(1);
-  const month = inIndia(useNow()).subtract(monthsAgo, 'month');
-  const download = useDownload(() =>
-    api('GET /reports/month', { query: { month: month.format('YYYY-MM') } }),
-  );
+  const today = inIndia(useNow());
+  const month = today.subtract(monthsAgo, 'month');
+  const download = useMonthDownload(month.format('YYYY-MM'));
+  const downloadSoFar = useMonthDownload(today.format('YYYY-MM'));
   return (
     <>
       <Button
@@ -44,6 +48,7 @@ export function MonthClose() {
             onPress={() => setMonthsAgo(monthsAgo - 1)}
           />
         </Row>
+        {monthsAgo > 0 && <Button variant="secondary" label={td('month.soFar')} {...downloadSoFar} />}
       </Sheet>
     </>
   );

@@ -2,6 +2,7 @@ export const month = {
   title: 'Month close',
   help: 'One workbook for your accountant: sales, HSN summary, credit notes, money, deposits, dues and stock.',
   download: 'Download {{month}}',
+  soFar: 'This month so far',
   sheets: {
     summary: 'Summary',
     invoice: 'Sales register',
