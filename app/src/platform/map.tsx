@@ -8,6 +8,8 @@ import type { MapPin, MapViewProps, Point } from './types';
 
 export type { MapPin, MapViewProps };
 
+export const hasOwnStreets = true;
+
 const fewStreetsDegrees = 0.008;
 
 function regionAround(points: readonly Point[]): Region {

@@ -5,6 +5,9 @@ import type { MapPin, MapViewProps } from './types';
 
 export type { MapPin, MapViewProps };
 
+/** A browser's map has streets only when the shop sets its tiles. */
+export const hasOwnStreets = false;
+
 export function MapView(props: MapViewProps) {
   const [loaded, setLoaded] = useState<{ Map: ComponentType<MapViewProps> }>();
   useEffect(() => {

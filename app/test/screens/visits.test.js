@@ -68,6 +68,8 @@ test('acceptance check 10: Start trip shows on her open screen, and a push arriv
   await (await shop.stylist()).post(`${path}/start-trip`);
   await screen.findByRole('heading', { name: 'Meena is on her way' });
   await waitFor(() => expect(JSON.stringify(device.notifications)).toContain('Meena is on her way'));
+  await (await shop.stylist()).post(`${path}/position`, { lat: 28.61, lng: 77.2 });
+  await screen.findByRole('heading', { name: 'Meena is on her way, and still far off' });
   await arrive(path);
 });
 

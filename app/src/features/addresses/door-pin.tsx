@@ -1,7 +1,10 @@
 import type { Point } from '@home-saree/domain/rules/eta';
 import { t } from '@home-saree/domain/text';
+import { useQuery } from '@tanstack/react-query';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState } from 'react';
+import { shopQuery } from '@/lib/queries';
+import { hasOwnStreets } from '@/platform/map';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Stack } from '@/ui/stack';
@@ -18,6 +21,7 @@ interface DoorPinProps {
 export function DoorPin({ value, onChange, pinCentre }: DoorPinProps) {
   const { wide } = useLayout();
   const [asked, setAsked] = useState(false);
+  const hasTiles = Boolean(useQuery(shopQuery).data?.mapTiles);
   const centre = pinCentre ?? value;
   // On a phone a map catches the scrolling thumb, so it waits to be asked for.
   if (!centre || !(value || asked || wide)) {
@@ -46,6 +50,11 @@ export function DoorPin({ value, onChange, pinCentre }: DoorPinProps) {
         </Text>
         {value && <Button variant="quiet" label={t('addresses.map.remove')} onPress={() => onChange(null)} />}
       </Row>
+      {!hasOwnStreets && !hasTiles && (
+        <Text variant="small" tone="muted">
+          {t('addresses.map.noStreets')}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -7,6 +7,9 @@ import { useNow } from '@/lib/clock';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+// Further out than this, a count of minutes at city speed tells her nothing.
+const farMinutes = 120;
+
 function wordsFor(booking: Booking, now: Instant): { headline: string; detail: string } {
   const { status, positionAt, etaMin, cancelReason } = booking;
   const values = { stylist: booking.stylistName ?? '', amount: formatRupees(booking.duePaise) };
@@ -27,7 +30,9 @@ function wordsFor(booking: Booking, now: Instant): { headline: string; detail: s
       detail: t('bookings.lastSeen', { minutes: Math.floor(secondsBetween(positionAt, now) / 60) }),
     };
   }
-  return etaMin ? { ...words, headline: t('bookings.onHerWayIn', { ...values, minutes: etaMin }) } : words;
+  if (!etaMin) return words;
+  if (etaMin > farMinutes) return { ...words, headline: t('bookings.onHerWayFar', values) };
+  return { ...words, headline: t('bookings.onHerWayIn', { ...values, minutes: etaMin }) };
 }
 
 export function BookingHeadline({ booking }: { booking: Booking }) {

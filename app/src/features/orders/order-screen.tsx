@@ -21,13 +21,15 @@ import { Text } from '@/ui/text';
 import { CancelOrder } from './cancel-order';
 
 function Progress({ order }: { order: Order }) {
-  const { cancelReason: why } = order;
+  const { cancelReason: why, status, slot } = order;
+  const isComing = status !== 'awaiting_payment' && activeOrderStatuses.includes(status);
   return (
     <>
       <Stack gap="xs" aria-live="polite">
         <Text variant="title" level={2}>
-          {t(`orders.headline.${order.status}`)}
+          {t(`orders.headline.${status}`)}
         </Text>
+        {isComing && slot && <Text tone="muted">{t('orders.expected', { slot: formatSlot(slot) })}</Text>}
         {(why === 'expired' || why === 'out_of_stock' || why === 'shop') && (
           <Text tone="muted">{t(`orders.why.${why}`)}</Text>
         )}

@@ -1,4 +1,4 @@
-import type { AddressSnapshot } from '@home-saree/domain/contract';
+import type { AddressSnapshot, Booking } from '@home-saree/domain/contract';
 import { pointOf } from '@home-saree/domain/rules/eta';
 import { addressLine, t } from '@home-saree/domain/text';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -8,6 +8,8 @@ import { callPhone, navigateTo } from '@/platform/links';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Stack } from '@/ui/stack';
+
+export const isYetToArrive = ({ status }: Booking) => status === 'assigned' || status === 'on_the_way';
 
 export function ReachHer({ address, withMap }: { address: AddressSnapshot; withMap: boolean }) {
   return (

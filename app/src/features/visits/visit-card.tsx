@@ -2,14 +2,14 @@ import type { Booking } from '@home-saree/domain/contract';
 import { formatRupees } from '@home-saree/domain/rules/money';
 import { screenPaths } from '@home-saree/domain/rules/screen-paths';
 import { formatSlot, t } from '@home-saree/domain/text';
-import { bookingTitle, isFinished } from '@/features/bookings';
+import { bookingTitle } from '@/features/bookings';
 import { BookingBadge } from '@/features/records';
 import { ListRow } from '@/ui/list-row';
 import { Panel } from '@/ui/panel';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { NextStep } from './next-step';
-import { ReachHer } from './reach-her';
+import { isYetToArrive, ReachHer } from './reach-her';
 
 export function VisitCard({ visit, withMap }: { visit: Booking; withMap: boolean }) {
   const { addressSnapshot, duePaise } = visit;
@@ -27,7 +27,7 @@ export function VisitCard({ visit, withMap }: { visit: Booking; withMap: boolean
           )}
         </Row>
       </ListRow>
-      {addressSnapshot && <ReachHer address={addressSnapshot} withMap={withMap && !isFinished(visit)} />}
+      {addressSnapshot && <ReachHer address={addressSnapshot} withMap={withMap && isYetToArrive(visit)} />}
       <NextStep visit={visit} />
     </Panel>
   );

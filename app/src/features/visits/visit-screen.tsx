@@ -7,7 +7,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { ChangeBill } from './change-bill';
 import { NextStep } from './next-step';
-import { ReachHer } from './reach-her';
+import { isYetToArrive, ReachHer } from './reach-her';
 import { StillDue } from './still-due';
 import { useVisit } from './use-visits';
 
@@ -35,7 +35,7 @@ export function VisitScreen() {
               </Row>
             )}
             {visit.addressSnapshot && (
-              <ReachHer address={visit.addressSnapshot} withMap={!isFinished(visit)} />
+              <ReachHer address={visit.addressSnapshot} withMap={isYetToArrive(visit)} />
             )}
             <BookingBrief booking={visit} />
             {isFinished(visit) ? (

@@ -8,6 +8,6 @@ export const orders = {
   deliver: 'Mark delivered',
   cancelRefund: 'She is refunded {{amount}}, and the sarees go back on sale.',
   channels: { app: 'App', phone: 'Phone', counter: 'Counter', visit: 'Visit' },
-  channel: 'Sold by',
+  channel: 'Channel',
   slip: { title: 'Packing slip', to: 'Deliver to', saree: 'Saree', qty: 'Pieces' },
 } as const;

@@ -69,6 +69,8 @@ export const addresses = {
     needsPin: 'Enter the PIN code first.',
     pickLabel: 'Map for marking your door',
     pickHint: 'Tap the map at your door. It helps us find you.',
+    noStreets:
+      'This map shows no streets, and we come to the pin. To place it exactly, tap “Use my location” when you are at home.',
     picked: 'Your door is marked. Tap the map to move the pin.',
     remove: 'Remove pin',
     door: 'Your door',

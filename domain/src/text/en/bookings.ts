@@ -11,6 +11,7 @@ export const bookings = {
   payDeposit: 'Pay deposit of {{amount}}',
   payBalance: 'Pay balance of {{amount}}',
   onHerWayIn: '{{stylist}} is on her way, about {{minutes}} min',
+  onHerWayFar: '{{stylist}} is on her way, and still far off',
   lastSeen: 'Last seen {{minutes}} min ago',
   headline: {
     awaiting_deposit: 'Pay the deposit to keep this time',

@@ -5,6 +5,7 @@ export const orders = {
   returned_other: '{{count}} returned',
   title: 'Order',
   placed: 'Placed {{moment}}',
+  expected: 'Expect it {{slot}}',
   sarees: 'Sarees',
   qtyAtPrice: '{{qty}} × {{price}}',
   progress: 'Progress',

@@ -132,6 +132,8 @@ export default {
         needsPin: 'पहले पिन कोड डालें।',
         pickLabel: 'अपने घर पर निशान लगाने का मैप',
         pickHint: 'मैप पर अपने घर की जगह टैप करें। इससे हमें पहुँचने में आसानी होगी।',
+        noStreets:
+          'इस मैप में सड़कें नहीं दिखतीं, और हम निशान पर ही आते हैं। सही निशान के लिए घर पर रहकर “मेरी लोकेशन से भरें” टैप करें।',
         picked: 'आपके घर पर निशान लग गया। जगह बदलने के लिए मैप पर टैप करें।',
         remove: 'निशान हटाएँ',
         door: 'आपका घर',
@@ -173,6 +175,7 @@ export default {
       payDeposit: '{{amount}} एडवांस दें',
       payBalance: 'बकाया {{amount}} दें',
       onHerWayIn: '{{stylist}} रास्ते में हैं, लगभग {{minutes}} मिनट',
+      onHerWayFar: '{{stylist}} रास्ते में हैं, पर अभी काफ़ी दूर हैं',
       lastSeen: 'पिछली लोकेशन {{minutes}} मिनट पहले की है',
       headline: {
         awaiting_deposit: 'यह समय पक्का करने के लिए एडवांस दें',
@@ -625,6 +628,7 @@ export default {
       returned_other: '{{count}} लौटाई गईं',
       title: 'ऑर्डर',
       placed: '{{moment}} किया गया',
+      expected: 'पहुँचने का समय: {{slot}}',
       sarees: 'साड़ियाँ',
       qtyAtPrice: '{{qty}} × {{price}}',
       progress: 'कहाँ तक पहुँचा',

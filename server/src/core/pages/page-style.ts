@@ -43,6 +43,7 @@ input:not([type=checkbox]) { display: block; width: 100%; min-height: 48px; padd
   border-radius: 4px; background: var(--surface); color: inherit; font: 17px system-ui, sans-serif }
 button, .button { display: inline-block; min-height: 48px; padding: 10px 20px; border: 1px solid var(--primary); border-radius: 4px;
   background: var(--primary); color: var(--ground); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }
+p > .button { margin-top: 8px }
 .plain { background: none; color: var(--primary) }
 .narrow button, .narrow .button { width: 100%; margin-top: 12px }
 .vote { display: flex; align-items: center; gap: 8px; min-height: 48px; margin-top: 6px; padding: 0 10px;
