@@ -1,5 +1,5 @@
 import { formatRupees } from '@home-saree/domain/rules/money';
-import { formatSlot, t } from '@home-saree/domain/text';
+import { addressLine, formatSlot, t } from '@home-saree/domain/text';
 import type { ReactNode } from 'react';
 import { Panel } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
@@ -24,6 +24,11 @@ export function PayFrame({ payable: { owner, name, amountPaise, record }, childr
         {record.slot && (
           <Text variant="small" tone="muted">
             {formatSlot(record.slot)}
+          </Text>
+        )}
+        {record.addressSnapshot && owner.ownerType !== 'booking_balance' && (
+          <Text variant="small" tone="muted">
+            {addressLine(record.addressSnapshot)}
           </Text>
         )}
       </Panel>
