@@ -12,8 +12,6 @@ export async function listen(
   database: Database,
   at: { port: number; host: string },
 ): Promise<number> {
-  // A log on a full disk loses its lines until there is room. With no listener, the first would end the process.
-  process.stderr.on('error', () => undefined);
   await app.listen(at).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
       ? new CommandError(`Port ${at.port} is in use. Choose another with --port.`)

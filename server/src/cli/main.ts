@@ -13,6 +13,8 @@ const webDir = fileURLToPath(new URL('web', import.meta.url));
 
 // Whatever folder it is given, what the shop writes is for its own user alone.
 process.umask(0o077);
+// A log on a full disk loses its lines until there is room. With no listener, the first would end the process.
+process.stderr.on('error', () => undefined);
 
 function portNumber(typed: string): number {
   if (!/^\d+$/.test(typed) || Number(typed) > 65_535)
