@@ -63,14 +63,21 @@ test('an edit changes what finds a saree', async () => {
   expect([await count('chanderi'), await count('maheswari')]).toEqual([0, 1]);
 });
 
-test('a word that hundreds of sarees have narrows the list as a rare one does', async () => {
+test('a word, category or budget that hundreds of sarees have narrows the list as a rare one does', async () => {
   const shop = await testShop();
   const odd = await shop.saree({ name: 'Plain Mul', fabric: 'cotton' });
   const { categoryId } = odd;
   await Promise.all(Array.from({ length: 500 }, () => shop.saree({ name: 'Plain Tussar', categoryId })));
+  const other = await (await shop.operator()).post('/categories', { name: 'Linens' });
+  await shop.saree({ name: 'Dear Linen', categoryId: other.id, colour: 'Blue', pricePaise: 9_000_00 });
   const her = await shop.shopper();
   const names = async (search) => new Set((await her.get(`/sarees?${search}`)).items.map(({ name }) => name));
   expect(await names('q=plain+mul')).toEqual(new Set(['Plain Mul']));
   expect(await names('q=tussar&fabric=cotton')).toEqual(new Set());
   expect(await names('q=kosa&colour=red')).toEqual(new Set(['Plain Tussar']));
+  expect(await names(`category=${categoryId}&sort=price_desc`)).toEqual(new Set(['Plain Tussar']));
+  expect(await names(`category=${other.id}&sort=price_asc`)).toEqual(new Set(['Dear Linen']));
+  expect(await names('maxPricePaise=400000')).toEqual(new Set(['Plain Tussar']));
+  for (const sort of ['newest', 'price_asc', 'price_desc'])
+    expect(await names(`minPricePaise=400001&sort=${sort}`)).toEqual(new Set(['Dear Linen']));
 });

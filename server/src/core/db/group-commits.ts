@@ -5,7 +5,7 @@ import type { Database } from './database';
 import type { Tables } from './tables';
 
 // SQLite answers without ever yielding, so this is how long reads may be kept waiting.
-const groupMs = 8;
+const groupMs = 20;
 
 interface Waiting {
   work(tx: Transaction<Tables>): Promise<unknown>;

@@ -18,6 +18,8 @@ function connect(file: string, Driver: typeof SqliteDriver) {
   connection.pragma('synchronous = FULL');
   // The same pages change in commit after commit, so a longer log has fewer of them to copy back.
   connection.pragma('wal_autocheckpoint = 4000');
+  // 4 MB. The system's own cache holds the rest.
+  connection.pragma('cache_size = -4096');
   connection.pragma('foreign_keys = ON');
   // Otherwise each insert of many rows writes a journal file of its own.
   connection.pragma('temp_store = MEMORY');

@@ -23,6 +23,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   return outage ? new Refusal(outage) : new Refusal('server_error', { requestId: request.id });
 }
 
+function noJsonSchema(): never {
+  throw new Error('Declare the route in the route table, not with a JSON schema.');
+}
+
 /** Fastify with the shop's limits, in which every reply has the shop's time and every error one shape. */
 export async function createServer(clock: Clock, config: Config, logLevel: string) {
   function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
@@ -43,6 +47,8 @@ export async function createServer(clock: Clock, config: Config, logLevel: strin
     trustProxy: config.trustedProxies ?? false,
     forceCloseConnections: 'idle',
     frameworkErrors: answerError,
+    // Routes are checked with valibot, so Fastify need not spend a tenth of the start loading its own compilers.
+    schemaController: { compilersFactory: { buildValidator: noJsonSchema, buildSerializer: noJsonSchema } },
   });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

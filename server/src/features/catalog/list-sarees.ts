@@ -26,11 +26,18 @@ async function inBudget(
   return narrowTo(db, db.selectFrom('sarees').select('id').where(seek('inStock')), isWithin);
 }
 
+async function inCategory(db: Db, id: string, sort: SareeSort) {
+  const isIn = sql<SqlBool>`"categoryId" = ${id}`;
+  if (sort === 'newest') return isIn;
+  // The `|| ''` keeps the database on the price's index, where it would otherwise sort the whole category.
+  return narrowTo(db, db.selectFrom('sarees').select('id').where(isIn), sql`"categoryId" || '' = ${id}`);
+}
+
 export async function listSarees(db: Db, query: SareeQuery) {
   let sarees = selectListed(db);
   if (!query.includeInactive) sarees = sarees.where('active', '=', 1);
   if (query.ids) sarees = sarees.where('id', 'in', query.ids);
-  if (query.category) sarees = sarees.where('categoryId', '=', query.category);
+  if (query.category) sarees = sarees.where(await inCategory(db, query.category, query.sort));
   if (query.fabric) sarees = sarees.where('fabric', '=', query.fabric);
   if (query.inStock) sarees = sarees.where('inStock', '=', 1);
   if (query.minPricePaise !== undefined || query.maxPricePaise !== undefined)

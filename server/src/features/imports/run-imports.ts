@@ -21,7 +21,7 @@ import type { CatalogFile } from './reading/open-file';
 import { storeCells, storedFile } from './stored-files';
 
 // Each batch is one transaction. In a server it holds up every request; in a command, only the server's writes.
-const batchRows = { server: 200, command: 500 };
+const batchRows = { server: 100, command: 500 };
 
 async function writeAll(run: Run, rows: number): Promise<void> {
   while (writingStatuses.includes(run.record.status))

@@ -13,7 +13,7 @@ import type { Shop } from '../../core/shop';
 import { sendNotifications } from '../notifications';
 
 // Each batch is one short transaction, so the shop keeps selling during a large offer.
-const batchSize = 200;
+const batchSize = 100;
 
 export const optedIn = (db: Db) =>
   db.selectFrom('users').where('role', '=', 'shopper').where('offersOptIn', '=', 1);

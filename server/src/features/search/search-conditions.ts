@@ -18,13 +18,12 @@ interface Meaning {
 
 /** The sarees that have the meaning, as a subquery. */
 function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
-  return db
-    .selectFrom('saree_terms')
-    .select('sareeId')
-    .where((eb) => {
-      const isExact = eb('term', 'in', terms);
-      return prefix ? isExact.or(startsWith('term', prefix)) : isExact;
-    });
+  const sarees = db.selectFrom('saree_terms').select('sareeId');
+  if (!prefix) return sarees.where('term', 'in', terms);
+  // Usually the prefix covers the terms too, and one range is far cheaper than an `or`.
+  const others = terms.filter((term) => !term.startsWith(prefix));
+  const hasPrefix = startsWith('term', prefix);
+  return sarees.where((eb) => (others.length > 0 ? eb('term', 'in', others).or(hasPrefix) : hasPrefix));
 }
 
 async function nearestTerms(db: Db, sound: string): Promise<string[]> {

@@ -1,6 +1,6 @@
-import { compile } from 'html-to-text';
+import { compile, type HtmlToTextOptions } from 'html-to-text';
 
-const htmlToText = compile({
+const options = {
   wordwrap: false,
   preserveNewlines: false,
   limits: { maxDepth: 50 },
@@ -12,10 +12,13 @@ const htmlToText = compile({
     { selector: 'td', format: 'inlineSurround', options: { suffix: ' ' } },
     ...[1, 2, 3, 4, 5, 6].map((level) => ({ selector: `h${level}`, format: 'paragraph' })),
   ],
-});
+} satisfies HtmlToTextOptions;
+
+// Made on first use, which keeps it out of every start.
+let htmlToText: ReturnType<typeof compile> | undefined;
 
 export function withoutHtml(text: string): string {
   const hasHtml =
     /<\/?(p|br|div|span|ul|ol|li|h\d|b|i|em|strong|a|img|table|meta)\b[^<>]*>|&(#\d+|[a-z]+);/i.test(text);
-  return hasHtml ? htmlToText(text).replaceAll('\0', '').trim() : text;
+  return hasHtml ? (htmlToText ??= compile(options))(text).replaceAll('\0', '').trim() : text;
 }
