@@ -1,4 +1,4 @@
-import decodeQR from 'qr/decode.js';
+import { decodeQR } from 'qr/decode.js';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { QrCameraProps } from './types';
 
