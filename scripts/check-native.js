@@ -102,7 +102,14 @@ function checkIos(info) {
 
 async function checkPrebuild(scratch) {
   // Prebuild rewrites package.json and the native folders, so it gets a copy of what it reads.
-  for (const path of ['package.json', 'app/package.json', 'app/app.config.ts', 'app/assets', 'app/plugins']) {
+  for (const path of [
+    'package.json',
+    'app/package.json',
+    'app/app.config.ts',
+    'app/assets',
+    'app/plugins',
+    'domain/src',
+  ]) {
     cpSync(join(root, path), join(scratch, path), { recursive: true });
   }
   const project = join(scratch, 'app');
