@@ -53,7 +53,7 @@ export function serveCollectionPage(pages: FastifyInstance, shop: Shop): void {
             {items.map(({ id, name, pricePaise, photos }, index) => (
               <li key={id}>
                 <a href={pagePaths.saree(id)}>
-                  <Picture photo={photos[0]} isFirst={index < 4} />
+                  <Picture photo={photos[0]} isFirst={index < 2} />
                   <p>
                     {name}
                     <b>{formatRupees(pricePaise)}</b>
