@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { csv, importingShop } from './support/importing';
 import { testShop } from './support/test-shop';
 
 const shelf = {
@@ -80,4 +81,45 @@ test('a word, category or budget that hundreds of sarees have narrows the list a
   expect(await names('maxPricePaise=400000')).toEqual(new Set(['Plain Tussar']));
   for (const sort of ['newest', 'price_asc', 'price_desc'])
     expect(await names(`minPricePaise=400001&sort=${sort}`)).toEqual(new Set(['Dear Linen']));
+});
+
+test('in a large catalogue, every sort pages through exactly the sarees that match', async () => {
+  const shop = await importingShop();
+  const sarees = Array.from({ length: 1_500 }, (_, n) => ({
+    sku: `T-${n}`,
+    name: [n % 2 ? 'Lotus' : 'Mango', n % 7 ? 'Patola' : 'Paithani', n % 11 ? 'Plain' : 'Checks'].join(' '),
+    rupees: 1_000 + ((n * 37) % 1_500),
+    stock: n % 5 ? 1 : 0,
+  }));
+  await shop.importFile(csv('Tag,Name,Price,Stock', ...sarees.map((saree) => Object.values(saree).join())));
+  const has = (words) => (saree) => words.every((word) => saree.name.includes(word));
+  const questions = {
+    'q=lotus': has(['Lotus']),
+    'q=lotus+patola': has(['Lotus', 'Patola']),
+    'q=mango+paithani+checks': has(['Mango', 'Paithani', 'Checks']),
+    'q=checks+pa': has(['Checks']),
+    'q=lotus+mango': () => false,
+    'q=paithani&inStock=true': (saree) => has(['Paithani'])(saree) && saree.stock > 0,
+    'inStock=true&maxPricePaise=180000': ({ stock, rupees }) => stock > 0 && rupees <= 1_800,
+  };
+  const orders = {
+    newest: (a, b) => sarees.indexOf(b) - sarees.indexOf(a),
+    price_asc: (a, b) => a.rupees - b.rupees,
+    price_desc: (a, b) => b.rupees - a.rupees,
+  };
+
+  for (const [question, matches] of Object.entries(questions)) {
+    for (const [sort, order] of Object.entries(orders)) {
+      const found = [];
+      for (let cursor = ''; cursor !== null;) {
+        const page = await shop.desk.get(
+          `/sarees?${question}&sort=${sort}&limit=100${cursor && `&cursor=${cursor}`}`,
+        );
+        found.push(...page.items.map(({ sku }) => sku));
+        cursor = page.nextCursor;
+      }
+      const expected = sarees.filter(matches).sort((a, b) => b.stock - a.stock || order(a, b));
+      expect(found, `${question} by ${sort}`).toEqual(expected.map(({ sku }) => sku));
+    }
+  }
 });

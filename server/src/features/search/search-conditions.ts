@@ -1,77 +1,35 @@
-import type { ColourFamily } from '@home-saree/domain/rules/sarees';
-import { distance } from 'fastest-levenshtein';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import type { SareeQuery } from '@home-saree/domain/contract';
+import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { withFewJoins } from '../../core/db/few-joins';
-import { startsWith } from '../../core/db/starts-with';
-import { Refusal } from '../../core/refusal';
+import { meaningsOf, sareesMeaning, type Meaning } from './meanings';
 import { narrowTo } from './narrow-to';
-import { colourTerm, knownWords, searchedWords, soundOf, termOf } from './terms';
+import { colourTerm } from './terms';
 
-const mostWords = 40;
+/** Ids need no sorting to come newest first, so a far longer list of them still pays. */
+const manyWhenNewest = 5_000;
 
-/** What one typed word may mean: these terms exactly, or any that start with the prefix. */
-interface Meaning {
-  terms: string[];
-  prefix?: string;
-}
-
-/** The sarees that have the meaning, as a subquery. */
-function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
-  const sarees = db.selectFrom('saree_terms').select('sareeId');
-  if (!prefix) return sarees.where('term', 'in', terms);
-  // Usually the prefix covers the terms too, and one range is far cheaper than an `or`.
-  const others = terms.filter((term) => !term.startsWith(prefix));
-  const hasPrefix = startsWith('term', prefix);
-  return sarees.where((eb) => (others.length > 0 ? eb('term', 'in', others).or(hasPrefix) : hasPrefix));
-}
-
-async function nearestTerms(db: Db, sound: string): Promise<string[]> {
-  const slips = sound.length >= 8 ? 2 : Number(sound.length >= 4);
-  if (slips === 0 || /^\p{N}/u.test(sound)) return [];
-  // People rarely get the first letter wrong.
-  const [first = ''] = sound;
-  const inShop = await db
-    .selectFrom('search_words')
-    .select('term')
-    .where(startsWith('term', first))
-    .execute();
-  const letters = (word: string) => [...word].sort().join('');
-  // Two letters swapped count as two edits, but are one slip.
-  const isNear = (word: string) => distance(word, sound) <= (letters(word) === letters(sound) ? 2 : slips);
-  return [...inShop.map(({ term }) => term), ...[...knownWords.keys()].map(soundOf)]
-    .filter((word) => word.startsWith(first) && isNear(word))
-    .map(termOf);
-}
-
-async function meaningOf(db: Db, word: string): Promise<Meaning> {
-  // A whole word that we know means itself: "kala" is black, and not the start of Kalamkari.
-  if (knownWords.has(word)) return { terms: [termOf(word)] };
-  const begun =
-    word.length < 3
-      ? []
-      : [...knownWords].filter(([known]) => known.startsWith(word)).map(([, term]) => term);
-  const meaning = { terms: [...new Set([termOf(word), ...begun])], prefix: soundOf(word) };
-  if (await sareesMeaning(db, meaning).limit(1).executeTakeFirst()) return meaning;
-  return { terms: [termOf(word), ...(await nearestTerms(db, meaning.prefix))] };
-}
-
-/** A saree must have every meaning. Typos are corrected only in a word that matches nothing as it stands. */
-async function meaningsOf(db: Db, typed: string): Promise<Meaning[]> {
-  const words = [...new Set(searchedWords(typed))];
-  if (words.length > mostWords)
-    throw new Refusal('invalid', { field: 'q', problem: `must have at most ${mostWords} words` });
-  return Promise.all(words.map((word) => meaningOf(db, word)));
-}
+const isOneTerm = ({ terms, prefix }: Meaning) => !prefix && terms.length === 1;
 
 /** Conditions on `sarees`. */
-export async function searchConditions(db: Db, { q = '', colour }: { q?: string; colour?: ColourFamily }) {
+export async function searchConditions(db: Db, { q = '', colour, sort }: SareeQuery) {
   const meanings = [...(await meaningsOf(db, q)), ...(colour ? [{ terms: [colourTerm(colour)] }] : [])];
-  const conditions: Expression<SqlBool>[] = [];
-  for (const meaning of meanings) {
-    const sarees = sareesMeaning(db, meaning);
-    const onEachRow = sql<SqlBool>`exists ${sarees.where('sareeId', '=', sql.ref<string>('sarees.id'))}`;
-    conditions.push(await narrowTo(db, sarees, onEachRow));
-  }
-  return withFewJoins(conditions);
+  // Common words may be rare together. A term's ids are stored in order, so those of several are quick to intersect.
+  const groups = [
+    meanings.filter(isOneTerm),
+    ...meanings.filter((one) => !isOneTerm(one)).map((one) => [one]),
+  ];
+  const criteria = groups
+    .filter((group) => group.length > 0)
+    .map((group) => {
+      const lists = group.map((meaning) => sareesMeaning(db, meaning));
+      return {
+        matchingIds: lists.reduce((common, list) => common.intersect(list)),
+        onEachRow: lists.map(
+          (list) => sql<SqlBool>`exists ${list.where('sareeId', '=', sql.ref<string>('sarees.id'))}`,
+        ),
+        many: sort === 'newest' && group.length === 1 ? manyWhenNewest : undefined,
+      };
+    });
+  return withFewJoins(await narrowTo(db, sort, criteria));
 }
