@@ -16,8 +16,6 @@ const onTheWeb = [
   // Lists are FlashLists.
   { from: /\/Animated\/Animated\.js$/, parts: /\/Animated(Flat|Section)List\.js$/ },
   { from: /\/flash-list\/dist\/index\.js$/, parts: /\/benchmark\/|\/AnimatedFlashList\.js$/ },
-  // No drawing takes a press.
-  { from: /\/react-native-svg\//, parts: /\/SvgTouchableMixin\.js$/ },
   // Screens draw their own headers, and the tab bar is ours.
   {
     from: /\/expo-router\//,

@@ -2,6 +2,7 @@
 import { renderToStaticMarkup } from 'react-dom/server';
 import { Appearance, Dimensions, StyleSheet, View } from 'react-native';
 import { SignInFrame } from '@/features/auth/sign-in-frame';
+import { Display } from '@/ui/display';
 import { fontFiles } from '@/ui/font-files';
 import { Skeleton } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
@@ -41,7 +42,11 @@ export function drawFirstPaints(demo: boolean) {
     (['light', 'dark'] as const).map((scheme) => {
       Dimensions.set({ window: { width, height: 800, scale: 1, fontScale: 1 } });
       Appearance.getColorScheme = () => scheme;
-      const html = renderToStaticMarkup(<FirstPaint demo={demo} />);
+      const html = renderToStaticMarkup(
+        <Display>
+          <FirstPaint demo={demo} />
+        </Display>,
+      );
       return { media: `${media} and (prefers-color-scheme: ${scheme})`, html };
     }),
   );

@@ -1,10 +1,10 @@
 // Inlined in the page, and run while the app's own script is still on its way. See scripts/bundle/web-page.js.
+import { homePicture } from '@/platform/home-picture.web';
 import { loadAccount } from '@/platform/token-store';
 
-function showFirstPaint() {
+function signInPicture() {
   const pictures = [...document.querySelectorAll<HTMLTemplateElement>('template[data-media]')];
-  const picture = pictures.find(({ dataset }) => matchMedia(dataset.media ?? '').matches);
-  if (picture) document.body.append(picture.content);
+  return pictures.find(({ dataset }) => matchMedia(dataset.media ?? '').matches)?.content;
 }
 
 function fetchHerScreens() {
@@ -33,8 +33,13 @@ function runApp() {
 }
 
 async function prepare() {
-  if (await loadAccount()) return fetchHerScreens();
-  showFirstPaint();
+  const account = await loadAccount();
+  if (account) fetchHerScreens();
+  const picture = account
+    ? location.pathname === '/app/' && (await homePicture(account.userId))
+    : signInPicture();
+  if (!picture) return;
+  document.body.append(picture);
   // A script that is already on the device would otherwise keep a slow phone blank while it starts.
   await painted();
 }

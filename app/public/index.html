@@ -47,7 +47,12 @@
       /* The router hides the screens behind with display: none, in which a list measures zero and loses its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          visibility: hidden;
+        }
       }
     </style>
   </head>

@@ -35,7 +35,7 @@ async function loadPainter(urls) {
   const code = await bundle('app/page/first-paint.tsx', {
     platform: 'node',
     mainFields: ['module', 'main'],
-    alias: { 'react-native': 'react-native-web' },
+    alias: { 'react-native': 'react-native-web', 'react-native-svg': './app/src/ui/svg.web.ts' },
     define: { 'process.env.NODE_ENV': '"production"', __DEV__: 'false' },
     plugins: [fonts],
   });

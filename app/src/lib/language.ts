@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { deviceLanguages, setPageLanguage } from '@/platform/device-language';
+import { forgetHomePicture } from '@/platform/home-picture';
 import { serverUrl } from '@/platform/server-url';
 import { storage } from '@/platform/storage';
 import { loadLanguageFonts } from '@/ui/language-fonts';
@@ -55,6 +56,7 @@ async function show(code: LanguageCode): Promise<void> {
 export async function chooseLanguage(code: LanguageCode): Promise<void> {
   await prepare(code);
   store.set(choiceAtom, code);
+  forgetHomePicture();
   await Promise.all([show(code), storage.setItem(choiceKey, code)]);
 }
 

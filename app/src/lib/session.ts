@@ -1,4 +1,5 @@
 import type { User } from '@home-saree/domain/contract';
+import { forgetHomePicture } from '@/platform/home-picture';
 import { setUnreadBadge } from '@/platform/notify';
 import { storage } from '@/platform/storage';
 import { forgetAccount, loadAccount, saveAccount } from '@/platform/token-store';
@@ -43,6 +44,7 @@ export async function wipeSession(): Promise<void> {
   if (!userId) return;
   store.set(sessionAtom, null);
   clearDeviceState();
+  forgetHomePicture();
   await Promise.all([
     forgetAccount(userId),
     stopTripTracking(),

@@ -3,9 +3,12 @@
 /** Known before the server is asked, so that the demo's strip does not push the first screen down. */
 export const pageSaysDemo = document.documentElement.hasAttribute('data-demo');
 
-/** Takes away the picture of the sign-in screen that the page showed while the app was on its way. */
+/** Takes away the picture that the page showed while the app was on its way, and answers a tap made on it. */
 export function clearFirstPaint(): void {
-  document.getElementById('first-paint')?.remove();
+  const picture = document.getElementById('first-paint');
+  if (!picture) return;
+  picture.remove();
+  [...document.links].find(({ href }) => href === picture.dataset.tapped)?.click();
 }
 
 async function load(tag: Element): Promise<void> {

@@ -6,8 +6,14 @@ import { BackHandler, type Role, type ViewStyle } from 'react-native';
 /** Hides a view while keeping its layout and scroll position. */
 export const concealed: ViewStyle = { opacity: 0, pointerEvents: 'none' };
 
+/** The same, for a view that is still being measured. */
+export const concealedWhileMeasured: ViewStyle = { ...concealed };
+
 /** Keeps a column in view while the page scrolls, where the host can. */
 export const sticky: ViewStyle = {};
+
+/** Props for what may have changed by the next start, so that the picture of Home leaves it blank. */
+export const fleeting = {};
 
 export const spaceKeyProps: (role: Role, onPress: () => void) => object = () => ({});
 

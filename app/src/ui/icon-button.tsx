@@ -1,5 +1,6 @@
 import { t } from '@home-saree/domain/text';
 import { View } from 'react-native';
+import { fleeting } from './host';
 import { Icon, type IconComponent } from './icon';
 import { Pressable, type Action } from './pressable';
 import { Text } from './text';
@@ -26,7 +27,7 @@ export function IconButton({ icon, label, count = 0, tone, filled, ...rest }: Ic
     >
       <Icon icon={icon} size={24} tone={tone} filled={filled} />
       {count > 0 && (
-        <View style={styles.badge}>
+        <View {...fleeting} style={styles.badge}>
           <Text variant="label" tone="onPrimary" maxFontSizeMultiplier={1.2} style={styles.count}>
             {count > 99 ? '99+' : count}
           </Text>

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 import { useTheme } from './theme';
 import type { ColourName } from './tokens';
 
@@ -13,12 +12,19 @@ interface IconProps {
   filled?: boolean;
 }
 
+const whole = { flexShrink: 0 };
+
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ icon: Glyph, size = 22, tone = 'text', filled }: IconProps) {
   const colour = useTheme().colours[tone];
   return (
-    <View aria-hidden>
-      <Glyph size={size} color={colour} fill={filled ? colour : 'none'} strokeWidth={size > 32 ? 1 : 1.6} />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colour}
+      fill={filled ? colour : 'none'}
+      strokeWidth={size > 32 ? 1 : 1.6}
+      style={whole}
+    />
   );
 }

@@ -1,11 +1,11 @@
-import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Picture } from './picture';
 import { makeStyles, useTheme } from './theme';
 import { radius } from './tokens';
 
-interface PhotoProps extends Pick<ImageProps, 'recyclingKey'> {
+interface PhotoProps {
   uri?: string | null;
   /** Shown beneath the picture while it loads. */
   colour?: string | null;
@@ -16,7 +16,7 @@ interface PhotoProps extends Pick<ImageProps, 'recyclingKey'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Photo({ uri, colour, alt, width, style, ...image }: PhotoProps) {
+export function Photo({ uri, colour, alt, width, style }: PhotoProps) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
   const naming = alt
@@ -25,31 +25,26 @@ export function Photo({ uri, colour, alt, width, style, ...image }: PhotoProps) 
   return (
     <View
       {...naming}
-      style={[styles.frame, { width: width ?? '100%' }, colour ? { backgroundColor: colour } : null, style]}
+      style={[styles.frame, width ? { width } : null, colour ? { backgroundColor: colour } : null, style]}
     >
-      {(!uri || uri === failedUri) && <FoldedCloth />}
       {uri ? (
-        <View aria-hidden style={[StyleSheet.absoluteFill, uri === failedUri && styles.failed]}>
-          <Image
-            source={{ uri }}
-            alt=""
-            accessibilityLabel=""
-            cachePolicy="memory-disk"
-            onError={() => setFailedUri(uri)}
-            onLoad={() => setFailedUri(undefined)}
-            style={StyleSheet.absoluteFill}
-            {...image}
-          />
-        </View>
+        <Picture uri={uri} onError={() => setFailedUri(uri)} onLoad={() => setFailedUri(undefined)} />
       ) : null}
+      {(!uri || uri === failedUri) && <FoldedCloth colour={colour} />}
     </View>
   );
 }
 
-function FoldedCloth() {
+/** It is filled, to hide a browser's mark for a broken picture. */
+function FoldedCloth({ colour }: Pick<PhotoProps, 'colour'>) {
   const { colours } = useTheme();
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 90 120" style={StyleSheet.absoluteFill}>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 90 120"
+      style={{ position: 'absolute', backgroundColor: colour ?? colours.sunken }}
+    >
       <Path d="M45 44l7 10-7 10-7-10z" fill="none" stroke={colours.gold} strokeWidth={0.8} />
       <Path
         d={`M45 50l2.8 4-2.8 4-2.8-4zM0 104${'l3-5l3 5'.repeat(15)}v5H0zM0 111h90v1H0z`}
@@ -61,6 +56,11 @@ function FoldedCloth() {
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  frame: { aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colours.sunken },
-  failed: { opacity: 0 },
+  frame: {
+    width: '100%',
+    aspectRatio: 3 / 4,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colours.sunken,
+  },
 }));

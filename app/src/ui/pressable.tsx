@@ -1,5 +1,5 @@
 import { Link, type Href } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativeProps,
@@ -48,13 +48,10 @@ interface SurfaceProps extends NativeProps, Pick<PressableProps, 'feedback'> {
 
 function Surface({ look, feedback = 'wash', ...rest }: SurfaceProps) {
   const styles = useStyles();
-  const [hovered, setHovered] = useState(false);
   return (
     <NativePressable
       {...rest}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.focusRing,
         look,
         hovered && !rest.disabled && styles[`${feedback}Hovered`],

@@ -4,15 +4,17 @@ import { space } from './tokens';
 
 /** A row's words with something after them, which drops beneath when it would squeeze the words. */
 export function RowBody({ children, trailing }: { children: ReactNode; trailing?: ReactNode }) {
+  if (!trailing) return <View style={styles.alone}>{children}</View>;
   return (
     <View style={styles.body}>
       <View style={styles.words}>{children}</View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  alone: { flex: 1 },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -16,15 +16,22 @@ interface SectionProps {
 }
 
 export function Section({ title, detail, action, gap, children }: SectionProps) {
+  const heading = (
+    <Text variant="heading" level={2}>
+      {title}
+    </Text>
+  );
   return (
     <Stack>
       <Stack gap="xxs">
-        <Row justify="space-between" wrap>
-          <Text variant="heading" level={2}>
-            {title}
-          </Text>
-          {action && <Button variant="quiet" style={styles.action} {...action} />}
-        </Row>
+        {action ? (
+          <Row justify="space-between" wrap>
+            {heading}
+            <Button variant="quiet" style={styles.action} {...action} />
+          </Row>
+        ) : (
+          heading
+        )}
         <Detail>{detail}</Detail>
       </Stack>
       <Stack gap={gap}>{children}</Stack>

@@ -20,9 +20,14 @@ export function Skeleton({
 }
 
 /** Pulses the skeletons inside it together, and tells screen readers that something is loading. */
-export function SkeletonGroup({ children }: { children: ReactNode }) {
+export function SkeletonGroup({ children, still }: { children: ReactNode; still?: boolean }) {
   return (
-    <Pulse role="progressbar" aria-label={t('ui.loading')} accessible still={useReducedMotion()}>
+    <Pulse
+      role="progressbar"
+      aria-label={t('ui.loading')}
+      accessible
+      still={useReducedMotion() || Boolean(still)}
+    >
       <Stack gap="xl">{children}</Stack>
     </Pulse>
   );
@@ -47,9 +52,16 @@ export function SkeletonRows({ count = 4, photo }: { count?: number; photo?: boo
   );
 }
 
-export function SkeletonCards({ columns = 2, rows = 2 }: { columns?: number; rows?: number }) {
+interface SkeletonCardsProps {
+  columns?: number;
+  rows?: number;
+  /** For those that wait out of sight, where pulsing would only drain the battery. */
+  still?: boolean;
+}
+
+export function SkeletonCards({ columns = 2, rows = 2, still }: SkeletonCardsProps) {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup still={still}>
       {repeat(rows, (row) => (
         <Row key={row}>
           {repeat(columns, (column) => (

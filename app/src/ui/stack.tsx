@@ -1,4 +1,5 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { styleBy } from './style-by';
 import { space, type Space } from './tokens';
 
 export interface StackProps extends ViewProps {
@@ -10,15 +11,17 @@ export interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+// Not `gap`, which as a class could outrank a caller's `rowGap`.
+const spaced = styleBy((gap: Space) => ({ rowGap: space[gap], columnGap: space[gap] }));
+const padded = styleBy((padding: Space) => ({ padding: space[padding] }));
+const aligned = styleBy((alignItems: StackProps['align']) => ({ alignItems }));
+const justified = styleBy((justifyContent: StackProps['justify']) => ({ justifyContent }));
+const styles = StyleSheet.create({ grow: { flex: 1 } });
+
 export function Stack({ gap = 'md', padding, align, justify, grow, style, ...rest }: StackProps) {
   return (
     <View
-      style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
-        padding && { padding: space[padding] },
-        grow && { flex: 1 },
-        style,
-      ]}
+      style={[spaced(gap), aligned(align), justified(justify), padded(padding), grow && styles.grow, style]}
       {...rest}
     />
   );

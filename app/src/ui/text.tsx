@@ -2,6 +2,7 @@ import { shownLanguageCode } from '@home-saree/domain/text';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fonts } from './fonts';
 import { shownFont } from './language-fonts';
+import { styleBy } from './style-by';
 import { useTheme } from './theme';
 
 export const textStyles = StyleSheet.create({
@@ -33,6 +34,9 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+const inked = styleBy((color: string) => ({ color }));
+const aligned = styleBy((textAlign: TextProps['align']) => ({ textAlign }));
+
 export function Text({ variant = 'body', tone = 'text', align, level, style, children, ...rest }: TextProps) {
   const { colours } = useTheme();
   const { fontFamily, fontSize } = textStyles[variant];
@@ -45,14 +49,7 @@ export function Text({ variant = 'body', tone = 'text', align, level, style, chi
       role={level && 'heading'}
       aria-level={level}
       maxFontSizeMultiplier={large ? 1.5 : undefined}
-      style={[
-        textStyles[variant],
-        indic,
-        styles.wrap,
-        { color: colours[tone] },
-        align && { textAlign: align },
-        style,
-      ]}
+      style={[textStyles[variant], indic, styles.wrap, inked(colours[tone]), aligned(align), style]}
       {...rest}
     >
       {isMarcellus && typeof children === 'string' ? withPlainFigures(children) : children}

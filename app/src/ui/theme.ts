@@ -1,19 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { themes, type Theme } from './tokens';
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
-}
+export const ThemeContext = createContext<Theme>(themes.light);
 
-/** Builds a style sheet for each colour scheme, once, and returns the hook that picks between them. */
+export const useTheme = () => use(ThemeContext);
+
+/** Returns the hook for a style sheet, which is built when it is first drawn in a colour scheme. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(themes.light)),
-    dark: StyleSheet.create(build(themes.dark)),
-  };
+  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
+  const sheetOf = (theme: Theme) => (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    return sheetOf(useTheme());
   };
 }

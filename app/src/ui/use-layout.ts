@@ -1,10 +1,10 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { Dimensions } from 'react-native';
 import { space } from './tokens';
 
 export const wideFrom = 900;
 
-export function useLayout() {
-  const { width, fontScale } = useWindowDimensions();
+export function layoutOf({ width, fontScale }: { width: number; fontScale: number }) {
   const wide = width >= wideFrom;
   return {
     width,
@@ -14,3 +14,7 @@ export function useLayout() {
     cramped: width / fontScale < 260,
   };
 }
+
+export const LayoutContext = createContext(layoutOf(Dimensions.get('window')));
+
+export const useLayout = () => use(LayoutContext);

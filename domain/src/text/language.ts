@@ -21,7 +21,8 @@ function languageFrom(code: LanguageCode, translation?: Translation) {
     return fill(`words.${blank.record}Number`, blank);
   }
 
-  function t(key: Dotted<Sentences>, blanks: Blanks = {}): string {
+  function t(key: Dotted<Sentences>, blanks?: Blanks): string {
+    if (!blanks) return fill(key);
     return fill(
       key,
       Object.fromEntries(Object.entries(blanks).map(([name, blank]) => [name, worded(blank)])),

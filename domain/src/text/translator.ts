@@ -15,6 +15,8 @@ const pluralKeys = (key: string, count: number) => [
   key,
 ];
 
+type Values = Record<string, string | number>;
+
 /** A `t` function over one tree of sentences. A key that is not in the tree fails the type check. */
 export function translator<Tree extends object>(sentences: Tree, code = 'en') {
   const i18n = createInstance();
@@ -27,10 +29,12 @@ export function translator<Tree extends object>(sentences: Tree, code = 'en') {
     // braces are hidden as NULs, which no text has.
     interpolation: { escape: (value) => value.replaceAll('{', '\0') },
   });
-  return (key: Dotted<Tree>, values: Record<string, string | number> = {}): string =>
+  const fill = (key: string, values: Values) =>
     i18n
-      .t(typeof values.count === 'number' ? pluralKeys(key, values.count) : (key as string), {
-        replace: values,
-      })
+      .t(typeof values.count === 'number' ? pluralKeys(key, values.count) : key, { replace: values })
       .replaceAll('\0', '{');
+  // Most sentences have no blanks, and screens ask for them at every render.
+  const whole: Record<string, string> = {};
+  return (key: Dotted<Tree>, values?: Values): string =>
+    values ? fill(key, values) : (whole[key] ??= fill(key, {}));
 }

@@ -12,6 +12,7 @@ import { ShopActions } from '@/features/shell';
 import { shopQuery } from '@/lib/queries';
 import { useUser } from '@/lib/session-state';
 import { callPhone } from '@/platform/links';
+import { AfterFirstFrame } from '@/ui/after-first-frame';
 import { Columns } from '@/ui/columns';
 import { ListRow } from '@/ui/list-row';
 import { Panel } from '@/ui/panel';
@@ -71,7 +72,7 @@ export function AccountScreen() {
       aboveTabs={isShopper}
       actions={isShopper && <ShopActions />}
     >
-      <Columns aside={links} asideWidth={480}>
+      <Columns aside={<AfterFirstFrame>{links}</AfterFirstFrame>} asideWidth={480}>
         <Section
           title={t('account.details')}
           detail={t('account.signedInAs', { phone: formatPhone(user.phone) })}

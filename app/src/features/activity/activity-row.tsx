@@ -44,14 +44,7 @@ function OrderRow({ order }: { order: Order }) {
       href={screenPaths.order(order.id)}
       title={`${t('words.orderNumber', { number: order.number })} · ${formatRupees(order.totalPaise)}`}
       detail={order.slot ? formatSlot(order.slot) : undefined}
-      leading={
-        <Photo
-          {...photoProps(order.lines[0]?.photo, 'thumb')}
-          alt=""
-          width={pictureWidth}
-          recyclingKey={order.id}
-        />
-      }
+      leading={<Photo {...photoProps(order.lines[0]?.photo, 'thumb')} alt="" width={pictureWidth} />}
     >
       <Text variant="small" tone="muted" numberOfLines={2}>
         {order.lines.map((line) => line.name).join(', ')}

@@ -14,8 +14,19 @@ interface CatalogCardProps {
 }
 
 /** Keeps its price and stock fresh even when the list has grown too long to refetch. */
-export const CatalogCard = memo(function CatalogCard({ saree, index, list }: CatalogCardProps) {
+export function CatalogCard({ saree, index, list }: CatalogCardProps) {
   const from = index - (index % batchSize);
-  const batch = isLong(list) ? list.slice(from, from + batchSize).map(({ id }) => id) : [];
-  return <WishableCard saree={useFollowedSaree(saree, batch)} />;
+  const batch = isLong(list) ? list.slice(from, from + batchSize) : [];
+  return <FollowedCard saree={saree} batchIds={batch.map(({ id }) => id).join()} />;
+}
+
+/** The ids come as text, so that a change to one saree does not redraw its neighbours. */
+const FollowedCard = memo(function FollowedCard({
+  saree,
+  batchIds,
+}: {
+  saree: ListedSaree;
+  batchIds: string;
+}) {
+  return <WishableCard saree={useFollowedSaree(saree, batchIds ? batchIds.split(',') : [])} />;
 });

@@ -23,8 +23,7 @@ export function CatalogResults({ header }: { header?: ReactElement }) {
   const { isPlaceholderData, hasNextPage, fetchNextPage } = query;
 
   const grid = useRef<FlashListRef<ListedSaree>>(null);
-  const asked = JSON.stringify(filters);
-  useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
+  useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
 
   async function loadMore() {
     if (!hasNextPage || query.isFetchingNextPage) return;
@@ -83,7 +82,7 @@ function MoreSarees({ query, columns }: { query: UseInfiniteQueryResult; columns
       ) : query.isError && !query.isFetching ? (
         <Notice tone="warning" message={t('catalog.moreFailed')} action={retry} />
       ) : (
-        <SkeletonCards columns={columns} rows={1} />
+        <SkeletonCards columns={columns} rows={1} still={!query.isFetching} />
       )}
     </View>
   );

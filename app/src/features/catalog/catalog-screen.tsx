@@ -13,6 +13,7 @@ import { CatalogSearch } from './catalog-search';
 import { FilterPanel } from './filter-panel';
 import { FilterSheet } from './filter-sheet';
 import { SortChoice } from './sort-choice';
+import { FiltersFromAddress } from './use-filters';
 
 export function CatalogScreen() {
   const { wide, gutter } = useLayout();
@@ -24,26 +25,28 @@ export function CatalogScreen() {
       scroll={false}
       aboveTabs
     >
-      <Row gap="none" align="stretch" grow>
-        {wide && (
-          <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
-            <Text variant="display" level={1}>
-              {t('catalog.title')}
-            </Text>
-            <FilterPanel />
-          </ScrollView>
-        )}
-        <Stack gap="none" grow>
-          <Row gap={wide ? 'xl' : 'sm'} style={[styles.tools, { paddingHorizontal: gutter }]}>
-            <View style={styles.search}>
-              <CatalogSearch />
-            </View>
-            {wide ? <SortChoice /> : <FilterSheet />}
-          </Row>
-          <ActiveFilters />
-          <CatalogResults header={<View style={styles.aboveGrid}>{!wide && <SortChoice />}</View>} />
-        </Stack>
-      </Row>
+      <FiltersFromAddress>
+        <Row gap="none" align="stretch" grow>
+          {wide && (
+            <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
+              <Text variant="display" level={1}>
+                {t('catalog.title')}
+              </Text>
+              <FilterPanel />
+            </ScrollView>
+          )}
+          <Stack gap="none" grow>
+            <Row gap={wide ? 'xl' : 'sm'} style={[styles.tools, { paddingHorizontal: gutter }]}>
+              <View style={styles.search}>
+                <CatalogSearch />
+              </View>
+              {wide ? <SortChoice /> : <FilterSheet />}
+            </Row>
+            <ActiveFilters />
+            <CatalogResults header={<View style={styles.aboveGrid}>{!wide && <SortChoice />}</View>} />
+          </Stack>
+        </Row>
+      </FiltersFromAddress>
     </Screen>
   );
 }

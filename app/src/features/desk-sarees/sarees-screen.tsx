@@ -28,9 +28,7 @@ import { SareeForm } from './saree-form';
 import { SareePhotos } from './saree-photos';
 import { SareeStock } from './saree-stock';
 
-const thumb = ({ id, photos }: ListedSaree) => (
-  <Photo {...photoProps(photos[0], 'thumb')} alt="" width={36} recyclingKey={id} />
-);
+const thumb = ({ photos }: ListedSaree) => <Photo {...photoProps(photos[0], 'thumb')} alt="" width={36} />;
 const stockOf = ({ active, stock }: ListedSaree) =>
   active ? td('sarees.stock.title', { count: stock }) : td('sarees.inactive');
 

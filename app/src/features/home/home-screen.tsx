@@ -6,10 +6,11 @@ import { CatalogCard, catalogQuery, categoriesQuery } from '@/features/catalog';
 import { Tiles, useGrid } from '@/features/sarees';
 import { ShopActions } from '@/features/shell';
 import { shopQuery } from '@/lib/queries';
-import { BelowTheFold } from '@/ui/below-the-fold';
+import { AfterFirstFrame } from '@/ui/after-first-frame';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
+import { fleeting } from '@/ui/host';
 import { QueryView } from '@/ui/query-view';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -21,7 +22,7 @@ import { Wordmark } from '@/ui/wordmark';
 import { CategoryTiles } from './category-tiles';
 import { HomeSearch } from './home-search';
 import { SuitcaseBanner } from './suitcase-banner';
-import { useCatalogAtHand } from './use-catalog-at-hand';
+import { WhileSheReads } from './while-she-reads';
 
 export function HomeScreen() {
   const { wide } = useLayout();
@@ -30,8 +31,8 @@ export function HomeScreen() {
   const categories = useQuery(categoriesQuery);
   // The catalogue's own first page, so that it opens at once from here, and offline too.
   const newest = useInfiniteQuery(catalogQuery());
-  useCatalogAtHand();
   const categoryColumns = Math.ceil(columns * 1.5);
+  const gap = wide ? 'xxxl' : 'xxl';
 
   return (
     <Screen
@@ -41,7 +42,7 @@ export function HomeScreen() {
       aboveTabs
       onRefresh={() => Promise.all([shop.refetch(), categories.refetch(), newest.refetch()])}
     >
-      <Stack gap={wide ? 'xxxl' : 'xxl'}>
+      <Stack gap={gap}>
         <Stack gap="lg">
           <HomeSearch />
           <SuitcaseBanner sarees={newest.data ?? []} />
@@ -59,39 +60,42 @@ export function HomeScreen() {
           </Row>
         </Section>
 
-        <BelowTheFold>
-          {categories.data?.length !== 0 && (
-            <Section title={t('catalog.home.categories')}>
-              <QueryView query={categories} skeleton={<SkeletonCards columns={categoryColumns} rows={1} />}>
-                {(all) => <CategoryTiles categories={all} columns={categoryColumns} />}
+        <AfterFirstFrame>
+          <Stack {...fleeting} gap={gap}>
+            {categories.data?.length !== 0 && (
+              <Section title={t('catalog.home.categories')}>
+                <QueryView query={categories} skeleton={<SkeletonCards columns={categoryColumns} rows={1} />}>
+                  {(all) => <CategoryTiles categories={all} columns={categoryColumns} />}
+                </QueryView>
+              </Section>
+            )}
+
+            <Section title={t('catalog.home.newArrivals')} gap="xl">
+              <QueryView
+                query={newest}
+                skeleton={<SkeletonCards columns={columns} />}
+                empty={<EmptyState title={t('catalog.noSarees')} message={t('catalog.noSareesHelp')} />}
+              >
+                {(sarees) => (
+                  <>
+                    <Tiles columns={columns}>
+                      {sarees.slice(0, wide ? 8 : 6).map((saree, index) => (
+                        <CatalogCard key={saree.id} saree={saree} index={index} list={sarees} />
+                      ))}
+                    </Tiles>
+                    <Button
+                      variant="secondary"
+                      label={t('catalog.home.seeAll')}
+                      href={screenPaths.catalog()}
+                      style={wide && { alignSelf: 'center' }}
+                    />
+                  </>
+                )}
               </QueryView>
             </Section>
-          )}
-
-          <Section title={t('catalog.home.newArrivals')} gap="xl">
-            <QueryView
-              query={newest}
-              skeleton={<SkeletonCards columns={columns} />}
-              empty={<EmptyState title={t('catalog.noSarees')} message={t('catalog.noSareesHelp')} />}
-            >
-              {(sarees) => (
-                <>
-                  <Tiles columns={columns}>
-                    {sarees.slice(0, wide ? 8 : 6).map((saree, index) => (
-                      <CatalogCard key={saree.id} saree={saree} index={index} list={sarees} />
-                    ))}
-                  </Tiles>
-                  <Button
-                    variant="secondary"
-                    label={t('catalog.home.seeAll')}
-                    href={screenPaths.catalog()}
-                    style={wide && { alignSelf: 'center' }}
-                  />
-                </>
-              )}
-            </QueryView>
-          </Section>
-        </BelowTheFold>
+          </Stack>
+          <WhileSheReads sarees={newest.data} />
+        </AfterFirstFrame>
       </Stack>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { photoProps } from '@/lib/photo-url';
 import { shopQuery } from '@/lib/queries';
 import { Button } from '@/ui/button';
+import { fleeting } from '@/ui/host';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
 import { Stack } from '@/ui/stack';
@@ -76,8 +77,14 @@ export const SuitcaseBanner = memo(function SuitcaseBanner({ sarees }: { sarees:
         </Stack>
         <Stack gap="sm" align={wide ? 'flex-start' : 'stretch'}>
           <Button label={t('catalog.wishes.book')} href="/suitcase" style={wide && styles.wideButton} />
-          <Text variant="small" tone="muted" align={wide ? 'left' : 'center'}>
-            {shop ? t('catalog.home.deposit', { deposit: formatRupees(shop.depositPaise) }) : ' '}
+          <Text
+            {...fleeting}
+            variant="small"
+            tone="muted"
+            align={wide ? 'left' : 'center'}
+            style={styles.oneLine}
+          >
+            {shop && t('catalog.home.deposit', { deposit: formatRupees(shop.depositPaise) })}
           </Text>
         </Stack>
       </Stack>
@@ -96,5 +103,6 @@ const useStyles = makeStyles(({ colours }) => ({
   wideHeadline: { fontSize: 40, lineHeight: 48 },
   overlapping: { marginTop: -space.xxxl },
   number: { minWidth: space.md, flexShrink: 0 },
+  oneLine: { minHeight: 22 },
   wideButton: { minWidth: 240 },
 }));

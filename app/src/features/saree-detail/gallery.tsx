@@ -1,12 +1,13 @@
 import type { ListedSaree } from '@home-saree/domain/contract';
 import { t } from '@home-saree/domain/text';
-import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { photoProps } from '@/lib/photo-url';
+import { AfterFirstFrame, useAfterFirstFrame } from '@/ui/after-first-frame';
 import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
+import { Picture } from '@/ui/picture';
 import { Pressable } from '@/ui/pressable';
 import { Row } from '@/ui/row';
 import { makeStyles } from '@/ui/theme';
@@ -25,6 +26,7 @@ export function Gallery({ saree: { name, photos }, width }: { saree: ListedSaree
   const [enlarged, setEnlarged] = useState(false);
   // The shop may remove a photo while she looks at it.
   const index = Math.min(scrolledTo, photos.length - 1);
+  const drawn = useAfterFirstFrame() ? photos : photos.slice(0, 1);
   const height = (width * 4) / 3;
 
   function show(wanted: number) {
@@ -62,7 +64,7 @@ export function Gallery({ saree: { name, photos }, width }: { saree: ListedSaree
             setScrolledTo(Math.round(Math.max(0, nativeEvent.contentOffset.x) / width))
           }
         >
-          {photos.map((photo, at) => (
+          {drawn.map((photo, at) => (
             <Pressable
               key={photo.id}
               aria-label={t('catalog.gallery.enlarge', { number: at + 1, total: photos.length })}
@@ -72,28 +74,22 @@ export function Gallery({ saree: { name, photos }, width }: { saree: ListedSaree
             >
               {/* The grid's picture is already on the device, so it shows until the sharper one arrives. */}
               <Photo {...photoProps(photo, 'grid')} alt="" width={width} />
-              {Math.abs(at - index) <= 1 && (
-                <Image
-                  source={{ uri: photoProps(photo, 'page').uri }}
-                  alt=""
-                  accessibilityLabel=""
-                  cachePolicy="memory-disk"
-                  style={StyleSheet.absoluteFill}
-                />
-              )}
+              {Math.abs(at - index) <= 1 && <Picture uri={photoProps(photo, 'page').uri} />}
             </Pressable>
           ))}
         </ScrollView>
-        {!wide && photos.length > 1 && (
-          <Row gap="sm" padding="sm" style={[styles.overlay, styles.dots]}>
-            {photos.map((photo, at) => (
-              <View key={photo.id} style={[styles.dot, at === index && styles.dotShown]} />
-            ))}
-          </Row>
-        )}
-        <View style={[styles.overlay, styles.hint]}>
-          <Icon icon={ZoomIn} size={20} />
-        </View>
+        <AfterFirstFrame>
+          {!wide && photos.length > 1 && (
+            <Row gap="sm" padding="sm" style={[styles.overlay, styles.dots]}>
+              {photos.map((photo, at) => (
+                <View key={photo.id} style={[styles.dot, at === index && styles.dotShown]} />
+              ))}
+            </Row>
+          )}
+          <View style={[styles.overlay, styles.hint]}>
+            <Icon icon={ZoomIn} size={20} />
+          </View>
+        </AfterFirstFrame>
       </View>
       {enlarged && (
         <PhotoViewer

@@ -1,17 +1,17 @@
 import type { Photo } from '@home-saree/domain/contract';
 import { t } from '@home-saree/domain/text';
-import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoProps } from '@/lib/photo-url';
 import { takesGestures, useDesktopInput } from '@/platform/zoom-view-input';
 import { IconButton } from '@/ui/icon-button';
+import { Picture } from '@/ui/picture';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -79,15 +79,11 @@ export function PhotoViewer({ name, photos, index, onIndex, onClose }: PhotoView
         >
           {/* The size that she was just looking at shows until the largest arrives. */}
           {(['page', 'zoom'] as const).map((size) => (
-            <Image
+            <Picture
               key={`${index} ${size}`}
-              source={{ uri: photoProps(photos[index], size).uri }}
-              alt=""
-              accessibilityLabel=""
-              cachePolicy="memory-disk"
-              allowDownscaling={false}
-              onLoad={({ source }) => setAspect(source.width / source.height)}
-              style={StyleSheet.absoluteFill}
+              uri={photoProps(photos[index], size).uri}
+              fullSize
+              onLoad={(loaded) => setAspect(loaded.width / loaded.height)}
             />
           ))}
         </View>

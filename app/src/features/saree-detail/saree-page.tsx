@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AddToCart } from '@/features/cart';
 import { useGrid } from '@/features/sarees';
 import { WishButton } from '@/features/wish-list';
-import { BelowTheFold } from '@/ui/below-the-fold';
+import { AfterFirstFrame } from '@/ui/after-first-frame';
 import { Divider } from '@/ui/divider';
 import { sticky } from '@/ui/host';
 import { Row } from '@/ui/row';
@@ -45,22 +45,24 @@ export const SareePage = memo(function SareePage({ saree }: { saree: ShownSaree 
           {!inStock && <Alternatives saree={saree} columns={wide ? 3 : columns} />}
           <Stack>
             {wide && <AddToCart saree={saree} />}
-            <WishButton saree={saree} />
+            <AfterFirstFrame>
+              <WishButton saree={saree} />
+            </AfterFirstFrame>
           </Stack>
-          <BelowTheFold>
+          <AfterFirstFrame>
             {inStock && <WaysToBuy saree={saree} />}
             <View style={styles.facts}>
               <SareeFacts saree={saree} />
             </View>
-          </BelowTheFold>
+          </AfterFirstFrame>
         </Stack>
       </Row>
       {inStock && (
-        <BelowTheFold>
+        <AfterFirstFrame>
           <View style={{ paddingHorizontal: gutter }}>
             <Alternatives saree={saree} columns={columns} />
           </View>
-        </BelowTheFold>
+        </AfterFirstFrame>
       )}
     </Stack>
   );

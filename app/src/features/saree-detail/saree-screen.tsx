@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { AddToCart } from '@/features/cart';
 import { ShareSaree } from '@/features/sharing';
 import { ShopActions } from '@/features/shell';
+import { AfterFirstFrame } from '@/ui/after-first-frame';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -24,10 +25,10 @@ export function SareeScreen() {
       key={id}
       back
       actions={
-        <>
+        <AfterFirstFrame>
           {saree && !isWithdrawn && <ShareSaree saree={saree} />}
           <ShopActions />
-        </>
+        </AfterFirstFrame>
       }
       width="wide"
       padded={false}

@@ -13,7 +13,7 @@ import { stockWords } from './stock-words';
 
 interface SareeCardProps {
   saree: ListedSaree;
-  /** A control over the picture's corner. */
+  /** A control that places itself over the picture's corner. */
   corner?: ReactNode;
 }
 
@@ -22,19 +22,16 @@ export function SareeCard({ saree, corner }: SareeCardProps) {
   return (
     <View>
       <Pressable href={screenPaths.saree(saree.id)} feedback="fade" style={styles.link}>
-        <View style={styles.picture}>
-          <Photo
-            {...photoProps(saree.photos[0], 'grid')}
-            alt=""
-            recyclingKey={saree.id}
-            style={gone && styles.faded}
-          />
-          {gone && (
-            <View style={styles.badge}>
-              <Badge {...stockWords(saree)} />
-            </View>
-          )}
-        </View>
+        <Photo
+          {...photoProps(saree.photos[0], 'grid')}
+          alt=""
+          style={[styles.picture, gone && styles.faded]}
+        />
+        {gone && (
+          <View style={styles.overPicture}>
+            <Badge {...stockWords(saree)} />
+          </View>
+        )}
         <Text variant="small" numberOfLines={2} style={styles.name}>
           {saree.name}
         </Text>
@@ -42,7 +39,7 @@ export function SareeCard({ saree, corner }: SareeCardProps) {
           {formatRupees(saree.pricePaise)}
         </Text>
       </Pressable>
-      <View style={styles.corner}>{corner}</View>
+      {corner}
     </View>
   );
 }
@@ -51,7 +48,12 @@ const styles = StyleSheet.create({
   link: { outlineOffset: space.xxs },
   picture: { marginBottom: space.sm },
   faded: { opacity: 0.55 },
-  badge: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm },
+  overPicture: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 3 / 4,
+    justifyContent: 'flex-end',
+    padding: space.sm,
+  },
   name: { flexShrink: 0 },
-  corner: { position: 'absolute', top: 0, right: 0 },
 });

@@ -46,6 +46,7 @@ export function useFollowedSaree(saree: ListedSaree, batch: readonly string[]): 
     queryKey: sareesByIdKey(batch),
     queryFn: () => fetchSarees(batch),
     enabled: batch.length > 0,
+    subscribed: batch.length > 0,
     gcTime: 30_000,
   });
   return latestOf(saree, data);

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoStrip } from '@/features/demo';
@@ -11,9 +11,9 @@ import { QueryView } from '@/ui/query-view';
 import { makeStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/use-layout';
 import { OfflineBanner } from './offline-banner';
+import { PageTitle } from './page-title';
 import { RoleGuard } from './role-guard';
 import { StackLayout } from './stack-layout';
-import { usePageTitle } from './use-page-title';
 
 /** What surrounds every screen. It is mounted afresh for each account. */
 export function AppFrame() {
@@ -25,16 +25,20 @@ export function AppFrame() {
   const code = useSignedInCode(Boolean(user));
   const parts = user && code.data;
   const ready = !user || parts;
-  usePageTitle();
   useEffect(() => hideSplash(), []);
-  useEffect(() => user && clearFirstPaint(), [user]);
 
   // A navigator that replaces another in one render inherits its screens. After a render without one it
   // starts from sign-in, whose guard sends the new account to its own first screen.
   const navigating = useDeferredValue(true, false);
 
+  const hasSomethingToShow = Boolean((parts && navigating) || code.error);
+  useLayoutEffect(() => {
+    if (hasSomethingToShow) clearFirstPaint();
+  }, [hasSomethingToShow]);
+
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
+      <PageTitle />
       <DemoStrip />
       {parts && wide && user.role === 'shopper' && <parts.Masthead />}
       <OfflineBanner />

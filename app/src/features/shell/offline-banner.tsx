@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { shopAnswersAtom, useOnline } from '@/lib/connection';
 import { apiQuery } from '@/lib/queries';
 import { useUser } from '@/lib/session-state';
+import { fleeting } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -22,7 +23,7 @@ export function OfflineBanner() {
   // Any answer takes the banner down.
   useQuery({ ...apiQuery('GET /health'), enabled: !shopAnswers, refetchInterval: askAgainMs });
   return (
-    <View aria-live="polite">
+    <View {...fleeting} aria-live="polite">
       {!(online && shopAnswers) && (
         <Row
           gap="sm"

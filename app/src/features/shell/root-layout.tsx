@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useHerLanguage, useLanguage } from '@/lib/language';
 import { SessionProvider } from '@/lib/session-provider';
 import { ToastRoot } from '@/platform/toast';
+import { Display } from '@/ui/display';
 import { useAppFonts } from '@/ui/fonts';
 import { shownFont } from '@/ui/language-fonts';
 import { useTheme } from '@/ui/theme';
@@ -15,7 +16,7 @@ function InHerLanguage() {
   return useHerLanguage() && <AppFrame />;
 }
 
-export function RootLayout() {
+function Services() {
   useLanguage();
   const { colours } = useTheme();
   const fontsReady = useAppFonts();
@@ -24,5 +25,13 @@ export function RootLayout() {
       <StatusBar style="auto" />
       <SessionProvider>{fontsReady && <InHerLanguage />}</SessionProvider>
     </ToastRoot>
+  );
+}
+
+export function RootLayout() {
+  return (
+    <Display>
+      <Services />
+    </Display>
   );
 }

@@ -2,8 +2,18 @@ import { useEmptyCartOncePaid } from '@/features/checkout';
 import { useResumePayment } from '@/features/payments';
 import { StackLayout } from './stack-layout';
 
-export function ShopLayout() {
+/** Apart from the navigator, which would otherwise be redrawn at each change of path or cart. */
+function PaymentWatcher() {
   useEmptyCartOncePaid();
   useResumePayment();
-  return <StackLayout />;
+  return null;
+}
+
+export function ShopLayout() {
+  return (
+    <>
+      <StackLayout />
+      <PaymentWatcher />
+    </>
+  );
 }

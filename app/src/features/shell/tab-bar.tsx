@@ -1,6 +1,7 @@
 import { t } from '@home-saree/domain/text';
-import type { UnknownInputParams } from 'expo-router';
+import { Link, type UnknownInputParams } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Pressable } from '@/ui/pressable';
@@ -8,7 +9,37 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
-import { shopTabs } from './tabs';
+import { shopTabs, type Tab } from './tabs';
+
+interface TabButtonProps extends Tab {
+  current: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  path,
+  label,
+  shortLabel = label,
+  icon,
+  current,
+}: TabButtonProps) {
+  const styles = useStyles();
+  const tone = current ? 'primary' : 'muted';
+  return (
+    <Pressable
+      href={path}
+      aria-label={label}
+      aria-current={current ? 'page' : undefined}
+      accessibilityState={{ selected: current }}
+      style={styles.tab}
+    >
+      <View style={[styles.rule, current && styles.currentRule]} />
+      <Icon icon={icon} tone={tone} />
+      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {shortLabel}
+      </Text>
+    </Pressable>
+  );
+});
 
 export function TabBar({ state, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -19,26 +50,16 @@ export function TabBar({ state, insets }: BottomTabBarProps) {
       aria-label={t('shell.navigation')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {shopTabs().map(({ route, path, label, shortLabel = label, icon }) => {
-        const current = state.routes[state.index]?.name === route;
-        const tone = current ? 'primary' : 'muted';
+      {shopTabs().map((tab) => {
         // Coming back to a tab finds its filters as she left them.
-        const params = state.routes.find(({ name }) => name === route)?.params as UnknownInputParams;
+        const params = state.routes.find(({ name }) => name === tab.route)?.params as UnknownInputParams;
         return (
-          <Pressable
-            key={route}
-            href={{ pathname: path, params }}
-            aria-label={label}
-            aria-current={current ? 'page' : undefined}
-            accessibilityState={{ selected: current }}
-            style={styles.tab}
-          >
-            <View style={[styles.rule, current && styles.currentRule]} />
-            <Icon icon={icon} tone={tone} />
-            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {shortLabel}
-            </Text>
-          </Pressable>
+          <TabButton
+            key={tab.route}
+            {...tab}
+            path={Link.resolveHref({ pathname: tab.path, params })}
+            current={state.routes[state.index]?.name === tab.route}
+          />
         );
       })}
     </View>

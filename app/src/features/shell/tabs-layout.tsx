@@ -1,9 +1,9 @@
 import { useRoute } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { concealed } from '@/ui/host';
+import { concealed, concealedWhileMeasured } from '@/ui/host';
 import { useTheme } from '@/ui/theme';
 import { TabBar } from './tab-bar';
 
@@ -11,7 +11,12 @@ import { TabBar } from './tab-bar';
 function TabPage({ children }: { children: ReactNode }) {
   const { key } = useRoute();
   const inFront = useNavigationState((state) => state.routes[state.index]?.key === key);
-  return <View style={[styles.page, !inFront && concealed]}>{children}</View>;
+  const [opened, setOpened] = useState(inFront);
+  if (inFront && !opened) setOpened(true);
+  // A tab that is loaded ahead of time is drawn in slices, so as not to hold up a tap.
+  const drawn = useDeferredValue(true, opened) || opened;
+  const hidden = opened ? concealed : concealedWhileMeasured;
+  return <View style={[styles.page, !inFront && hidden]}>{drawn && children}</View>;
 }
 
 export function TabsLayout() {

@@ -6,7 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Luggage from 'lucide-react-native/icons/luggage';
 import type { IconComponent } from '@/ui/icon';
 
-interface Tab {
+export interface Tab {
   route: string;
   path: string;
   label: string;

@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useBooking } from '@/features/bookings';
@@ -8,6 +7,7 @@ import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { photoProps } from '@/lib/photo-url';
 import { apiList } from '@/lib/queries';
+import { keepPictures } from '@/ui/picture';
 
 const visitsQuery = apiList('GET /visits');
 
@@ -42,6 +42,6 @@ export function useKeepPictures(): void {
   const pieces = useQuery(visitsQuery).data?.flatMap((visit) => visit.pieces) ?? [];
   const uris = pieces.flatMap(({ photo }) => photoProps(photo, 'thumb').uri ?? []).join(' ');
   useEffect(() => {
-    if (online && uris) void Image.prefetch(uris.split(' '), 'disk');
+    if (online && uris) keepPictures(uris.split(' '));
   }, [online, uris]);
 }

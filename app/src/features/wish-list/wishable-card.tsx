@@ -38,6 +38,14 @@ export function WishableCard({ saree, onRemoved }: WishableCardProps) {
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  target: { width: touchTarget, height: touchTarget, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: touchTarget,
+    height: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disc: { padding: 7, borderRadius: touchTarget, backgroundColor: colours.surface },
 }));

@@ -1,13 +1,22 @@
 import { t } from '@home-saree/domain/text';
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { budgetLabel, readFilters, type Filters } from './filters';
 import { categoriesQuery } from './queries';
 
+const FiltersContext = createContext<Filters>({});
+
 /** The filters live in the address, so a reload, a shared link and Back all keep them. */
+export function FiltersFromAddress({ children }: { children: ReactNode }) {
+  // The router hands out new params at each visit, even when nothing in them has changed.
+  const asked = JSON.stringify(readFilters(useLocalSearchParams()));
+  const filters = useMemo(() => JSON.parse(asked) as Filters, [asked]);
+  return <FiltersContext value={filters}>{children}</FiltersContext>;
+}
+
 export function useFilters() {
-  const router = useRouter();
-  const filters = readFilters(useLocalSearchParams());
+  const filters = use(FiltersContext);
   const { data: categories } = useQuery(categoriesQuery);
   const { category, fabric, occasion, budget, colour, inStock } = filters;
 

@@ -28,9 +28,11 @@ const pages: Record<string, Parameters<typeof t>[0]> = {
   desk: 'shell.pages.desk',
 };
 
-export function usePageTitle(): void {
+/** A component, so that nothing else is redrawn when the path changes. */
+export function PageTitle() {
   const key = pages[usePathname().split('/')[1] ?? ''];
   const page = key && t(key);
   const shop = useQuery({ ...shopQuery, enabled: Boolean(useUser()) }).data?.name ?? t('ui.brand');
   useEffect(() => setPageTitle(page ? t('shell.pageTitle', { page, shop }) : shop), [page, shop]);
+  return null;
 }
