@@ -11,12 +11,11 @@ import { firstName } from '@home-saree/domain/rules/roles';
 import { pagePaths } from '@home-saree/domain/rules/screen-paths';
 import { placesLeft } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
-import { paged } from '../../core/db/paged';
 import type { Row } from '../../core/db/tables';
 import type { Viewer } from '../../core/http/handlers';
 import { found } from '../../core/refusal';
 import { moneyOf } from '../payments';
-import { historyOf, peopleById, recordOrdering, slotsById } from '../records';
+import { historyOf, listRecords, peopleById, slotsById } from '../records';
 import { suitcasesOf } from './read-suitcases';
 
 export type BookingRow = Row<'bookings'>;
@@ -99,12 +98,7 @@ export async function listBookings(
   viewer: Viewer,
   now: Instant,
 ) {
-  let bookings = visibleBookings(db, viewer);
-  if (query.userId) bookings = bookings.where('userId', '=', query.userId);
-  if (query.status) bookings = bookings.where('status', '=', query.status);
-  if (query.active !== undefined) {
-    bookings = bookings.where('status', query.active ? 'in' : 'not in', activeBookingStatuses);
-  }
-  const page = await paged(bookings, recordOrdering('bookings', query.sort), query);
+  const kind = { table: 'bookings', activeStatuses: activeBookingStatuses } as const;
+  const page = await listRecords(visibleBookings(db, viewer), kind, query, viewer);
   return { ...page, items: await toBookings(db, page.items, viewer, now) };
 }

@@ -28,7 +28,7 @@ async function byName(db: Db, typed: string): Promise<Person[]> {
   if (!first) return [];
   const hasWord = (word: string) =>
     sql<boolean>`exists (select 1 from name_words as other
-      where other."userId" = users.id and ${startsWith('other.word', word)})`;
+      where other."userId" = name_words."userId" and ${startsWith('other.word', word)})`;
   const rows = await db
     .selectFrom('name_words')
     .innerJoin('users', 'users.id', 'name_words.userId')

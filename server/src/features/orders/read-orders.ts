@@ -2,7 +2,6 @@ import type { AddressSnapshot, Order, Parsed } from '@home-saree/domain/contract
 import { activeOrderStatuses, type OrderStatus } from '@home-saree/domain/rules/order-status';
 import { placesLeft } from '@home-saree/domain/rules/slots';
 import type { Db } from '../../core/db/database';
-import { paged } from '../../core/db/paged';
 import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import { groupBy } from '../../core/group-by';
@@ -10,7 +9,7 @@ import type { Viewer } from '../../core/http/handlers';
 import { found } from '../../core/refusal';
 import { moneyOf } from '../payments';
 import { photosOf } from '../photos';
-import { historyOf, peopleById, recordOrdering, slotsById } from '../records';
+import { historyOf, listRecords, peopleById, slotsById } from '../records';
 
 /** Whose orders she may see, if not everyone's. With no viewer, the shop itself is looking. */
 export const onlyOf = (viewer?: Viewer) => (!viewer || viewer.role === 'operator' ? undefined : viewer.id);
@@ -72,11 +71,7 @@ export async function orderById(db: Db, id: string, viewer: Viewer): Promise<Ord
 }
 
 export async function listOrders(db: Db, query: Parsed<'GET /orders', 'query'>, viewer: Viewer) {
-  let orders = ordersOf(db, onlyOf(viewer));
-  if (query.userId) orders = orders.where('userId', '=', query.userId);
-  if (query.status) orders = orders.where('status', '=', query.status);
-  if (query.active !== undefined)
-    orders = orders.where('status', query.active ? 'in' : 'not in', activeOrderStatuses);
-  const page = await paged(orders, recordOrdering('orders', query.sort), query);
+  const kind = { table: 'orders', activeStatuses: activeOrderStatuses } as const;
+  const page = await listRecords(ordersOf(db, onlyOf(viewer)), kind, query, viewer);
   return { ...page, items: await toOrders(db, page.items, viewer) };
 }

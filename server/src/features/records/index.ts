@@ -1,3 +1,4 @@
 export { appendHistory, historyOf } from './history';
-export { ownRecord, peopleById, recordIdsOf, recordOrdering, slotsById, slotTime } from './record-rows';
+export { listRecords, recordOrdering } from './list-records';
+export { ownRecord, peopleById, recordIdsOf, slotsById, slotTime } from './record-rows';
 export { checkUnpaidLimit, expiredRecords } from './unpaid';

@@ -1,15 +1,9 @@
 import type { SlotTime } from '@home-saree/domain/contract';
 import type { Db } from '../../core/db/database';
-import { newestFirst, type Ordering } from '../../core/db/paged';
 import { only, prepared } from '../../core/db/prepared';
 import type { Viewer } from '../../core/http/handlers';
 import { found, Refusal } from '../../core/refusal';
 import { toSlot } from '../slots';
-
-export function recordOrdering(table: 'orders' | 'bookings', sort: 'newest' | 'slot'): Ordering {
-  if (sort === 'newest') return newestFirst(table);
-  return { by: { [`${table}.startsAt`]: 'string', [`${table}.id`]: 'string' }, direction: 'asc' };
-}
 
 const selectSlots = prepared((db: Db, ids: (string | null)[]) =>
   db.selectFrom('slots').selectAll().where('id', 'in', ids),

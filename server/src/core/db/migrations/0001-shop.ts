@@ -158,7 +158,9 @@ create index bookings_start on bookings ("startsAt", id);
 create index bookings_finished on bookings ("finishedOn") where "finishedOn" is not null;
 create index bookings_slot on bookings ("slotId");
 create index bookings_stylist on bookings ("stylistId", id);
-create index bookings_stylist_status on bookings ("stylistId", status, "startsAt");
+create index bookings_stylist_start on bookings ("stylistId", "startsAt", id);
+create index bookings_stylist_status on bookings ("stylistId", status, id);
+create index bookings_stylist_status_start on bookings ("stylistId", status, "startsAt", id);
 create index bookings_reminder on bookings ("remindAt") where "remindAt" is not null;
 create table booking_wishes (
   "bookingId" text not null references bookings (id), "sareeId" text not null references sarees (id),
