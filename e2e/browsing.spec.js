@@ -53,7 +53,11 @@ test('search takes another spelling and another script, and says when nothing ma
   await expect(cards(page).first()).toBeVisible();
 });
 
-test('the gallery swipes and zooms', async ({ shop, open, request }) => {
+test('the gallery swipes and zooms, and keeps the small photo when the large one fails', async ({
+  shop,
+  open,
+  request,
+}) => {
   const her = await shop.shopper();
   const saree = await shop.saree();
   for (const colour of ['red', 'green']) {
@@ -82,6 +86,11 @@ test('the gallery swipes and zooms', async ({ shop, open, request }) => {
   await expect.poll(width).toBeCloseTo(before * 2.5);
   await page.mouse.wheel(0, 200);
   await expect.poll(width).toBeLessThan(before * 2);
+
+  await page.route('**/*page.webp', (route) => route.fulfill({ body: 'cut short' }));
+  await page.reload();
+  await expect(page.locator('img[src$="grid.webp"]').first()).toBeVisible();
+  await expect(page.locator('img[src$="page.webp"]').first()).toHaveCSS('display', 'none');
 });
 
 test('a saree that sells while she looks says so, offers others, and blocks her cart', async ({

@@ -4,9 +4,9 @@ import { expect, shown, test } from './support/test.js';
 const picture = (page) => page.locator('#first-paint');
 const isKept = (page) => page.evaluate(() => 'home-picture' in localStorage);
 
-async function visitHome({ shop, open }) {
+async function visitHome({ shop, open }, options) {
   await shop.saree();
-  const page = await open('/', { as: await shop.shopper() });
+  const page = await open('/', { as: await shop.shopper(), ...options });
   await expect.poll(() => isKept(page)).toBe(true);
   return page;
 }
@@ -36,8 +36,41 @@ test('Home shows before the script arrives, with no prices, and a tap on it is a
   release();
   await expect(heading(page, 'Wish list')).toBeVisible();
   await expect(picture(page)).toHaveCount(0);
-  await link(page, 'Home').click();
+  await page.goBack();
   await expect(heading(page, 'New arrivals')).toBeVisible();
+});
+
+test('the picture keeps neither her last search nor one that she is typing', async ({ shop, open }) => {
+  const page = await visitHome({ shop, open });
+  const search = page.getByRole('searchbox', { name: /by weave/ });
+  await search.fill('silk');
+  await search.press('Enter');
+  await expect(page).toHaveURL(/q=silk/);
+  await page.evaluate(() => localStorage.removeItem('home-picture'));
+  await link(page, 'Home').click();
+  await expect.poll(() => isKept(page)).toBe(true);
+  await link(page, 'Account').click();
+  await link(page, 'Home').click();
+  await search.fill('gift for amma');
+  await page.waitForTimeout(1_500);
+
+  const release = await startSlowly(page);
+  await expect(picture(page).locator('input')).toHaveValue('');
+  await picture(page).locator('nav a', { hasText: 'Sarees' }).tap();
+  release();
+  await expect(page).toHaveURL(/catalog$/);
+});
+
+test('the picture of a Tamil Home has its font', async ({ shop, open }) => {
+  const page = await visitHome({ shop, open }, { locale: 'ta-IN' });
+  const release = await startSlowly(page);
+  const loadedFonts = () =>
+    page.evaluate(() =>
+      [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family),
+    );
+  await expect.poll(loadedFonts).toContain('ta-strong');
+  release();
+  await expect(picture(page)).toHaveCount(0);
 });
 
 const changes = {

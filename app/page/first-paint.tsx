@@ -4,6 +4,8 @@ import { Appearance, Dimensions, StyleSheet, View } from 'react-native';
 import { SignInFrame } from '@/features/auth/sign-in-frame';
 import { Display } from '@/ui/display';
 import { fontFiles } from '@/ui/font-files';
+import { languageFontFiles } from '@/ui/language-font-files';
+import { fontsOf } from '@/ui/language-fonts';
 import { Skeleton } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
 import { useTheme } from '@/ui/theme';
@@ -56,3 +58,6 @@ export const styleSheet = () =>
   (StyleSheet as unknown as { getSheet(): { id: string; textContent: string } }).getSheet();
 
 export { fontFiles };
+
+/** For the picture of Home, which may be in any language. */
+export const languageFonts = Object.keys(languageFontFiles).flatMap(fontsOf);

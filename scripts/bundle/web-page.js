@@ -47,8 +47,8 @@ async function loadPainter(urls) {
 const preload = (url, kind) =>
   `<link rel="preload" href="${url}" as="${kind}"${kind === 'font' ? ' crossorigin' : ''}>`;
 
-function fontTags(fontFiles) {
-  const faces = Object.entries(fontFiles).map(
+function fontTags({ fontFiles, languageFonts }) {
+  const faces = [...Object.entries(fontFiles), ...languageFonts].map(
     ([family, url]) => `@font-face{font-family:${family};src:url(${url});font-display:swap}`,
   );
   return `${Object.values(fontFiles)
@@ -70,7 +70,7 @@ export async function finishWebPage(dir, urls) {
       .map((url) => preload(url, 'script')),
     ...exported.match(neededLater),
   ];
-  const { drawFirstPaints, styleSheet, fontFiles } = await loadPainter(urls);
+  const { drawFirstPaints, styleSheet, ...fonts } = await loadPainter(urls);
   const start = await bundle('app/page/start.ts', { minify: true });
 
   for (const demo of [false, true]) {
@@ -79,7 +79,7 @@ export async function finishWebPage(dir, urls) {
     );
     // Under its own id, react-native-web carries on with this sheet.
     const sheet = styleSheet();
-    const head = `${fontTags(fontFiles)}<style id="${sheet.id}">${sheet.textContent}</style>`;
+    const head = `${fontTags(fonts)}<style id="${sheet.id}">${sheet.textContent}</style>`;
     const body = `${pictures.join('')}<template id="after-sign-in">${later.join('')}</template><script>${start}</script>`;
     const page = exported
       .replace(neededLater, '')

@@ -3,3 +3,5 @@
 export const keepHomePicture: (userId: string) => void = () => {};
 
 export function forgetHomePicture(): void {}
+
+export function answerEarlyTap(): void {}

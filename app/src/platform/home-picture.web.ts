@@ -14,8 +14,14 @@ const lookOf = (userId: string) =>
   [userId, innerWidth, matchMedia('(prefers-color-scheme: dark)').matches].join();
 
 export function keepHomePicture(userId: string): void {
+  // The picture must not keep a search that she is typing.
+  if (document.querySelector('#home-search:is(:focus, :not(:placeholder-shown))')) return;
   const copy = document.getElementById('root')?.cloneNode(true) as HTMLElement;
   for (const part of copy.querySelectorAll(leftOut)) part.replaceChildren();
+  for (const control of copy.querySelectorAll<HTMLElement>('a, button, input, [tabindex]'))
+    control.tabIndex = -1;
+  // Each tab starts afresh, without the filters that it has now.
+  for (const tab of copy.querySelectorAll<HTMLAnchorElement>('nav a')) tab.search = '';
   for (const image of copy.querySelectorAll('img'))
     Object.assign(image, { loading: 'eager', decoding: 'sync' });
   const { cssRules = [] } = document.querySelector<HTMLStyleElement>('#react-native-stylesheet')?.sheet ?? {};
@@ -33,7 +39,7 @@ export function forgetHomePicture(): void {
   localStorage.removeItem(key);
 }
 
-/** Ready to put in the page, once its photos are. `clearFirstPaint` follows the link that she tapped in it. */
+/** Ready to put in the page, once its photos are. */
 export async function homePicture(userId: string): Promise<HTMLElement | undefined> {
   const { look, html = '' } = JSON.parse(localStorage.getItem(key) ?? '{}') as Record<string, string>;
   if (look !== lookOf(userId)) return undefined;
@@ -44,12 +50,21 @@ export async function homePicture(userId: string): Promise<HTMLElement | undefin
     link.addEventListener('click', (event) => {
       event.preventDefault();
       link.style.opacity = '0.72';
-      picture.dataset.tapped = link.href;
+      document.body.dataset.tapped = link.href;
     });
   }
   await Promise.race([
-    Promise.allSettled([...inside.querySelectorAll('img')].map((image) => image.decode())),
+    Promise.all(
+      [...inside.querySelectorAll('img')].map((image) => image.decode().catch(() => image.remove())),
+    ),
     new Promise((resolve) => setTimeout(resolve, 300)),
   ]);
   return picture;
+}
+
+/** Follows the link that she tapped in the picture, once. */
+export function answerEarlyTap(): void {
+  const { tapped } = document.body.dataset;
+  delete document.body.dataset.tapped;
+  [...document.links].find(({ href }) => href === tapped)?.click();
 }

@@ -3,12 +3,9 @@
 /** Known before the server is asked, so that the demo's strip does not push the first screen down. */
 export const pageSaysDemo = document.documentElement.hasAttribute('data-demo');
 
-/** Takes away the picture that the page showed while the app was on its way, and answers a tap made on it. */
+/** Takes away the picture that the page showed while the app was on its way. */
 export function clearFirstPaint(): void {
-  const picture = document.getElementById('first-paint');
-  if (!picture) return;
-  picture.remove();
-  [...document.links].find(({ href }) => href === picture.dataset.tapped)?.click();
+  document.getElementById('first-paint')?.remove();
 }
 
 async function load(tag: Element): Promise<void> {

@@ -3,9 +3,11 @@ import { fonts } from './fonts';
 import { languageFontFiles } from './language-font-files';
 import { familyOf, loadFont } from './load-font';
 
+export const fontsOf = (code: string) =>
+  Object.entries(languageFontFiles[code] ?? {}).map(([weight, file]) => [`${code}-${weight}`, file] as const);
+
 export async function loadLanguageFonts(code: LanguageCode): Promise<void> {
-  const files = Object.entries(languageFontFiles[code] ?? {});
-  await Promise.all(files.map(([weight, file]) => loadFont(`${code}-${weight}`, file)));
+  await Promise.all(fontsOf(code).map(([family, file]) => loadFont(family, file)));
 }
 
 /** The family that has the letters of the language now shown, and Latin ones too. */

@@ -30,21 +30,15 @@ export function Photo({ uri, colour, alt, width, style }: PhotoProps) {
       {uri ? (
         <Picture uri={uri} onError={() => setFailedUri(uri)} onLoad={() => setFailedUri(undefined)} />
       ) : null}
-      {(!uri || uri === failedUri) && <FoldedCloth colour={colour} />}
+      {(!uri || uri === failedUri) && <FoldedCloth />}
     </View>
   );
 }
 
-/** It is filled, to hide a browser's mark for a broken picture. */
-function FoldedCloth({ colour }: Pick<PhotoProps, 'colour'>) {
+function FoldedCloth() {
   const { colours } = useTheme();
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 90 120"
-      style={{ position: 'absolute', backgroundColor: colour ?? colours.sunken }}
-    >
+    <Svg width="100%" height="100%" viewBox="0 0 90 120" style={{ position: 'absolute' }}>
       <Path d="M45 44l7 10-7 10-7-10z" fill="none" stroke={colours.gold} strokeWidth={0.8} />
       <Path
         d={`M45 50l2.8 4-2.8 4-2.8-4zM0 104${'l3-5l3 5'.repeat(15)}v5H0zM0 111h90v1H0z`}

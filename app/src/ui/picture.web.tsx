@@ -14,7 +14,11 @@ export function Picture({ uri, onLoad, onError }: PictureProps) {
       onLoad={({ currentTarget: { naturalWidth, naturalHeight } }) =>
         onLoad?.({ width: naturalWidth, height: naturalHeight })
       }
-      onError={onError}
+      onError={({ currentTarget }) => {
+        // Or the browser would draw its mark for a broken picture over what lies beneath.
+        currentTarget.hidden = true;
+        onError?.();
+      }}
       style={covering}
     />
   );

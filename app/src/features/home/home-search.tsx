@@ -13,6 +13,7 @@ export function HomeSearch() {
   }
   return (
     <SearchField
+      id="home-search"
       label={t('catalog.searchHint')}
       value={typed}
       maxLength={limits.nameChars}

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useUser } from '@/lib/session-state';
-import { keepHomePicture } from '@/platform/home-picture';
+import { answerEarlyTap, keepHomePicture } from '@/platform/home-picture';
 
 const afterMs = 1_000;
 
@@ -15,12 +15,16 @@ export function WhileSheReads({ sarees }: { sarees: unknown }) {
   const isFocused = useIsFocused();
   const userId = useUser()?.id;
 
+  // No sooner: the router has only now put Home in the browser's history, for Back to return to.
+  useEffect(() => answerEarlyTap(), []);
+
   useEffect(() => {
     if (!isFocused || !userId || !sarees) return;
     const timer = setTimeout(() => {
       keepHomePicture(userId);
-      // Most taps lead to the catalogue, whose grid is slow to lay out. Loading it again would clear its filters.
-      if (!tabs.getState().routes.find(({ name }) => name === 'catalog')?.params) tabs.preload('catalog');
+      // Loading a tab again would clear its filters.
+      const { routes, index } = tabs.getState();
+      for (const route of routes) if (route !== routes[index] && !route.params) tabs.preload(route.name);
     }, afterMs);
     return () => clearTimeout(timer);
   }, [isFocused, sarees, tabs, userId]);
