@@ -16,7 +16,7 @@ export function inIndia(instant: Instant) {
 
 /** The Indian calendar day, as "2027-01-20". */
 export function indiaDate(instant: Instant): string {
-  return inIndia(instant).format('YYYY-MM-DD');
+  return after(instant, indiaOffsetMin, 'minute').slice(0, 10);
 }
 
 export function indiaInstant(date: string, time = '00:00'): Instant {
@@ -27,10 +27,12 @@ export function isCalendarDate(date: string): boolean {
   return dayjs.utc(date).format('YYYY-MM-DD') === date;
 }
 
-export function after(instant: Instant, amount: number, unit: 'second' | 'minute' | 'hour' | 'day'): Instant {
-  return dayjs.utc(instant).add(amount, unit).toISOString();
+const msIn = { second: 1_000, minute: 60_000, hour: 3_600_000, day: 86_400_000 };
+
+export function after(instant: Instant, amount: number, unit: keyof typeof msIn): Instant {
+  return new Date(Date.parse(instant) + amount * msIn[unit]).toISOString();
 }
 
 export function secondsBetween(from: Instant, to: Instant): number {
-  return dayjs.utc(to).diff(from, 'second', true);
+  return (Date.parse(to) - Date.parse(from)) / msIn.second;
 }

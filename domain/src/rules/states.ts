@@ -47,9 +47,11 @@ const letters = (name: string) =>
     .replace('&', 'and')
     .replace(/[^a-z]/g, '');
 
+const statesByLetters = new Map(states.map((state) => [letters(state.name), state]));
+
 /** "tamilnadu" and "Tamil Nadu" are one state. */
 export function stateNamed(typed: string): State | undefined {
-  return states.find(({ name }) => letters(name) === letters(typed));
+  return statesByLetters.get(letters(typed));
 }
 
 export function stateOfGstin(gstin: string): State | undefined {

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { prepared } from '../../src/core/db/prepared';
 import { openSqlite } from '../../src/core/db/sqlite';
 import { outageOf } from '../../src/core/outage';
 import { freshFolder } from '../support/places';
@@ -46,4 +47,28 @@ test('when the disk fills in the middle of a group, each is told the truth, and 
   const outcomes = await together(add('before'), add('too large', 1e6), add('after'));
   expect(outcomes).toEqual(['disk_full', 'disk_full', 'saved']);
   expect(await saved()).toEqual(['after']);
+});
+
+const selectNotes = prepared((db) => db.selectFrom('notes').selectAll());
+
+test('a read made while someone else holds a snapshot sees the latest commit', async () => {
+  const { database, add } = await notebook();
+  let outside;
+  const inside = await database.snapshot(async (snapshot) => {
+    await selectNotes(snapshot);
+    await database.transaction(add('latest'));
+    outside = selectNotes(database.reads);
+    return selectNotes(snapshot);
+  });
+  expect(inside).toEqual([]);
+  expect(await outside).toMatchObject([{ name: 'latest' }]);
+});
+
+test('a statement that ran before a migration gives the new columns after it', async () => {
+  const { database, add } = await notebook();
+  await database.transaction(add('old'));
+  await selectNotes(database.writes);
+  await sql`alter table notes drop column body`.execute(database.writes);
+  await sql`alter table notes add column pages integer default 3`.execute(database.writes);
+  expect(await selectNotes(database.writes)).toEqual([{ name: 'old', pages: 3 }]);
 });

@@ -1,6 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from './database';
+import { Adapter } from './sqlite-dialect';
 
 /** Stands for a value while a statement is built. */
 class Placeholder {
@@ -48,13 +49,16 @@ export function prepared<Handle extends Db, Args extends unknown[], Row>(
   const statements = new LRUCache<string, CompiledQuery<Row>>({ max: 100 });
   return async (db, ...args) => {
     const values: unknown[] = [];
-    const shape = db.getExecutor().adapter.constructor.name + shapeOf(args, values);
+    const { adapter } = db.getExecutor();
+    const shape = adapter.constructor.name + shapeOf(args, values);
     let statement = statements.get(shape);
     if (!statement) statements.set(shape, (statement = build(db, ...withPlaceholders(args)).compile()));
     const parameters = statement.parameters.map((each) =>
       each instanceof Placeholder ? values[each.position] : each,
     );
-    return (await db.executeQuery<Row>({ ...statement, parameters })).rows;
+    const rows =
+      adapter instanceof Adapter && adapter.rowsAtOnce(statement.sql, parameters, db.isTransaction);
+    return (rows as Row[]) || (await db.executeQuery<Row>({ ...statement, parameters })).rows;
   };
 }
 

@@ -6,6 +6,7 @@ import {
   SqliteDriver,
   SqliteQueryCompiler,
   type DatabaseConnection,
+  type SqliteStatement,
 } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
 
@@ -49,6 +50,22 @@ export class Compiler extends SqliteQueryCompiler {
 }
 
 export class Adapter extends SqliteAdapter {
+  constructor(
+    private readonly connection: Sqlite.Database,
+    private readonly statementOf: (text: string) => SqliteStatement,
+  ) {
+    super();
+  }
+
+  /** Skips Kysely's queue for the connection. It gives nothing while another's transaction has it. */
+  rowsAtOnce(text: string, parameters: unknown[], inTransaction: boolean): unknown[] | undefined {
+    if (inTransaction !== this.connection.inTransaction) return undefined;
+    const statement = this.statementOf(text);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  }
+
   // So that a migration is applied whole or not at all.
   override get supportsTransactionalDdl() {
     return true;

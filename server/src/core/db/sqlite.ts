@@ -1,12 +1,12 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDriver, SqliteIntrospector } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { dirname, resolve } from 'node:path';
 import { checkDiskRoom } from '../outage';
 import type { Database } from './database';
 import { groupCommits } from './group-commits';
 import { only } from './prepared';
 import { Adapter, busyMs, Compiler, WritingDriver } from './sqlite-dialect';
+import { statementsOf } from './sqlite-statements';
 import type { Tables } from './tables';
 
 const pagesPerTurn = 200;
@@ -24,16 +24,12 @@ function connect(file: string, Driver: typeof SqliteDriver) {
   // Otherwise each insert of many rows writes a journal file of its own.
   connection.pragma('temp_store = MEMORY');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 1_000,
-    memoMethod: (text) => connection.prepare(text),
-  });
-  const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() };
+  const database = { prepare: statementsOf(connection), close: () => void connection.close() };
   const db = new Kysely<Tables>({
     dialect: {
       createDriver: () => new Driver({ database }),
       createQueryCompiler: () => new Compiler(),
-      createAdapter: () => new Adapter(),
+      createAdapter: () => new Adapter(connection, database.prepare),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });

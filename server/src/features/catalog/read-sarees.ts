@@ -45,11 +45,12 @@ export async function toListed(
   const photos = await photosOf(db, ids);
   const tags = groupBy(await selectOccasions(db, ids), (tag) => tag.sareeId);
   return rows.map((row) => ({
+    // Node 20 is several times slower at adding fields to an object that begins with a spread.
+    photos: photos(row.id),
     ...row,
     active: row.active === 1,
     blouseIncluded: row.blouseIncluded === 1,
     occasions: occasions.filter((occasion) => tags(row.id).some((tag) => tag.occasion === occasion)),
-    photos: photos(row.id),
     images: photos(row.id).map((photo) => photoPath(photo.id, 'page')),
   }));
 }

@@ -15,8 +15,8 @@ export async function sendNotifications(
   content: Content,
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const message = { ...subject, content: JSON.stringify(content) };
-  const rows = userIds.map((userId) => ({ ...message, id: newId(), userId, at: tx.now }));
+  const message = { content: JSON.stringify(content), ...subject };
+  const rows = userIds.map((userId) => ({ id: newId(), userId, at: tx.now, ...message }));
   await insertMany(tx, 'notifications', rows);
   await enqueue(
     tx,

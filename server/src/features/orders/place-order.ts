@@ -52,8 +52,8 @@ export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
 
   const order = only(
     await insertOrder(tx, {
-      ...totals,
       id: newId(),
+      ...totals,
       number: await nextNumber(tx, 'record'),
       status: 'awaiting_payment',
       channel,
@@ -71,7 +71,7 @@ export async function placeOrder(tx: Tx, asked: Purchase): Promise<OrderRow> {
   await insertMany(
     tx,
     'order_lines',
-    lines.map((line, index) => ({ ...line, orderId: order.id, discountPaise: discounts[index] })),
+    lines.map((line, index) => ({ orderId: order.id, ...line, discountPaise: discounts[index] })),
   );
   await appendHistory(tx, order.id, { event: 'create', status: order.status });
   orderChanged(tx, order);

@@ -54,14 +54,14 @@ export async function toOrders(db: Db, rows: Row<'orders'>[], viewer: Viewer): P
   return rows.map((row) => {
     const slot = slots.get(row.slotId) ?? null;
     return {
+      slot,
       ...row,
       ...history(row.id),
       ...money(row.id),
-      slot,
       needsNewSlot: row.status === 'awaiting_payment' && slot !== null && placesLeft(slot) === 0,
       shopper: people.get(row.userId) ?? null,
       addressSnapshot: row.addressSnapshot ? (JSON.parse(row.addressSnapshot) as AddressSnapshot) : null,
-      lines: linesOf(row.id).map((line) => ({ ...line, photo: photos(line.sareeId)[0] ?? null })),
+      lines: linesOf(row.id).map((line) => ({ photo: photos(line.sareeId)[0] ?? null, ...line })),
     };
   });
 }

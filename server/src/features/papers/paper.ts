@@ -101,8 +101,8 @@ export async function issue(tx: Tx, kind: PaperKind, owner: Owner, content: Pape
   const { value: serial } = only(await nextInSeries(tx, series));
   await insertMany(tx, 'documents', [
     {
-      ...taxBy((part) => sumOf(content.lines, (line) => line[part])),
       id: newId(),
+      ...taxBy((part) => sumOf(content.lines, (line) => line[part])),
       kind,
       series,
       serial,
