@@ -1,4 +1,4 @@
-import { button, heading, link, radio } from './support/find.js';
+import { button, field, heading, link, radio } from './support/find.js';
 import { clippedText, enlargeText, smallPhone } from './support/large-text.js';
 import { expect, expectAccessible, shown, test } from './support/test.js';
 
@@ -36,7 +36,7 @@ test('she switches to Hindi before signing in, and buys in Devanagari digits wit
   await page.getByLabel('पिन कोड').fill(inDevanagari('560038'));
   await expect(page.getByLabel('राज्य')).toHaveValue('Karnataka');
   await page.getByLabel('मकान, बिल्डिंग और गली').fill('14, इंदिरानगर');
-  await page.getByLabel('आपका नाम').fill('सीता');
+  await field(page, 'आपका नाम').fill('सीता');
   await button(page, 'पता सेव करें').click();
   await link(page, 'समय चुनें').click();
   await radio(page, /सुबह 10 बजे से दोपहर 12 बजे.*5 जगहें बची हैं/).click();

@@ -81,7 +81,7 @@ async function buy(her) {
   await link(her, 'Checkout').click();
 
   await link(her, /^Add/).click();
-  await her.getByLabel('Your name').fill('Radha Menon');
+  await field(her, 'Your name').fill('Radha Menon');
   await her.getByLabel('PIN code').fill('560038');
   await her.getByLabel('House, building and street').fill('7, Lake View Road');
   await her.getByLabel('Recipient’s name').fill('Radha Menon');
