@@ -17,7 +17,8 @@ function connect(file: string, Driver: typeof SqliteDriver) {
   // The default under WAL can lose the last commits in a power cut.
   connection.pragma('synchronous = FULL');
   // The same pages change in commit after commit, so a longer log has fewer of them to copy back.
-  connection.pragma('wal_autocheckpoint = 4000');
+  // But every request waits for that copy, which at twice this length takes over 100 ms during a large offer.
+  connection.pragma('wal_autocheckpoint = 2000');
   // 4 MB. The system's own cache holds the rest.
   connection.pragma('cache_size = -4096');
   connection.pragma('foreign_keys = ON');
