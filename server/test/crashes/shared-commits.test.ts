@@ -1,6 +1,7 @@
 // On SQLite, transactions that wait together share one commit.
 import { sql } from 'kysely';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { prepared } from '../../src/core/db/prepared';
 import { openSqlite } from '../../src/core/db/sqlite';
@@ -50,6 +51,18 @@ test('when the disk fills in the middle of a group, each is told the truth, and 
 });
 
 const selectNotes = prepared((db) => db.selectFrom('notes').selectAll());
+
+test('while a group waits for latecomers, nobody outside it sees its writes', async () => {
+  const { database, add, saved, together } = await notebook();
+  let latecomer;
+  function addAndCallLatecomer(tx) {
+    latecomer = setImmediate().then(() => Promise.all([selectNotes(database.reads), together(add('late'))]));
+    return add('second')(tx);
+  }
+  await together(add('first'), addAndCallLatecomer);
+  expect(await saved()).toEqual(['first', 'second', 'late']);
+  expect(await latecomer).toEqual([[], ['saved']]);
+});
 
 test('a read made while someone else holds a snapshot sees the latest commit', async () => {
   const { database, add } = await notebook();

@@ -5,7 +5,7 @@ import type { Database } from './database';
 import type { Tables } from './tables';
 
 // SQLite answers without ever yielding, so this is how long reads may be kept waiting.
-const groupMs = 20;
+const turnMs = 20;
 
 interface Waiting {
   work(tx: Transaction<Tables>): Promise<unknown>;
@@ -43,13 +43,21 @@ export function groupCommits(db: Kysely<Tables>, connection: Sqlite.Database): D
   async function commitGroup(): Promise<void> {
     const group: Waiting[] = [];
     const answers: (() => void)[] = [];
+    async function takeTurn(tx: Transaction<Tables>): Promise<void> {
+      const endsAt = performance.now() + turnMs;
+      for (let next; (group.length === 0 || performance.now() < endsAt) && (next = waiting.shift());) {
+        group.push(next);
+        answers.push(await attempt(tx, next));
+      }
+    }
+
     try {
       await db.transaction().execute(async (tx) => {
-        const closesAt = performance.now() + groupMs;
-        for (let next; (group.length === 0 || performance.now() < closesAt) && (next = waiting.shift());) {
-          group.push(next);
-          answers.push(await attempt(tx, next));
-        }
+        await takeTurn(tx);
+        if (group.length === 1) return;
+        // In a rush, more requests have arrived meanwhile. Letting them in costs less than another flush.
+        await setImmediate();
+        await takeTurn(tx);
       });
       for (const answer of answers) answer();
     } catch (error) {

@@ -19,8 +19,8 @@ function connect(file: string, Driver: typeof SqliteDriver) {
   // The same pages change in commit after commit, so a longer log has fewer of them to copy back.
   // But every request waits for that copy, which at twice this length takes over 100 ms during a large offer.
   connection.pragma('wal_autocheckpoint = 2000');
-  // 4 MB. The system's own cache holds the rest.
-  connection.pragma('cache_size = -4096');
+  // 12 MB. The system's own cache holds the rest.
+  connection.pragma('cache_size = -12288');
   connection.pragma('foreign_keys = ON');
   // Otherwise each insert of many rows writes a journal file of its own.
   connection.pragma('temp_store = MEMORY');
