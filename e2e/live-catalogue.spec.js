@@ -58,7 +58,8 @@ test('a sale is fetched only by those who are looking at that saree', async ({ s
   await page.waitForTimeout(1_000);
   await page.reload({ waitUntil: 'networkidle' });
   await expect.poll(() => heard.join()).toContain('resync');
-  await expect(card(page, seen)).toBeVisible();
+  // The Catalogue tab is drawn behind Home a moment later, and would fetch if any sale came before that.
+  await expect(page.getByRole('link', { name: seen.name, includeHidden: true })).toHaveCount(2);
   await page.waitForTimeout(500);
 
   const fetched = [];
