@@ -16,7 +16,7 @@ export function inIndia(instant: Instant) {
 
 /** The Indian calendar day, as "2027-01-20". */
 export function indiaDate(instant: Instant): string {
-  return after(instant, indiaOffsetMin, 'minute').slice(0, 10);
+  return inIndia(instant).format('YYYY-MM-DD');
 }
 
 export function indiaInstant(date: string, time = '00:00'): Instant {
@@ -27,12 +27,10 @@ export function isCalendarDate(date: string): boolean {
   return dayjs.utc(date).format('YYYY-MM-DD') === date;
 }
 
-const msIn = { second: 1_000, minute: 60_000, hour: 3_600_000, day: 86_400_000 };
-
-export function after(instant: Instant, amount: number, unit: keyof typeof msIn): Instant {
-  return new Date(Date.parse(instant) + amount * msIn[unit]).toISOString();
+export function after(instant: Instant, amount: number, unit: 'second' | 'minute' | 'hour' | 'day'): Instant {
+  return dayjs.utc(instant).add(amount, unit).toISOString();
 }
 
 export function secondsBetween(from: Instant, to: Instant): number {
-  return (Date.parse(to) - Date.parse(from)) / msIn.second;
+  return dayjs.utc(to).diff(from, 'second', true);
 }
