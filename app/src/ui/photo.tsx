@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Picture } from './picture';
 import { makeStyles, useTheme } from './theme';
-import { radius } from './tokens';
+import { photoAspect, radius } from './tokens';
 
 interface PhotoProps {
   uri?: string | null;
@@ -52,7 +52,7 @@ function FoldedCloth() {
 const useStyles = makeStyles(({ colours }) => ({
   frame: {
     width: '100%',
-    aspectRatio: 3 / 4,
+    aspectRatio: photoAspect,
     overflow: 'hidden',
     borderRadius: radius.sm,
     backgroundColor: colours.sunken,

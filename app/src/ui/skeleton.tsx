@@ -5,7 +5,7 @@ import { Pulse } from './pulse';
 import { Row } from './row';
 import { Stack } from './stack';
 import { useTheme } from './theme';
-import { radius } from './tokens';
+import { photoAspect, radius } from './tokens';
 import { useReducedMotion } from './use-reduced-motion';
 
 export function Skeleton({
@@ -41,7 +41,7 @@ export function SkeletonRows({ count = 4, photo }: { count?: number; photo?: boo
     <SkeletonGroup>
       {repeat(count, (key) => (
         <Row key={key}>
-          {photo && <Skeleton width={60} aspectRatio={3 / 4} />}
+          {photo && <Skeleton width={60} aspectRatio={photoAspect} />}
           <Stack gap="sm" grow>
             <Skeleton width="70%" height={18} />
             <Skeleton width="45%" height={14} />
@@ -66,7 +66,7 @@ export function SkeletonCards({ columns = 2, rows = 2, still }: SkeletonCardsPro
         <Row key={row}>
           {repeat(columns, (column) => (
             <Stack key={column} gap="sm" grow>
-              <Skeleton aspectRatio={3 / 4} />
+              <Skeleton aspectRatio={photoAspect} />
               <Skeleton width="85%" />
               <Skeleton width="40%" />
             </Stack>

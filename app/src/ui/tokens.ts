@@ -68,6 +68,9 @@ export const radius = { sm: 2, md: 4 } as const;
 /** The least height and width of anything that can be tapped. */
 export const touchTarget = 48;
 
+/** A saree photo's width over its height. */
+export const photoAspect = 3 / 4;
+
 export const pageWidths = { narrow: 640, wide: 1200 } as const;
 
 export const statusColours = {

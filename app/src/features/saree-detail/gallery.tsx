@@ -11,7 +11,7 @@ import { Picture } from '@/ui/picture';
 import { Pressable } from '@/ui/pressable';
 import { Row } from '@/ui/row';
 import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { photoAspect, radius, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 import { PhotoViewer } from './photo-viewer';
 
@@ -27,7 +27,7 @@ export function Gallery({ saree: { name, photos }, width }: { saree: ListedSaree
   // The shop may remove a photo while she looks at it.
   const index = Math.min(scrolledTo, photos.length - 1);
   const drawn = useAfterFirstFrame() ? photos : photos.slice(0, 1);
-  const height = (width * 4) / 3;
+  const height = width / photoAspect;
 
   function show(wanted: number) {
     setScrolledTo(wanted);

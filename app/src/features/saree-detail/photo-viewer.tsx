@@ -15,7 +15,7 @@ import { Picture } from '@/ui/picture';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { photoAspect, radius, space } from '@/ui/tokens';
 import { useTouches } from './use-touches';
 import { fitted, maxScale, moved, unzoomed, type Move, type Point } from './zoom';
 
@@ -36,7 +36,7 @@ export function PhotoViewer({ name, photos, index, onIndex, onClose }: PhotoView
   const insets = useSafeAreaInsets();
   const frame = useWindowDimensions();
   const [zoom, setZoom] = useState(unzoomed);
-  const [aspect, setAspect] = useState(3 / 4);
+  const [aspect, setAspect] = useState(photoAspect);
   const picture = fitted(aspect, frame);
   const zoomed = zoom.scale > 1;
   const position = { name, number: index + 1, total: photos.length };

@@ -10,6 +10,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+import { photoAspect } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 import { SareePage, usePictureWidth } from './saree-page';
 import { useSaree } from './use-saree';
@@ -56,7 +57,7 @@ function PageSkeleton() {
   const pictureWidth = usePictureWidth();
   return (
     <SkeletonGroup>
-      <Skeleton width={wide ? pictureWidth : '100%'} aspectRatio={3 / 4} />
+      <Skeleton width={wide ? pictureWidth : '100%'} aspectRatio={photoAspect} />
       <Skeleton width="60%" height={24} />
     </SkeletonGroup>
   );

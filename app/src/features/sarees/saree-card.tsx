@@ -8,7 +8,7 @@ import { Badge } from '@/ui/badge';
 import { Photo } from '@/ui/photo';
 import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { photoAspect, space } from '@/ui/tokens';
 import { stockWords } from './stock-words';
 
 interface SareeCardProps {
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   overPicture: {
     position: 'absolute',
     width: '100%',
-    aspectRatio: 3 / 4,
+    aspectRatio: photoAspect,
     justifyContent: 'flex-end',
     padding: space.sm,
   },

@@ -1,12 +1,13 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useDeferredValue, useEffect, useLayoutEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoStrip } from '@/features/demo';
 import { useSignedInCode } from '@/features/signed-in';
 import { useUser } from '@/lib/session-state';
 import { clearFirstPaint } from '@/platform/page';
+import { useAfterFirstFrame } from '@/ui/after-first-frame';
 import { QueryView } from '@/ui/query-view';
 import { makeStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/use-layout';
@@ -29,7 +30,7 @@ export function AppFrame() {
 
   // A navigator that replaces another in one render inherits its screens. After a render without one it
   // starts from sign-in, whose guard sends the new account to its own first screen.
-  const navigating = useDeferredValue(true, false);
+  const navigating = useAfterFirstFrame();
 
   const hasSomethingToShow = Boolean((parts && navigating) || code.error);
   useLayoutEffect(() => {
