@@ -53,19 +53,40 @@ test('search takes another spelling and another script, and says when nothing ma
   await expect(cards(page).first()).toBeVisible();
 });
 
-test('the gallery swipes and zooms, and keeps the small photo when the large one fails', async ({
-  shop,
-  open,
-  request,
-}) => {
-  const her = await shop.shopper();
+async function sareeWithTwoPhotos(shop, request) {
   const saree = await shop.saree();
   for (const colour of ['red', 'green']) {
     const multipart = { file: await plainPhoto(colour) };
     const headers = { authorization: `Bearer ${(await shop.operator()).token}` };
     await request.post(`${shop.url}/sarees/${saree.id}/images`, { multipart, headers });
   }
-  const page = await open(`/sarees/${saree.id}`, { as: her });
+  return saree;
+}
+
+test('a swipe in the gallery’s very first frame turns the photo', async ({ shop, open, request }) => {
+  const saree = await sareeWithTwoPhotos(shop, request);
+  const page = await open('/catalog', { as: await shop.shopper() });
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      let strip = document.querySelector('[aria-label^="Enlarge photo 1"]');
+      if (!strip) return;
+      while (getComputedStyle(strip).overflowX !== 'auto') strip = strip.parentElement;
+      strip.scrollLeft += strip.clientWidth;
+      observer.disconnect();
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await page.getByRole('link', { name: saree.name }).click();
+  const second = button(page, /^Enlarge photo 2/);
+  await expect(second.locator('img[src$="page.webp"]')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the gallery swipes and zooms, and keeps the small photo when the large one fails', async ({
+  shop,
+  open,
+  request,
+}) => {
+  const saree = await sareeWithTwoPhotos(shop, request);
+  const page = await open(`/sarees/${saree.id}`, { as: await shop.shopper() });
   await expect(button(page, /^Enlarge photo 1/).first()).toBeVisible();
   await page.mouse.move(180, 300);
   await page.mouse.wheel(360, 0);

@@ -4,7 +4,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { photoProps } from '@/lib/photo-url';
-import { AfterFirstFrame, useAfterFirstFrame } from '@/ui/after-first-frame';
+import { AfterFirstFrame } from '@/ui/after-first-frame';
 import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Picture } from '@/ui/picture';
@@ -26,13 +26,25 @@ export function Gallery({ saree: { name, photos }, width }: { saree: ListedSaree
   const [enlarged, setEnlarged] = useState(false);
   // The shop may remove a photo while she looks at it.
   const index = Math.min(scrolledTo, photos.length - 1);
-  const drawn = useAfterFirstFrame() ? photos : photos.slice(0, 1);
   const height = width / photoAspect;
 
   function show(wanted: number) {
     setScrolledTo(wanted);
     pages.current?.scrollTo({ x: wanted * width, animated: false });
   }
+
+  const page = (at: number) => (
+    <Pressable
+      aria-label={t('catalog.gallery.enlarge', { number: at + 1, total: photos.length })}
+      feedback="fade"
+      onPress={() => setEnlarged(true)}
+      style={styles.page}
+    >
+      {/* The grid's picture is already on the device, so it shows until the sharper one arrives. */}
+      <Photo {...photoProps(photos[at], 'grid')} alt="" width={width} />
+      {Math.abs(at - index) <= 1 && <Picture uri={photoProps(photos[at], 'page').uri} />}
+    </Pressable>
+  );
 
   if (photos.length === 0) return <Photo alt="" width={width} />;
   return (
@@ -64,18 +76,11 @@ export function Gallery({ saree: { name, photos }, width }: { saree: ListedSaree
             setScrolledTo(Math.round(Math.max(0, nativeEvent.contentOffset.x) / width))
           }
         >
-          {drawn.map((photo, at) => (
-            <Pressable
-              key={photo.id}
-              aria-label={t('catalog.gallery.enlarge', { number: at + 1, total: photos.length })}
-              feedback="fade"
-              onPress={() => setEnlarged(true)}
-              style={styles.page}
-            >
-              {/* The grid's picture is already on the device, so it shows until the sharper one arrives. */}
-              <Photo {...photoProps(photo, 'grid')} alt="" width={width} />
-              {Math.abs(at - index) <= 1 && <Picture uri={photoProps(photo, 'page').uri} />}
-            </Pressable>
+          {photos.map((photo, at) => (
+            // Every page has its room from the first frame, or an early swipe would have nowhere to go.
+            <View key={photo.id} style={{ width, height }}>
+              {at === 0 ? page(at) : <AfterFirstFrame>{page(at)}</AfterFirstFrame>}
+            </View>
           ))}
         </ScrollView>
         <AfterFirstFrame>
