@@ -2,7 +2,7 @@ import { backgroundTask } from './core/background-task';
 import type { Database } from './core/db/database';
 import { transactor } from './core/db/transact';
 import { createServer } from './core/http/create-server';
-import { forgetOldKeys } from './core/http/idempotency';
+import { forgetOldKeys, forgetRepliesJob } from './core/http/idempotency';
 import { serveOpenApi } from './core/http/serve-open-api';
 import { routeServer } from './core/http/serve-routes';
 import { serveWebApp } from './core/http/serve-web-app';
@@ -80,6 +80,7 @@ const jobRunners = (shop: Shop): JobRunners => ({
   push_receipts: pushReceiptsJob(shop),
   offer: offerJob(shop),
   remove_photo: removePhotoJob(shop),
+  forget_replies: forgetRepliesJob(shop),
 });
 
 /** What the passing of time does. Payments come first, so that a lost success is found before its order expires. */

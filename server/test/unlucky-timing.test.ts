@@ -34,6 +34,23 @@ test('a return that is sent again after the shopper has deleted her account is n
   expect([await shop.stockOf(saree), (await desk.get(`/orders/${id}`)).refunds.length]).toEqual([1, 1]);
 });
 
+test('deleting an account erases the stored answers that name her, however many have come since', async () => {
+  const shop = await testShop();
+  const [desk, her, other] = [await shop.operator(), await shop.shopper(), await shop.shopper()];
+  const { id } = await shop.paidOrder(her);
+  const cancel = () => outcomeOf(desk.try('POST', `/orders/${id}/cancel`, {}, { 'idempotency-key': 'one' }));
+  const rename = (key) => outcomeOf(other.try('PATCH', '/me', { name: 'Uma' }, { 'idempotency-key': key }));
+  expect([await cancel(), await rename('first')]).toEqual([200, 200]);
+  for (const batch of [1, 2, 3]) {
+    await shop.wait({ minutes: 1 });
+    await Promise.all(Array.from({ length: 110 }, (_, n) => rename(`${batch} ${n}`)));
+  }
+
+  await her.delete('/me');
+  await shop.catchUp();
+  expect([await cancel(), await rename('first'), await rename('3 0')]).toEqual(['not_found', 200, 200]);
+});
+
 test('a holiday is saved though that day’s slots are being chosen and swapped at the same moment', async () => {
   const shop = await testShop();
   const [desk, her] = [await shop.operator(), await shop.shopper()];

@@ -11,6 +11,9 @@ import { refetchTopics } from './query-client';
 /** An `onError` for a screen that shows the error itself. */
 export const noToast = () => undefined;
 
+/** Keys that begin with the time lie together in the shop's index, so that a busy shop writes less to disk. */
+const newKey = () => `${Date.now()}-${randomId()}`;
+
 interface Options<Key extends RouteKey> {
   onSuccess?: (reply: Reply<Key>, input: ApiInput<Key>) => void;
   /** Replaces the toast. */
@@ -30,7 +33,7 @@ export function useAction<Key extends RouteKey>(key: Key, options: Options<Key> 
   return useMutation({
     mutationFn: async (input: ApiInput<Key>): Promise<Reply<Key>> => {
       const request = JSON.stringify(input);
-      const idempotencyKey = unanswered.current.get(request) ?? randomId();
+      const idempotencyKey = unanswered.current.get(request) ?? newKey();
       if (!input.form) unanswered.current.set(request, idempotencyKey);
       try {
         const reply = await api(key, ...([{ idempotencyKey, ...input }] as ApiArgs<Key>));

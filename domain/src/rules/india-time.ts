@@ -16,7 +16,8 @@ export function inIndia(instant: Instant) {
 
 /** The Indian calendar day, as "2027-01-20". */
 export function indiaDate(instant: Instant): string {
-  return inIndia(instant).format('YYYY-MM-DD');
+  // `format` costs nearly three times as much.
+  return inIndia(instant).toISOString().slice(0, 10);
 }
 
 export function indiaInstant(date: string, time = '00:00'): Instant {

@@ -18,8 +18,7 @@ const raise = prepared((db: Writer, name: Counter, step: number) =>
   db
     .updateTable('counters')
     .set((eb) => ({ value: eb('value', '+', step) }))
-    .where('name', '=', name)
-    .returning('value'),
+    .where('name', '=', name),
 );
 const read = prepared((db: Db, name: Counter) =>
   db.selectFrom('counters').select('value').where('name', '=', name),
@@ -27,7 +26,8 @@ const read = prepared((db: Db, name: Counter) =>
 
 /** The row stays locked until commit, so this also makes writers of one kind take turns. A step of 0 does only that. */
 export async function nextNumber(tx: Writer, name: Counter, { step = 1 } = {}): Promise<number> {
-  return only(await raise(tx, name, step)).value;
+  await raise(tx, name, step);
+  return lastNumber(tx, name);
 }
 
 export async function lastNumber(db: Db, name: Counter): Promise<number> {

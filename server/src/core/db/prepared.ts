@@ -1,6 +1,6 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Db } from './database';
+import type { Db, Writer } from './database';
 import { Adapter } from './sqlite-dialect';
 
 /** Stands for a value while a statement is built. */
@@ -23,7 +23,7 @@ function shapeOf(value: unknown, values: unknown[]): string {
   }
   let shape = '(';
   if (Array.isArray(value)) for (const item of value) shape += shapeOf(item, values);
-  else for (const [key, item] of Object.entries(value as object)) shape += key + shapeOf(item, values);
+  else for (const key in value) shape += key + shapeOf(value[key as keyof object], values);
   return `${shape})`;
 }
 
@@ -38,28 +38,44 @@ function withPlaceholders<Args>(args: Args): Args {
   return replace(args) as Args;
 }
 
-/**
- * For the queries that run most often, since building a statement costs several times what running it does.
- * `build` runs once for each shape of its arguments, on placeholders. So it may ask whether an argument is
- * undefined or how long a list is, but never what a value is.
- */
-export function prepared<Handle extends Db, Args extends unknown[], Row>(
-  build: (db: Handle, ...args: Args) => Compilable<Row>,
-): (db: Handle, ...args: Args) => Promise<Row[]> {
+type Build<Handle, Args extends unknown[], Row> = (db: Handle, ...args: Args) => Compilable<Row>;
+
+function runnerOf<Handle extends Db, Args extends unknown[], Row>(build: Build<Handle, Args, Row>) {
   const statements = new LRUCache<string, CompiledQuery<Row>>({ max: 100 });
-  return async (db, ...args) => {
+  return (db: Handle, args: Args): QueryResult<Row> | Promise<QueryResult<Row>> => {
     const values: unknown[] = [];
     const { adapter } = db.getExecutor();
-    const shape = adapter.constructor.name + shapeOf(args, values);
+    const isSqlite = adapter instanceof Adapter;
+    const shape = (isSqlite ? '' : 'pg') + shapeOf(args, values);
     let statement = statements.get(shape);
     if (!statement) statements.set(shape, (statement = build(db, ...withPlaceholders(args)).compile()));
     const parameters = statement.parameters.map((each) =>
       each instanceof Placeholder ? values[each.position] : each,
     );
-    const rows =
-      adapter instanceof Adapter && adapter.rowsAtOnce(statement.sql, parameters, db.isTransaction);
-    return (rows as Row[]) || (await db.executeQuery<Row>({ ...statement, parameters })).rows;
+    return (
+      (isSqlite && adapter.runAtOnce<Row>(statement.sql, parameters, db.isTransaction)) ||
+      db.executeQuery<Row>({ ...statement, parameters })
+    );
   };
+}
+
+/**
+ * For the queries that run most often, since building a statement costs several times what running it does.
+ * `build` runs once for each shape of its arguments, on placeholders. So it may ask whether an argument is
+ * undefined or how long a list is, but never what a value is.
+ */
+export function prepared<Handle extends Db, Args extends unknown[], Row>(build: Build<Handle, Args, Row>) {
+  const run = runnerOf(build);
+  return async (db: Handle, ...args: Args): Promise<Row[]> => {
+    const result = run(db, args);
+    return (result instanceof Promise ? await result : result).rows;
+  };
+}
+
+/** The same for a guarded write, which answers whether it changed a row. `returning` would cost twice as much. */
+export function preparedChange<Args extends unknown[]>(build: Build<Writer, Args, unknown>) {
+  const run = runnerOf(build);
+  return async (db: Writer, ...args: Args) => Boolean((await run(db, args)).numAffectedRows);
 }
 
 /** The row of a statement that always gives one. */

@@ -6,6 +6,7 @@ import {
   SqliteDriver,
   SqliteQueryCompiler,
   type DatabaseConnection,
+  type QueryResult,
   type SqliteStatement,
 } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
@@ -58,12 +59,11 @@ export class Adapter extends SqliteAdapter {
   }
 
   /** Skips Kysely's queue for the connection. It gives nothing while another's transaction has it. */
-  rowsAtOnce(text: string, parameters: unknown[], inTransaction: boolean): unknown[] | undefined {
+  runAtOnce<Row>(text: string, parameters: unknown[], inTransaction: boolean): QueryResult<Row> | undefined {
     if (inTransaction !== this.connection.inTransaction) return undefined;
     const statement = this.statementOf(text);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
+    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
 
   // So that a migration is applied whole or not at all.

@@ -1,25 +1,38 @@
 import { after } from '@home-saree/domain/rules/india-time';
-import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
+import { hash } from 'node:crypto';
 import type { Writer } from '../db/database';
-import { only, prepared } from '../db/prepared';
+import { prepared, preparedChange } from '../db/prepared';
 import type { Row } from '../db/tables';
 import type { Tx } from '../db/transact';
+import { enqueue, type JobRunners } from '../outbox/jobs';
 import { Refusal } from '../refusal';
+import type { Shop } from '../shop';
 
 const keptDays = 30;
-/** In place of a reply. No JSON is empty. */
-const erased = '';
+const repliesPerTurn = 200;
+const endOfTime = '9999-12-31';
 
-const claimKey = prepared((db: Writer, row: Omit<Row<'idempotency_keys'>, 'reply'>) =>
+const claimKey = preparedChange((db: Writer, row: Omit<Row<'idempotency_keys'>, 'reply'>) =>
   db
     .insertInto('idempotency_keys')
     .values(row)
-    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ key: row.key }))
-    .returning(['fingerprint', 'reply']),
+    .onConflict((conflict) => conflict.doNothing()),
 );
 const keepReply = prepared((db: Writer, userId: string, key: string, reply: string) =>
   db.updateTable('idempotency_keys').set({ reply }).where('userId', '=', userId).where('key', '=', key),
 );
+
+async function firstReply(tx: Tx, userId: string, key: string, fingerprint: string): Promise<unknown> {
+  const first = await tx
+    .selectFrom('idempotency_keys')
+    .select(['fingerprint', 'reply'])
+    .where((eb) => eb.and({ userId, key }))
+    .executeTakeFirst();
+  if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');
+  if (!first?.reply) throw new Refusal('not_found');
+  return JSON.parse(first.reply);
+}
 
 /** Does the work once per key. A second request with the same key waits on the first one's row. */
 export async function once<Result>(
@@ -27,20 +40,44 @@ export async function once<Result>(
   { userId, key, request }: { userId: string; key: string; request: unknown },
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  const fingerprint = createHash('sha256').update(JSON.stringify(request)).digest('base64');
-  const row = only(await claimKey(tx, { userId, key, fingerprint, createdAt: tx.now }));
-  if (row.fingerprint !== fingerprint) throw new Refusal('key_reused');
-  if (row.reply === erased) throw new Refusal('not_found');
-  if (row.reply !== null) return JSON.parse(row.reply) as Result;
+  const fingerprint = hash('sha256', JSON.stringify(request), 'base64');
+  const isFirst = await claimKey(tx, { userId, key, fingerprint, createdAt: tx.now });
+  if (!isFirst) return (await firstReply(tx, userId, key, fingerprint)) as Result;
 
   const result = await work(tx);
   await keepReply(tx, userId, key, JSON.stringify(result ?? null));
   return result;
 }
 
-/** The keys stay, or a late retry of one of these requests would do its work again. */
-export async function eraseRepliesNaming(tx: Tx, id: string): Promise<void> {
-  await tx.updateTable('idempotency_keys').set({ reply: erased }).where('reply', 'like', `%${id}%`).execute();
+/**
+ * Removes her own keys, and erases the answers to others that name her. Those keys stay, or a late retry would do its
+ * work again. Every reply has to be read, so this takes the newest few and leaves the rest to a job.
+ */
+export async function forgetRepliesAbout(tx: Tx, userId: string, through = endOfTime): Promise<void> {
+  const rest = await tx
+    .selectFrom('idempotency_keys')
+    .select('createdAt')
+    .where('createdAt', '<', through)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .offset(repliesPerTurn)
+    .executeTakeFirst();
+  const isInTurn = sql<boolean>`"createdAt" > ${rest?.createdAt ?? ''} and "createdAt" <= ${through}`;
+  await tx.deleteFrom('idempotency_keys').where(isInTurn).where('userId', '=', userId).execute();
+  await tx
+    .updateTable('idempotency_keys')
+    .set({ reply: null })
+    .where(isInTurn)
+    .where('reply', 'like', `%${userId}%`)
+    .execute();
+  if (rest) await enqueue(tx, 'forget_replies', { userId, through: rest.createdAt }, { bulk: true });
+}
+
+export function forgetRepliesJob(shop: Shop): JobRunners['forget_replies'] {
+  return async ({ userId, through }) => {
+    await shop.transact((tx) => forgetRepliesAbout(tx, userId, through));
+    return 'done';
+  };
 }
 
 export async function forgetOldKeys(tx: Tx): Promise<void> {

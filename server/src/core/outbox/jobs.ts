@@ -10,6 +10,7 @@ export interface Jobs {
   push_receipts: { tickets: PushTicket[]; sentAt: Instant };
   offer: { offerId: string };
   remove_photo: { photoId: string };
+  forget_replies: { userId: string; through: Instant };
 }
 
 /** Delivery is at least once, so each must be safe to repeat. `again` asks for a later retry, as a throw does. */

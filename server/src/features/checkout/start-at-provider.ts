@@ -42,10 +42,9 @@ export async function startAtProvider(
       });
       throw new Refusal('provider_unavailable');
     });
-  return shop.transact((tx) =>
-    changePayment(tx, id, {
-      providerRef,
-      checkout: JSON.stringify({ ...started, returnTo } satisfies Started),
-    }),
-  );
+  const checkout = JSON.stringify({ ...started, returnTo } satisfies Started);
+  return shop.transact(async (tx) => {
+    await changePayment(tx, id, { providerRef, checkout });
+    return paymentById(tx, id);
+  });
 }

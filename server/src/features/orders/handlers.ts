@@ -6,7 +6,7 @@ import { cancelOrder } from './cancel-order';
 import { stepOrder, tellBuyer } from './order-steps';
 import { packingSlip } from './packing-slip';
 import { changeOrderSlot, placeOrder } from './place-order';
-import { listOrders, orderById } from './read-orders';
+import { listOrders, orderById, toOrder } from './read-orders';
 import { returnLines } from './return-lines';
 
 export const orderHandlers: Handlers<typeof orderRoutes> = {
@@ -15,7 +15,7 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
 
   'POST /orders': ({ write, caller, body }) =>
     write(async (tx) =>
-      orderById(tx, (await placeOrder(tx, { ...body, channel: 'app', userId: caller.id })).id, caller),
+      toOrder(tx, await placeOrder(tx, { ...body, channel: 'app', userId: caller.id }), caller),
     ),
 
   'POST /orders/:id/change-slot': (call) =>

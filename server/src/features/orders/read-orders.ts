@@ -66,8 +66,12 @@ export async function toOrders(db: Db, rows: Row<'orders'>[], viewer: Viewer): P
   });
 }
 
+export async function toOrder(db: Db, row: Row<'orders'>, viewer: Viewer): Promise<Order> {
+  return found((await toOrders(db, [row], viewer))[0]);
+}
+
 export async function orderById(db: Db, id: string, viewer: Viewer): Promise<Order> {
-  return found((await toOrders(db, [await visibleOrder(db, id, viewer)], viewer))[0]);
+  return toOrder(db, await visibleOrder(db, id, viewer), viewer);
 }
 
 export async function listOrders(db: Db, query: Parsed<'GET /orders', 'query'>, viewer: Viewer) {

@@ -8,11 +8,11 @@ const insert = prepared((db: Writer, payment: Insertable<Tables['payments']>) =>
   db.insertInto('payments').values(payment).returningAll(),
 );
 const update = prepared((db: Writer, id: string, changes: Updateable<Tables['payments']>) =>
-  db.updateTable('payments').set(changes).where('id', '=', id).returningAll(),
+  db.updateTable('payments').set(changes).where('id', '=', id),
 );
 
 export const addPayment = async (tx: Tx, payment: Insertable<Tables['payments']>) =>
   only(await insert(tx, payment));
 
-export const changePayment = async (tx: Tx, id: string, changes: Updateable<Tables['payments']>) =>
-  only(await update(tx, id, changes));
+export const changePayment = (tx: Tx, id: string, changes: Updateable<Tables['payments']>) =>
+  update(tx, id, changes);

@@ -2,7 +2,7 @@ import { activeBookingStatuses } from '@home-saree/domain/rules/booking-status';
 import { activeOrderStatuses } from '@home-saree/domain/rules/order-status';
 import { sql } from 'kysely';
 import type { Tx } from '../../core/db/transact';
-import { eraseRepliesNaming } from '../../core/http/idempotency';
+import { forgetRepliesAbout } from '../../core/http/idempotency';
 import { found, Refusal } from '../../core/refusal';
 import { lockUser, setName } from '../accounts';
 import { forgetSignIns, signOutEverywhere } from '../auth';
@@ -40,11 +40,11 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await forgetShortlist(tx, userId);
   await forgetSignIns(tx, phone);
   await tx.deleteFrom('sign_in_codes').where('phone', '=', phone).execute();
-  for (const table of ['addresses', 'notifications', 'complaints', 'idempotency_keys'] as const) {
+  for (const table of ['addresses', 'notifications', 'complaints'] as const) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
-  // The stored answers to the staff's requests repeat her address.
-  await eraseRepliesNaming(tx, userId);
+  // The stored answers to her requests, and to the staff's, repeat her address.
+  await forgetRepliesAbout(tx, userId);
 
   const herVisits = tx.selectFrom('bookings').select('id').where('userId', '=', userId);
   await tx.deleteFrom('booking_wishes').where('bookingId', 'in', herVisits).execute();

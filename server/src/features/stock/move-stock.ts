@@ -2,7 +2,7 @@ import type { StockPlace } from '@home-saree/domain/rules/sarees';
 import { td } from '@home-saree/domain/text/desk';
 import type { Writer } from '../../core/db/database';
 import { insertMany } from '../../core/db/insert-many';
-import { prepared } from '../../core/db/prepared';
+import { prepared, preparedChange } from '../../core/db/prepared';
 import type { Tx } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
@@ -38,18 +38,16 @@ export function shortageOf({ name, stock }: { name: string; stock: number }): Re
   return stock === 0 ? new Refusal('out_of_stock', { name }) : new Refusal('stock_short', { name, stock });
 }
 
-const addToStock = prepared((db: Writer, sareeId: string, delta: number, needed: number) =>
+const addToStock = preparedChange((db: Writer, sareeId: string, delta: number, needed: number) =>
   db
     .updateTable('sarees')
     .set((eb) => ({ stock: eb('stock', '+', delta) }))
     .where('id', '=', sareeId)
-    .where('stock', '>=', needed)
-    .returning('id'),
+    .where('stock', '>=', needed),
 );
 
 async function changeRack(tx: Tx, sareeId: string, delta: number): Promise<void> {
-  const [changed] = await addToStock(tx, sareeId, delta, -delta);
-  if (changed) return;
+  if (await addToStock(tx, sareeId, delta, -delta)) return;
   throw shortageOf(
     await tx
       .selectFrom('sarees')

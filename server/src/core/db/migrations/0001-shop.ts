@@ -278,7 +278,7 @@ create table outbox (
 create index outbox_due on outbox (priority, "runAt");
 create table idempotency_keys (
   "userId" text not null, key text not null, fingerprint text not null, reply text, "createdAt" text not null,
-  primary key ("userId", key)
+  primary key (key, "userId")
 );
 create index idempotency_keys_age on idempotency_keys ("createdAt")
 `;

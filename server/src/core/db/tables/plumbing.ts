@@ -18,6 +18,7 @@ export interface PlumbingTables {
     userId: string;
     key: string;
     fingerprint: string;
+    /** Null once erased. */
     reply: Json | null;
     createdAt: Instant;
   };
