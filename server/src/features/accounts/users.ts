@@ -27,7 +27,8 @@ export const nameWords = (name: string) => [...new Set(name.toLowerCase().match(
 export async function setName(tx: Tx, userId: string, name: string): Promise<void> {
   await tx.updateTable('users').set({ name }).where('id', '=', userId).execute();
   await tx.deleteFrom('name_words').where('userId', '=', userId).execute();
-  const rows = nameWords(name).map((word) => ({ word, userId }));
+  const words = nameWords(name);
+  const rows = words.map((word) => ({ word, userId, allWords: ` ${words.join(' ')}` }));
   await insertMany(tx, 'name_words', rows);
 }
 

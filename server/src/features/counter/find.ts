@@ -1,9 +1,7 @@
 import type { Person } from '@home-saree/domain/contract';
 import type { Instant } from '@home-saree/domain/rules/india-time';
 import { normalisePhone } from '@home-saree/domain/rules/patterns';
-import { sql } from 'kysely';
 import type { Db } from '../../core/db/database';
-import { withFewJoins } from '../../core/db/few-joins';
 import { startsWith } from '../../core/db/starts-with';
 import type { Caller } from '../../core/http/handlers';
 import { nameWords } from '../accounts';
@@ -26,15 +24,13 @@ async function byName(db: Db, typed: string): Promise<Person[]> {
   // The longest word is likely the rarest, so it leads.
   const [first, ...others] = nameWords(typed).sort((a, b) => b.length - a.length);
   if (!first) return [];
-  const hasWord = (word: string) =>
-    sql<boolean>`exists (select 1 from name_words as other
-      where other."userId" = name_words."userId" and ${startsWith('other.word', word)})`;
   const rows = await db
     .selectFrom('name_words')
     .innerJoin('users', 'users.id', 'name_words.userId')
     .select(['id', 'name', 'phone'])
     .where(startsWith('name_words.word', first))
-    .where((eb) => eb.and(withFewJoins(others.map(hasWord))))
+    // A word has only letters, so nothing in it is a wildcard.
+    .where((eb) => eb.and(others.map((word) => eb('allWords', 'like', `% ${word}%`))))
     .orderBy('name_words.word')
     .limit(2 * shown)
     .execute();

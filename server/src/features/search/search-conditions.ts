@@ -1,35 +1,41 @@
 import type { SareeQuery } from '@home-saree/domain/contract';
+import type { SareeSort } from '@home-saree/domain/rules/sarees';
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { withFewJoins } from '../../core/db/few-joins';
+import { selectIds } from '../../core/db/select-ids';
 import { meaningsOf, sareesMeaning, type Meaning } from './meanings';
-import { narrowTo } from './narrow-to';
+import { manyToSort, narrowTo, type Criterion } from './narrow-to';
 import { colourTerm } from './terms';
 
-/** Ids need no sorting to come newest first, so a far longer list of them still pays. */
-const manyWhenNewest = 5_000;
-
 const isOneTerm = ({ terms, prefix }: Meaning) => !prefix && terms.length === 1;
+
+const hasMeaning = (db: Db, meaning: Meaning) =>
+  sql<SqlBool>`exists ${sareesMeaning(db, meaning).where('sareeId', '=', sql.ref<string>('sarees.id'))}`;
+
+function alone(db: Db, meaning: Meaning, sort: SareeSort): Criterion {
+  // Ids need no sorting to come newest first, so a longer list of them still pays.
+  const many = sort === 'newest' ? 5_000 : 2_000;
+  return { matchingIds: sareesMeaning(db, meaning), onEachRow: [hasMeaning(db, meaning)], many };
+}
+
+/** Common words may be rare together. Finding that out reads all the ids of each, so it is done only once. */
+async function together(db: Db, meanings: Meaning[]): Promise<Criterion> {
+  const common = meanings.map((meaning) => sareesMeaning(db, meaning)).reduce((a, b) => a.intersect(b));
+  const ids = (await common.limit(manyToSort).execute()).map(({ sareeId }) => sareeId);
+  const onEachRow = meanings.map((meaning) => hasMeaning(db, meaning));
+  return { matchingIds: selectIds(db, ids), onEachRow, many: manyToSort };
+}
 
 /** Conditions on `sarees`. */
 export async function searchConditions(db: Db, { q = '', colour, sort }: SareeQuery) {
   const meanings = [...(await meaningsOf(db, q)), ...(colour ? [{ terms: [colourTerm(colour)] }] : [])];
-  // Common words may be rare together. A term's ids are stored in order, so those of several are quick to intersect.
-  const groups = [
-    meanings.filter(isOneTerm),
-    ...meanings.filter((one) => !isOneTerm(one)).map((one) => [one]),
+  // A term's ids are stored in order, so those of several are quick to intersect.
+  const whole = meanings.filter(isOneTerm);
+  const shared = whole.length > 1 ? whole : [];
+  const criteria = [
+    ...(shared.length > 0 ? [await together(db, shared)] : []),
+    ...meanings.filter((meaning) => !shared.includes(meaning)).map((meaning) => alone(db, meaning, sort)),
   ];
-  const criteria = groups
-    .filter((group) => group.length > 0)
-    .map((group) => {
-      const lists = group.map((meaning) => sareesMeaning(db, meaning));
-      return {
-        matchingIds: lists.reduce((common, list) => common.intersect(list)),
-        onEachRow: lists.map(
-          (list) => sql<SqlBool>`exists ${list.where('sareeId', '=', sql.ref<string>('sarees.id'))}`,
-        ),
-        many: sort === 'newest' && group.length === 1 ? manyWhenNewest : undefined,
-      };
-    });
   return withFewJoins(await narrowTo(db, sort, criteria));
 }

@@ -17,9 +17,10 @@ create table users (
 create index users_role on users (role, "offersOptIn", id);
 
 create table name_words (
-  word text ${byteOrder} not null, "userId" text not null references users (id), primary key (word, "userId")
-);
-create index name_words_user on name_words ("userId", word);
+  word text ${byteOrder} not null, "userId" text not null references users (id), "allWords" text not null,
+  primary key (word, "userId")
+) ${keyOnly};
+create index name_words_user on name_words ("userId");
 
 create table sessions (
   id text primary key, "keyHash" text not null, "userId" text not null references users (id), "expiresAt" text not null

@@ -16,7 +16,8 @@ export interface PeopleTables {
     createdAt: Instant;
   };
   /** Each word of each name, in lower case, for finding people. */
-  name_words: { word: string; userId: string };
+  /** `allWords` has a space before each word of the name, so that a search for several reads no other row. */
+  name_words: { word: string; userId: string; allWords: string };
   /** The key itself is only in her token, so neither the database nor a backup can sign anyone in. */
   sessions: { id: string; keyHash: string; userId: string; expiresAt: Instant };
   /** One for each of her devices. It ends with the session that gave it. */
