@@ -36,7 +36,7 @@ export const Category = v.object({
 });
 export type Category = v.InferOutput<typeof Category>;
 
-export const Saree = v.object({
+export const ListedSaree = v.object({
   id: v.string(),
   /** The tag code. */
   sku: v.string(),
@@ -49,10 +49,6 @@ export const Saree = v.object({
   colour: v.string(),
   lengthM: v.number(),
   blouseIncluded: v.boolean(),
-  description: v.string(),
-  /** Null for the fabric's own. */
-  hsn: MaybeText,
-  gstRate: MaybeNumber,
   pricePaise: v.number(),
   /** Available to sell: packed pieces are not counted. */
   stock: v.number(),
@@ -61,10 +57,16 @@ export const Saree = v.object({
   active: v.boolean(),
   createdAt: v.string(),
 });
-export type Saree = v.InferOutput<typeof Saree>;
-
-export const ListedSaree = v.omit(Saree, ['description', 'hsn', 'gstRate']);
 export type ListedSaree = v.InferOutput<typeof ListedSaree>;
+
+export const Saree = v.object({
+  ...ListedSaree.entries,
+  description: v.string(),
+  /** Null for the fabric's own. */
+  hsn: MaybeText,
+  gstRate: MaybeNumber,
+});
+export type Saree = v.InferOutput<typeof Saree>;
 
 /** A saree as a line of an order or a suitcase. */
 export const SareeLine = v.object({

@@ -3,7 +3,10 @@ import * as shop from './migrations/0001-shop';
 import type { Tables } from './tables';
 
 /** Anything that can be read from. A transaction is one too. */
-export type Db = Pick<Kysely<Tables>, 'selectFrom' | 'executeQuery' | 'getExecutor' | 'isTransaction'>;
+export type Db = Pick<
+  Kysely<Tables>,
+  'selectFrom' | 'selectNoFrom' | 'executeQuery' | 'getExecutor' | 'isTransaction'
+>;
 
 /** What a prepared write is built on. It lacks a transaction's time and actor, which must be passed as values. */
 export type Writer = Db & Pick<Kysely<Tables>, 'insertInto' | 'updateTable' | 'deleteFrom'>;

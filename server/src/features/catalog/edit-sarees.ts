@@ -8,7 +8,7 @@ import { showPhotoFirst } from '../photos';
 import { indexSarees, unindexSarees } from '../search';
 import { lockSarees, moveStock } from '../stock';
 import { requireCategory } from './categories';
-import { setOccasions } from './occasions';
+import { occasionsColumn } from './occasions';
 import { sareeById } from './read-sarees';
 
 export const skuKeyOf = (sku: string) => sku.toLowerCase();
@@ -49,13 +49,13 @@ export async function addSaree(tx: Tx, { occasions, stock, ...fields }: NewSaree
       ...(await claimTag(tx, id, fields.sku)),
       id,
       weave: fields.weave ?? '',
+      occasions: occasionsColumn(occasions),
       description: fields.description ?? '',
       blouseIncluded: bit(fields.blouseIncluded ?? false),
       active: bit(fields.active ?? true),
       createdAt: tx.now,
     })
     .execute();
-  await setOccasions(tx, id, occasions);
   if (stock > 0) {
     await moveStock(tx, [{ sareeId: id, qty: stock }], {
       from: 'supplier',
@@ -79,12 +79,12 @@ export async function editSaree(
     .set({
       ...fields,
       ...(fields.sku && fields.sku !== before.sku && (await claimTag(tx, id, fields.sku))),
+      occasions: occasions && occasionsColumn(occasions),
       blouseIncluded: optionalBit(fields.blouseIncluded),
       active: optionalBit(fields.active) ?? before.active,
     })
     .where('id', '=', id)
     .execute();
-  if (occasions) await setOccasions(tx, id, occasions);
   if (firstPhotoId) await showPhotoFirst(tx, id, firstPhotoId);
   tx.changed('categories', 'everyone');
   return announce(tx, id);

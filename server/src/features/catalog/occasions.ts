@@ -1,14 +1,10 @@
-import type { Occasion } from '@home-saree/domain/rules/sarees';
+// A saree's occasions are one column, which the sorts' indexes hold. No occasion's name is part of another's.
+import { occasions, type Occasion } from '@home-saree/domain/rules/sarees';
 import { sql } from 'kysely';
-import { insertMany } from '../../core/db/insert-many';
-import type { Tx } from '../../core/db/transact';
 
-export async function setOccasions(tx: Tx, sareeId: string, occasions: Occasion[]): Promise<void> {
-  await tx.deleteFrom('saree_occasions').where('sareeId', '=', sareeId).execute();
-  const rows = [...new Set(occasions)].map((occasion) => ({ sareeId, occasion }));
-  await insertMany(tx, 'saree_occasions', rows);
-}
+export const occasionsColumn = (suited: Occasion[]) => [...new Set(suited)].join(' ');
 
-/** A condition on `sarees`. */
-export const suitsOccasion = (occasion: Occasion) =>
-  sql<boolean>`exists (select 1 from saree_occasions where "sareeId" = sarees.id and occasion = ${occasion})`;
+export const occasionsIn = (column: string) => occasions.filter((occasion) => column.includes(occasion));
+
+/** A condition on `sarees`. With a bare parameter as its pattern, SQLite would plan the statement afresh on every run. */
+export const suitsOccasion = (occasion: Occasion) => sql<boolean>`occasions like '%' || ${occasion} || '%'`;

@@ -1,12 +1,12 @@
 import type { ListedSaree, Saree } from '@home-saree/domain/contract';
-import { occasions, photoPath } from '@home-saree/domain/rules/sarees';
+import { photoPath } from '@home-saree/domain/rules/sarees';
 import { countRows } from '../../core/db/count-rows';
 import type { Db } from '../../core/db/database';
 import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
-import { groupBy } from '../../core/group-by';
 import { found, Refusal } from '../../core/refusal';
 import { photosOf } from '../photos';
+import { occasionsIn } from './occasions';
 import { isPublished } from './published';
 
 const listedColumns = [
@@ -17,6 +17,7 @@ const listedColumns = [
   'fabric',
   'weave',
   'colour',
+  'occasions',
   'lengthM',
   'blouseIncluded',
   'pricePaise',
@@ -29,9 +30,6 @@ const listedColumns = [
 
 export const selectListed = (db: Db) => db.selectFrom('sarees').select(listedColumns).where(isPublished);
 
-const selectOccasions = prepared((db: Db, ids: string[]) =>
-  db.selectFrom('saree_occasions').selectAll().where('sareeId', 'in', ids),
-);
 const selectWhole = prepared((db: Db, id: string) =>
   selectListed(db).select(['description', 'hsn', 'gstRate']).where('id', '=', id),
 );
@@ -43,14 +41,13 @@ export async function toListed(
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.id);
   const photos = await photosOf(db, ids);
-  const tags = groupBy(await selectOccasions(db, ids), (tag) => tag.sareeId);
   return rows.map((row) => ({
     // Node 20 is several times slower at adding fields to an object that begins with a spread.
     photos: photos(row.id),
     ...row,
     active: row.active === 1,
     blouseIncluded: row.blouseIncluded === 1,
-    occasions: occasions.filter((occasion) => tags(row.id).some((tag) => tag.occasion === occasion)),
+    occasions: occasionsIn(row.occasions),
     images: photos(row.id).map((photo) => photoPath(photo.id, 'page')),
   }));
 }

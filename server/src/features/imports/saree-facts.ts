@@ -1,8 +1,7 @@
-import { occasions } from '@home-saree/domain/rules/sarees';
 import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../../core/db/database';
 import { groupBy } from '../../core/group-by';
-import { isPublished } from '../catalog';
+import { isPublished, occasionsIn } from '../catalog';
 import type { SareeFacts } from './reading/read-listing';
 
 const pageRows = 300;
@@ -38,23 +37,19 @@ export async function sareeFacts(db: Db, ids: string[]): Promise<ShopSaree[]> {
     .innerJoin('categories', 'categories.id', 'sarees.categoryId')
     .select(['sarees.id', 'sku', 'sarees.name', 'categories.name as category', 'fabric', 'weave', 'colour'])
     .select(['lengthM', 'blouseIncluded', 'active', 'description', 'pricePaise', 'stock', 'importedStock'])
-    .select(['hsn', 'gstRate'])
+    .select(['occasions', 'hsn', 'gstRate'])
     .where('sarees.id', 'in', ids)
     .orderBy('sarees.id')
     .execute();
-  const bySaree = <Child extends { sareeId: string }>(children: Child[]) =>
-    groupBy(children, (child) => child.sareeId);
-  const tags = bySaree(
-    await db.selectFrom('saree_occasions').selectAll().where('sareeId', 'in', ids).execute(),
-  );
-  const photos = bySaree(
+  const photos = groupBy(
     await db.selectFrom('photo_names').selectAll().where('sareeId', 'in', ids).orderBy('position').execute(),
+    (photo) => photo.sareeId,
   );
   return rows.map((row) => ({
     ...row,
     active: row.active === 1,
     blouseIncluded: row.blouseIncluded === 1,
-    occasions: occasions.filter((occasion) => tags(row.id).some((tag) => tag.occasion === occasion)),
+    occasions: occasionsIn(row.occasions),
     photoNames: photos(row.id).map(({ name }) => name),
   }));
 }

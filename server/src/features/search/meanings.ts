@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Db } from '../../core/db/database';
+import { only, prepared } from '../../core/db/prepared';
 import { startsWith } from '../../core/db/starts-with';
 import { Refusal } from '../../core/refusal';
 import { knownWords, searchedWords, soundOf, termOf } from './terms';
@@ -15,12 +16,17 @@ export interface Meaning {
 /** The sarees that have the meaning, as a subquery. */
 export function sareesMeaning(db: Db, { terms, prefix }: Meaning) {
   const sarees = db.selectFrom('saree_terms').select('sareeId');
-  if (!prefix) return sarees.where('term', 'in', terms);
-  // Usually the prefix covers the terms too, and one range is far cheaper than an `or`.
-  const others = terms.filter((term) => !term.startsWith(prefix));
+  if (prefix === undefined) return sarees.where('term', 'in', terms);
   const hasPrefix = startsWith('term', prefix);
-  return sarees.where((eb) => (others.length > 0 ? eb('term', 'in', others).or(hasPrefix) : hasPrefix));
+  return sarees.where((eb) => (terms.length > 0 ? eb('term', 'in', terms).or(hasPrefix) : hasPrefix));
 }
+
+/** The first and last of the terms that a meaning finds. */
+const selectEnds = prepared((db: Db, meaning: Meaning) => {
+  const termAt = (end: 'asc' | 'desc') =>
+    sareesMeaning(db, meaning).clearSelect().select('term').orderBy('term', end).limit(1);
+  return db.selectNoFrom([termAt('asc').as('first'), termAt('desc').as('last')]);
+});
 
 async function nearestTerms(db: Db, sound: string): Promise<string[]> {
   const slips = sound.length >= 8 ? 2 : Number(sound.length >= 4);
@@ -47,14 +53,14 @@ async function meaningOf(db: Db, word: string): Promise<Meaning> {
     word.length < 3
       ? []
       : [...knownWords].filter(([known]) => known.startsWith(word)).map(([, term]) => term);
-  const meaning = { terms: [...new Set([termOf(word), ...begun])], prefix: soundOf(word) };
-  const termAt = async (end: 'asc' | 'desc') =>
-    (await sareesMeaning(db, meaning).select('term').orderBy('term', end).limit(1).executeTakeFirst())?.term;
-  const first = await termAt('asc');
-  if (first === undefined)
-    return { terms: [...new Set([termOf(word), ...(await nearestTerms(db, meaning.prefix))])] };
+  const prefix = soundOf(word);
+  // Usually the prefix covers the terms too, and one range is far cheaper than an `or`.
+  const terms = [...new Set([termOf(word), ...begun])].filter((term) => !term.startsWith(prefix));
+  const meaning = { terms, prefix };
+  const { first, last } = only(await selectEnds(db, meaning));
+  if (first === null) return { terms: [...new Set([termOf(word), ...(await nearestTerms(db, prefix))])] };
   // Most words are whole, and a single term is the quickest to look for.
-  return first === (await termAt('desc')) ? { terms: [first] } : meaning;
+  return first === last ? { terms: [first] } : meaning;
 }
 
 /** A saree must have every meaning. Typos are corrected only in a word that matches nothing as it stands. */

@@ -1,7 +1,7 @@
 import { PostgresAdapter, sql, type Kysely } from 'kysely';
 
 // In each sort's index, so that a saree which a filter rules out is never read.
-const filters = '"importNo", active, fabric, "categoryId"';
+const filters = '"importNo", active, fabric, occasions, "categoryId"';
 
 // Only SQL that SQLite and PostgreSQL both accept. Instants are ISO text, and yes or no is 1 or 0.
 const schema = (byteOrder: string, keyOnly: string) => `
@@ -54,7 +54,7 @@ create table categories (
 create table sarees (
   id text primary key, sku text not null, "skuKey" text not null unique, name text not null,
   "categoryId" text not null references categories (id), fabric text not null, weave text not null,
-  colour text not null, "lengthM" double precision not null, "blouseIncluded" bigint not null,
+  colour text not null, occasions text not null, "lengthM" double precision not null, "blouseIncluded" bigint not null,
   description text not null, "pricePaise" bigint not null, stock bigint not null default 0 check (stock >= 0),
   "inStock" bigint generated always as (case when stock > 0 then 1 else 0 end) stored,
   "soldOut" bigint generated always as (case when stock > 0 then 0 else 1 end) stored,
@@ -66,9 +66,6 @@ create index sarees_newest on sarees ("inStock", id, ${filters}, "pricePaise");
 create index sarees_dearest on sarees ("inStock", "pricePaise", id, ${filters});
 create index sarees_cheapest on sarees ("soldOut", "pricePaise", id, ${filters});
 create index sarees_category on sarees ("categoryId", "inStock", id, "importNo");
-create table saree_occasions (
-  "sareeId" text not null references sarees (id), occasion text not null, primary key ("sareeId", occasion)
-) ${keyOnly};
 create table saree_terms (
   term text ${byteOrder} not null, "sareeId" text not null references sarees (id), primary key (term, "sareeId")
 ) ${keyOnly};

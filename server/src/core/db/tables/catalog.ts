@@ -1,5 +1,5 @@
 import type { Instant } from '@home-saree/domain/rules/india-time';
-import type { Fabric, Occasion, StockPlace } from '@home-saree/domain/rules/sarees';
+import type { Fabric, StockPlace } from '@home-saree/domain/rules/sarees';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Bit } from './columns';
 
@@ -15,6 +15,8 @@ export interface CatalogTables {
     fabric: Fabric;
     weave: string;
     colour: string;
+    /** Separated by spaces. */
+    occasions: string;
     lengthM: number;
     blouseIncluded: Bit;
     description: string;
@@ -35,7 +37,6 @@ export interface CatalogTables {
     active: Bit;
     createdAt: Instant;
   };
-  saree_occasions: { sareeId: string; occasion: Occasion };
   saree_terms: { term: string; sareeId: string };
   /** Every word that a saree has had, for correcting typos. */
   search_words: { term: string };

@@ -3,7 +3,7 @@ import { insertMany } from '../../../core/db/insert-many';
 import { bit } from '../../../core/db/tables';
 import type { Tx } from '../../../core/db/transact';
 import { newId } from '../../../core/ids';
-import { skuKeyOf, unpublishedImportNo } from '../../catalog';
+import { occasionsColumn, skuKeyOf, unpublishedImportNo } from '../../catalog';
 import { indexSarees, unindexSarees } from '../../search';
 import { recordOpeningStock } from '../../stock';
 import type { PlannedRow } from '../planning/planned-row';
@@ -44,6 +44,7 @@ export async function addHiddenSarees(tx: Tx, rows: PlannedRow[], reason: string
       fabric: saree.fabric,
       weave: saree.weave,
       colour: saree.colour,
+      occasions: occasionsColumn(saree.occasions),
       lengthM: saree.lengthM,
       description: saree.description,
       hsn: saree.hsn,
@@ -64,11 +65,6 @@ export async function addHiddenSarees(tx: Tx, rows: PlannedRow[], reason: string
     tx,
     sarees.map(({ id, stock }) => ({ sareeId: id, qty: stock })),
     reason,
-  );
-  await insertMany(
-    tx,
-    'saree_occasions',
-    sarees.flatMap(({ id, occasions }) => occasions.map((occasion) => ({ sareeId: id, occasion }))),
   );
   await insertMany(
     tx,
@@ -93,7 +89,7 @@ export async function removeHiddenSarees(tx: Tx, most: number): Promise<number> 
     return 0;
   }
   await unindexSarees(tx, ids);
-  for (const table of ['saree_occasions', 'photo_names', 'stock_moves'] as const)
+  for (const table of ['photo_names', 'stock_moves'] as const)
     await tx.deleteFrom(table).where('sareeId', 'in', ids).execute();
   await tx.deleteFrom('sarees').where('id', 'in', ids).execute();
   return ids.length;

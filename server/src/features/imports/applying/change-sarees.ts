@@ -2,7 +2,7 @@ import { insertMany } from '../../../core/db/insert-many';
 import { bit } from '../../../core/db/tables';
 import type { Tx } from '../../../core/db/transact';
 import { found } from '../../../core/refusal';
-import { setOccasions, skuKeyOf } from '../../catalog';
+import { occasionsColumn, skuKeyOf } from '../../catalog';
 import { indexSarees, unindexSarees } from '../../search';
 import { accountForAbsent, lockSarees, moveStock, piecesGone } from '../../stock';
 import { refreshWishers } from '../../wishes';
@@ -38,13 +38,13 @@ export async function changeSarees(tx: Tx, changes: Change[], reason: string): P
         ...columns,
         ...(sku && { sku, skuKey: skuKeyOf(sku) }),
         ...(category && { categoryId: categoryId(category) }),
+        occasions: occasions && occasionsColumn(occasions),
         blouseIncluded: bit(blouseIncluded ?? now.blouseIncluded),
         active: bit(active ?? now.active),
         importedStock: stockInFile,
       })
       .where('id', '=', sareeId)
       .execute();
-    if (occasions) await setOccasions(tx, sareeId, occasions);
     if (photoNames) {
       await tx.deleteFrom('photo_names').where('sareeId', '=', sareeId).execute();
       await insertMany(tx, 'photo_names', photoNameRows(sareeId, photoNames));
