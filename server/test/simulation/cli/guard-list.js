@@ -18,7 +18,7 @@ export const guards = [
   {
     name: 'a retried request gets its first answer',
     file: 'core/http/idempotency.ts',
-    text: 'if (row.reply !== null) return JSON.parse(row.reply) as Result;',
+    text: 'if (!isFirst) return (await firstReply(tx, userId, key, fingerprint)) as Result;',
   },
   {
     name: 'a late success revives no order',
