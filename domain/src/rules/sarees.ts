@@ -1,6 +1,7 @@
 export const fabrics = ['silk', 'cotton', 'georgette', 'chiffon', 'linen', 'organza', 'other'] as const;
 export type Fabric = (typeof fabrics)[number];
 
+/** None may be part of another, since the filter looks for one within a saree's list. */
 export const occasions = ['wedding', 'festival', 'office', 'everyday'] as const;
 export type Occasion = (typeof occasions)[number];
 

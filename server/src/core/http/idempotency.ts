@@ -5,7 +5,7 @@ import type { Writer } from '../db/database';
 import { prepared, preparedChange } from '../db/prepared';
 import type { Row } from '../db/tables';
 import type { Tx } from '../db/transact';
-import { enqueue, type JobRunners } from '../outbox/jobs';
+import { enqueue, type JobRunners, type Jobs } from '../outbox/jobs';
 import { Refusal } from '../refusal';
 import type { Shop } from '../shop';
 
@@ -23,14 +23,21 @@ const keepReply = prepared((db: Writer, userId: string, key: string, reply: stri
   db.updateTable('idempotency_keys').set({ reply }).where('userId', '=', userId).where('key', '=', key),
 );
 
+/** Deleted accounts that some stored replies may still name. */
+async function idsBeingForgotten(tx: Tx): Promise<string[]> {
+  const jobs = await tx.selectFrom('outbox').select('payload').where('kind', '=', 'forget_replies').execute();
+  return jobs.map(({ payload }) => (JSON.parse(payload) as Jobs['forget_replies']).userId);
+}
+
 async function firstReply(tx: Tx, userId: string, key: string, fingerprint: string): Promise<unknown> {
+  const forgotten = await idsBeingForgotten(tx);
   const first = await tx
     .selectFrom('idempotency_keys')
     .select(['fingerprint', 'reply'])
     .where((eb) => eb.and({ userId, key }))
     .executeTakeFirst();
   if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');
-  if (!first?.reply) throw new Refusal('not_found');
+  if (!first?.reply || forgotten.some((id) => first.reply?.includes(id))) throw new Refusal('not_found');
   return JSON.parse(first.reply);
 }
 
@@ -54,7 +61,7 @@ export async function once<Result>(
  * work again. Every reply has to be read, so this takes the newest few and leaves the rest to a job.
  */
 export async function forgetRepliesAbout(tx: Tx, userId: string, through = endOfTime): Promise<void> {
-  const rest = await tx
+  const nextTurn = await tx
     .selectFrom('idempotency_keys')
     .select('createdAt')
     .where('createdAt', '<', through)
@@ -62,7 +69,7 @@ export async function forgetRepliesAbout(tx: Tx, userId: string, through = endOf
     .limit(1)
     .offset(repliesPerTurn)
     .executeTakeFirst();
-  const isInTurn = sql<boolean>`"createdAt" > ${rest?.createdAt ?? ''} and "createdAt" <= ${through}`;
+  const isInTurn = sql<boolean>`"createdAt" > ${nextTurn?.createdAt ?? ''} and "createdAt" <= ${through}`;
   await tx.deleteFrom('idempotency_keys').where(isInTurn).where('userId', '=', userId).execute();
   await tx
     .updateTable('idempotency_keys')
@@ -70,7 +77,7 @@ export async function forgetRepliesAbout(tx: Tx, userId: string, through = endOf
     .where(isInTurn)
     .where('reply', 'like', `%${userId}%`)
     .execute();
-  if (rest) await enqueue(tx, 'forget_replies', { userId, through: rest.createdAt }, { bulk: true });
+  if (nextTurn) await enqueue(tx, 'forget_replies', { userId, through: nextTurn.createdAt }, { bulk: true });
 }
 
 export function forgetRepliesJob(shop: Shop): JobRunners['forget_replies'] {

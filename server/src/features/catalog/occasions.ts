@@ -1,4 +1,4 @@
-// A saree's occasions are one column, which the sorts' indexes hold. No occasion's name is part of another's.
+// A saree's occasions are one column, which the sorts' indexes hold.
 import { occasions, type Occasion } from '@home-saree/domain/rules/sarees';
 import { sql } from 'kysely';
 

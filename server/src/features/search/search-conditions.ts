@@ -8,7 +8,7 @@ import { meaningsOf, sareesMeaning, type Meaning } from './meanings';
 import { manyToSort, narrowTo, type Criterion } from './narrow-to';
 import { colourTerm } from './terms';
 
-const isOneTerm = ({ terms, prefix }: Meaning) => !prefix && terms.length === 1;
+const isOneTerm = ({ terms, prefix }: Meaning) => prefix === undefined && terms.length === 1;
 
 const hasMeaning = (db: Db, meaning: Meaning) =>
   sql<SqlBool>`exists ${sareesMeaning(db, meaning).where('sareeId', '=', sql.ref<string>('sarees.id'))}`;
@@ -24,6 +24,7 @@ async function together(db: Db, meanings: Meaning[]): Promise<Criterion> {
   const common = meanings.map((meaning) => sareesMeaning(db, meaning)).reduce((a, b) => a.intersect(b));
   const ids = (await common.limit(manyToSort).execute()).map(({ sareeId }) => sareeId);
   const onEachRow = meanings.map((meaning) => hasMeaning(db, meaning));
+  // A list that was cut short has `many` ids, so it is never used.
   return { matchingIds: selectIds(db, ids), onEachRow, many: manyToSort };
 }
 

@@ -15,8 +15,7 @@ export interface PeopleTables {
     deletedAt: Instant | null;
     createdAt: Instant;
   };
-  /** Each word of each name, in lower case, for finding people. */
-  /** `allWords` has a space before each word of the name, so that a search for several reads no other row. */
+  /** Each word of each name, in lower case, for finding people. `allWords` has them all, each after a space. */
   name_words: { word: string; userId: string; allWords: string };
   /** The key itself is only in her token, so neither the database nor a backup can sign anyone in. */
   sessions: { id: string; keyHash: string; userId: string; expiresAt: Instant };
