@@ -14,7 +14,7 @@ type Counter =
   | 'code'
   | 'catalog';
 
-const raise = prepared((db: Writer, name: Counter, step: number) =>
+export const raiseCounter = prepared((db: Writer, name: Counter, step: number) =>
   db
     .updateTable('counters')
     .set((eb) => ({ value: eb('value', '+', step) }))
@@ -26,7 +26,7 @@ const read = prepared((db: Db, name: Counter) =>
 
 /** The row stays locked until commit, so this also makes writers of one kind take turns. A step of 0 does only that. */
 export async function nextNumber(tx: Writer, name: Counter, { step = 1 } = {}): Promise<number> {
-  await raise(tx, name, step);
+  await raiseCounter(tx, name, step);
   return lastNumber(tx, name);
 }
 

@@ -2,19 +2,16 @@ import type Sqlite from 'better-sqlite3';
 import type { SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+/** Makes a row of its values. An object literal takes a small fraction of the time of a loop, or of the driver's own rows. */
+function namer(columns: Sqlite.ColumnDefinition[]) {
+  const fields = columns.map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  return new Function('values', `return { ${fields.join()} }`) as (values: unknown[]) => object;
+}
+
 function prepare(connection: Sqlite.Database, text: string): SqliteStatement {
   const statement = connection.prepare<unknown[], unknown[]>(text);
   if (!statement.reader) return statement;
-  // Naming the columns here takes a fraction of the time that the driver needs for it.
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  function named(values: unknown[]) {
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
-  }
+  const named = namer(statement.raw().columns());
   return {
     reader: true,
     all: (parameters) => statement.all(parameters).map(named),

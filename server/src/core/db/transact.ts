@@ -3,7 +3,7 @@ import type { Instant } from '@home-saree/domain/rules/india-time';
 import type { Transaction } from 'kysely';
 import type { Audience, Broadcast, LiveHub } from '../live/hub';
 import type { Clock } from '../ports';
-import { nextNumber } from './counters';
+import { raiseCounter } from './counters';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -41,7 +41,7 @@ export function transactor(database: Database, clock: Clock, live: LiveHub, onJo
       });
       const outcome = await work(tx);
       hasJobs = tx.hasJobs;
-      if (broadcasts.some(changesCatalog)) await nextNumber(tx, 'catalog');
+      if (broadcasts.some(changesCatalog)) await raiseCounter(tx, 'catalog', 1);
       // Part of the commit, so that other servers hear of it even if this one dies a moment later.
       if (broadcasts.length > 0) await database.peers?.tell(JSON.stringify(broadcasts), transaction);
       return outcome;

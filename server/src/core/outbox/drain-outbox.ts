@@ -1,5 +1,7 @@
-import { after } from '@home-saree/domain/rules/india-time';
+import { after, type Instant } from '@home-saree/domain/rules/india-time';
 import { setImmediate } from 'node:timers/promises';
+import type { Db, Writer } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
 import type { Shop } from '../shop';
 import type { JobRunners, Jobs } from './jobs';
@@ -8,33 +10,38 @@ const batchSize = 20;
 const leaseSeconds = 120;
 const longestWaitSeconds = 3_600;
 
-async function leaseJobs(shop: Shop): Promise<Row<'outbox'>[]> {
-  const due = await shop.db
+const selectDue = prepared((db: Db, now: Instant) =>
+  db
     .selectFrom('outbox')
     .select('id')
-    .where('runAt', '<=', shop.clock.now())
+    .where('runAt', '<=', now)
     .orderBy('priority')
     .orderBy('runAt')
-    .limit(batchSize)
-    .execute();
-  if (due.length === 0) return [];
-  const ids = due.map((job) => job.id);
-  const leased = await shop.transact((tx) => {
-    // Of two processes only one gets each job, and neither waits for the other.
-    const stillDue = tx
-      .selectFrom('outbox')
-      .select('id')
-      .where('id', 'in', ids)
-      .where('runAt', '<=', tx.now)
-      .forUpdate()
-      .skipLocked();
-    return tx
-      .updateTable('outbox')
-      .set((eb) => ({ runAt: after(tx.now, leaseSeconds, 'second'), attempts: eb('attempts', '+', 1) }))
-      .where('id', 'in', stillDue)
-      .returningAll()
-      .execute();
-  });
+    .limit(batchSize),
+);
+
+const lease = prepared((db: Writer, ids: string[], now: Instant, until: Instant) => {
+  // Of two processes only one gets each job, and neither waits for the other.
+  const stillDue = db
+    .selectFrom('outbox')
+    .select('id')
+    .where('id', 'in', ids)
+    .where('runAt', '<=', now)
+    .forUpdate()
+    .skipLocked();
+  return db
+    .updateTable('outbox')
+    .set((eb) => ({ runAt: until, attempts: eb('attempts', '+', 1) }))
+    .where('id', 'in', stillDue)
+    .returningAll();
+});
+
+const remove = prepared((db: Writer, ids: string[]) => db.deleteFrom('outbox').where('id', 'in', ids));
+
+async function leaseJobs(shop: Shop): Promise<Row<'outbox'>[]> {
+  const ids = (await selectDue(shop.db, shop.clock.now())).map((job) => job.id);
+  if (ids.length === 0) return [];
+  const leased = await shop.transact((tx) => lease(tx, ids, tx.now, after(tx.now, leaseSeconds, 'second')));
   return leased.sort((a, b) => a.id.localeCompare(b.id));
 }
 
@@ -56,7 +63,7 @@ export async function drainOutbox(shop: Shop, runners: JobRunners, stop: AbortSi
     const results = await Promise.all(jobs.map((job) => run(shop, runners, job)));
     await shop.transact(async (tx) => {
       const doneIds = results.filter((result) => result.isDone).map(({ job }) => job.id);
-      if (doneIds.length > 0) await tx.deleteFrom('outbox').where('id', 'in', doneIds).execute();
+      if (doneIds.length > 0) await remove(tx, doneIds);
       for (const { job, lastError } of results.filter((result) => !result.isDone)) {
         const runAt = after(tx.now, Math.min(5 * 2 ** job.attempts, longestWaitSeconds), 'second');
         await tx.updateTable('outbox').set({ runAt, lastError }).where('id', '=', job.id).execute();

@@ -99,5 +99,5 @@ export async function snapshotAddress(
   kind: SlotKind,
 ): Promise<AddressSnapshot> {
   const address = await ownAddress(db, userId, id);
-  return { ...address, pinCentre: pointOf(await requireServed(db, address.pin, kind)) };
+  return { pinCentre: pointOf(await requireServed(db, address.pin, kind)), ...address };
 }

@@ -1,5 +1,6 @@
 import type { OwnerType } from '@home-saree/domain/rules/payments';
 import type { Db } from '../../core/db/database';
+import { prepared } from '../../core/db/prepared';
 import type { Row } from '../../core/db/tables';
 import type { Tx } from '../../core/db/transact';
 import type { Caller } from '../../core/http/handlers';
@@ -20,9 +21,12 @@ export function lockBill(tx: Tx, { ownerType, ownerId }: Owner, caller?: Caller)
   return lockers[ownerType](tx, ownerId, caller);
 }
 
+const selectOwner = prepared((db: Db, id: string) =>
+  db.selectFrom('payments').select(['ownerType', 'ownerId']).where('id', '=', id),
+);
+
 export async function lockPayment(tx: Tx, id: string, caller?: Caller) {
-  const bill = await lockBill(tx, await paymentById(tx, id), caller);
-  // Read again, since it may have changed while the lock was awaited.
+  const bill = await lockBill(tx, found((await selectOwner(tx, id))[0]), caller);
   return { bill, payment: await paymentById(tx, id) };
 }
 

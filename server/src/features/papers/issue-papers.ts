@@ -79,9 +79,9 @@ export async function issueInvoice(
   const parties = await partiesOf(tx, owner);
   const goods = await goodsLines(tx, sold, parties);
   await issue(tx, 'invoice', owner, {
-    ...parties,
     depositPaise,
     lines: [...goods, ...deliveryLines(goods, deliveryPaise, parties.isInterState)],
+    ...parties,
   });
 }
 

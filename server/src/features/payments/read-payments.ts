@@ -7,9 +7,9 @@ import { groupBy } from '../../core/group-by';
 import { found } from '../../core/refusal';
 
 export const toPayment = (row: Row<'payments'>): Payment => ({
+  isByLink: row.actorId === null && row.ownerType === 'booking_balance',
   ...row,
   applied: row.applied === 1,
-  isByLink: row.actorId === null && row.ownerType === 'booking_balance',
 });
 export const toRefund = (row: Row<'refunds'>): Refund => ({ ...row, byHand: row.byHand === 1 });
 
